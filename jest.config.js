@@ -1,0 +1,26 @@
+// These packages publish ES modules or JSX, which Jest must transform.
+const UNTRANSPILED_PACKAGES = [
+  '(jest-)?react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@gorhom',
+  '@shopify/flash-list',
+  '@notifee',
+  '@dr.pogodin',
+  '@formatjs',
+  '@reduxjs/toolkit',
+  'immer',
+  'react-redux',
+  'standard-navigation',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-worklets/jest/resolver',
+  roots: ['<rootDir>/src'],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
+  transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
+  transform: { '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js' },
+  testTimeout: 60_000,
+};

@@ -1,0 +1,15 @@
+import { configure } from '@testing-library/react-native';
+import failOnConsole from 'jest-fail-on-console';
+import { setUpTests } from 'react-native-reanimated';
+
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+setUpTests();
+failOnConsole();
+configure({ asyncUtilTimeout: 10_000 });
