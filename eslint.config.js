@@ -38,7 +38,7 @@ const FEATURE_INTERNALS = {
 
 const restrictImports = (files, patterns) => ({
   files,
-  ignores: ['**/*.test.js'],
+  ignores: ['**/*.test.{js,jsx}'],
   rules: { 'no-restricted-imports': ['error', { patterns }] },
 });
 
@@ -55,7 +55,7 @@ module.exports = [
     },
   },
   {
-    files: ['index.js', '{src,dev,test}/**/*.js'],
+    files: ['index.js', '{src,dev,test}/**/*.{js,jsx}'],
     plugins: { react, 'react-hooks': reactHooks, 'react-native': reactNative },
     languageOptions: {
       parserOptions: { ecmaFeatures: { jsx: true } },
@@ -75,20 +75,20 @@ module.exports = [
     },
   },
   {
-    files: ['src/**/*.js'],
+    files: ['src/**/*.{js,jsx}'],
     languageOptions: {
       globals: { requestAnimationFrame: 'readonly', cancelAnimationFrame: 'readonly' },
     },
   },
-  restrictImports(['src/**/*.js'], [NATIVE_SERVICES, TOOLING]),
-  restrictImports(['src/device/**/*.js'], [TOOLING]),
-  restrictImports(['src/design-system/**/*.js'], [NATIVE_SERVICES, TOOLING, APP_LAYERS]),
-  restrictImports(['src/features/**/*.js'], [NATIVE_SERVICES, TOOLING, FEATURE_INTERNALS]),
+  restrictImports(['src/**/*.{js,jsx}'], [NATIVE_SERVICES, TOOLING]),
+  restrictImports(['src/device/**/*.{js,jsx}'], [TOOLING]),
+  restrictImports(['src/design-system/**/*.{js,jsx}'], [NATIVE_SERVICES, TOOLING, APP_LAYERS]),
+  restrictImports(['src/features/**/*.{js,jsx}'], [NATIVE_SERVICES, TOOLING, FEATURE_INTERNALS]),
   {
-    files: ['**/*.test.js', 'test/**/*.js'],
+    files: ['**/*.test.{js,jsx}', 'test/**/*.{js,jsx}'],
     languageOptions: { globals: { ...globals.jest, ...globals.node } },
   },
-  { files: ['{dev,e2e}/**/*.js'], languageOptions: { globals: globals.browser } },
+  { files: ['{dev,e2e}/**/*.{js,jsx}'], languageOptions: { globals: globals.browser } },
   {
     files: ['*.config.{js,mjs}', '{scripts,e2e}/**/*.{js,mjs}'],
     languageOptions: { globals: globals.node },

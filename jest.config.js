@@ -21,6 +21,9 @@ module.exports = {
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
   transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
-  transform: { '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js' },
+  transform: {
+    '\\.jsx$': 'babel-jest',
+    '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+  },
   testTimeout: 60_000,
 };

@@ -105,17 +105,19 @@ import { createContext, useContext } from 'react';
  */
 
 /**
- * Mounted while the user chooses a time of day.
+ * A control that shows a time of day and lets the user change it.
  *
  * @typedef {object} TimePickerProps
  * @property {string} value `HH:mm`.
  * @property {(value: string) => void} onChange
- * @property {() => void} onClose
+ * @property {string} accessibilityLabel
+ * @property {boolean} isDark
  */
 
 /**
  * @typedef {object} Haptics
- * @property {(type: 'selection' | 'success' | 'warning' | 'error') => void} trigger
+ * @property {() => void} triggerSelection
+ * @property {(type: 'success' | 'warning' | 'error') => void} triggerNotification
  */
 
 export const ServicesContext = createContext(null);
