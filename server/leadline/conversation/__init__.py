@@ -1,0 +1,1 @@
+"""The conversation engine: plain Python without Django or I/O."""
