@@ -1,0 +1,196 @@
+"""Production settings. A variable without a default is required and named when it is missing."""
+
+from datetime import timedelta
+from pathlib import Path
+from typing import Any
+from urllib.parse import urlsplit
+
+import environ
+
+env = environ.Env()
+
+SECRET_KEY = env.str("SECRET_KEY")
+PUBLIC_URL = env.str("PUBLIC_URL").rstrip("/")
+ALLOWED_HOSTS = env.list("ALLOWED_HOSTS", default=[urlsplit(PUBLIC_URL).hostname])
+
+INSTALLED_APPS = [
+    "django.contrib.auth",
+    "django.contrib.contenttypes",
+    "django.contrib.postgres",
+    "rest_framework",
+    "drf_spectacular",
+    "django_filters",
+    "leadline.core",
+    "leadline.accounts",
+    "leadline.organisations",
+    "leadline.notifications",
+    "leadline.agents",
+    "leadline.knowledge",
+    "leadline.leads",
+    "leadline.intake",
+    "leadline.meetings",
+    "leadline.calls",
+    "leadline.dashboard",
+    "leadline.workflows",
+    "leadline.voice",
+    "leadline.rehearsals",
+]
+MIDDLEWARE = [
+    "django.middleware.security.SecurityMiddleware",
+    "django.middleware.csrf.CsrfViewMiddleware",
+    "django.middleware.clickjacking.XFrameOptionsMiddleware",
+]
+TEMPLATES = [{"BACKEND": "django.template.backends.django.DjangoTemplates", "APP_DIRS": True}]
+ROOT_URLCONF = "config.urls"
+AUTH_USER_MODEL = "accounts.User"
+DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
+TIME_ZONE = "UTC"
+USE_I18N = False
+
+# HTTPS
+
+SECURE_SSL_REDIRECT = True
+SECURE_HSTS_SECONDS = 365 * 24 * 60 * 60
+SECURE_HSTS_INCLUDE_SUBDOMAINS = True
+SECURE_HSTS_PRELOAD = True
+CSRF_COOKIE_SECURE = True
+
+# PostgreSQL
+
+DATABASES: dict[str, Any] = {"default": {**env.db_url("DATABASE_URL"), "CONN_HEALTH_CHECKS": True}}
+DATABASES["default"].setdefault("OPTIONS", {}).setdefault("connect_timeout", 5)
+# config.asgi turns the pool on. Celery's forked workers cannot share one.
+if database_pool_size := env.int("DATABASE_POOL_SIZE", default=0):
+    DATABASES["default"]["OPTIONS"]["pool"] = {
+        "min_size": 1,
+        "max_size": database_pool_size,
+        "timeout": 10,
+    }
+
+# Redis carries wake-ups and live events only. Pending work is stored in PostgreSQL.
+
+REDIS_URL = env.str("REDIS_URL")
+REDIS_KEY_PREFIX = env.str("REDIS_KEY_PREFIX", default="leadline")
+CHANNEL_LAYERS: dict[str, Any] = {
+    "default": {
+        "BACKEND": "channels_redis.core.RedisChannelLayer",
+        "CONFIG": {
+            # socket_timeout must exceed the layer's 5 s blocking read.
+            "hosts": [{"address": REDIS_URL, "socket_connect_timeout": 1, "socket_timeout": 7}],
+            "prefix": f"{REDIS_KEY_PREFIX}:events",
+            "capacity": 2000,
+        },
+    }
+}
+CELERY_BROKER_URL = REDIS_URL
+CELERY_BROKER_TRANSPORT_OPTIONS = {
+    "global_keyprefix": f"{REDIS_KEY_PREFIX}:tasks:",
+    "socket_connect_timeout": 1,
+    "max_retries": 0,
+}
+CELERY_BROKER_CONNECTION_MAX_RETRIES = None
+CELERY_TASK_IGNORE_RESULT = True
+CELERY_TASK_PUBLISH_RETRY = False
+CELERY_WORKER_PREFETCH_MULTIPLIER = 1
+CELERY_WORKER_ENABLE_REMOTE_CONTROL = False
+CELERY_BEAT_SCHEDULER = "celery.beat:Scheduler"
+
+PERIODIC_TASK_INTERVALS_SEC = {
+    "leadline.accounts.tasks.delete_expired_credentials": 3600,
+    "leadline.core.tasks.delete_expired_rate_counters": 3600,
+}
+CELERY_BEAT_SCHEDULE = {
+    task_name: {"task": task_name, "schedule": interval_sec, "options": {"expires": interval_sec}}
+    for task_name, interval_sec in PERIODIC_TASK_INTERVALS_SEC.items()
+}
+
+# Email and files
+
+vars().update(env.email_url("EMAIL_URL"))
+EMAIL_TIMEOUT = 10
+DEFAULT_FROM_EMAIL = env.str("DEFAULT_FROM_EMAIL")
+
+FILE_STORAGE_DIRECTORY = Path(env.str("FILE_STORAGE_DIRECTORY"))
+STORAGES = {
+    "default": {
+        "BACKEND": "django.core.files.storage.FileSystemStorage",
+        "OPTIONS": {"location": FILE_STORAGE_DIRECTORY},
+    }
+}
+
+# API
+
+REST_FRAMEWORK = {
+    "DEFAULT_AUTHENTICATION_CLASSES": ["leadline.accounts.authentication.BearerAuthentication"],
+    "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
+    "DEFAULT_PARSER_CLASSES": ["rest_framework.parsers.JSONParser"],
+    "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
+    "DEFAULT_PAGINATION_CLASS": "leadline.core.pagination.KeysetPagination",
+    "DEFAULT_METADATA_CLASS": None,
+    "DEFAULT_SCHEMA_CLASS": "leadline.core.schema.RefusalAutoSchema",
+    "EXCEPTION_HANDLER": "leadline.core.error_responses.handle_exception",
+    "URL_FORMAT_OVERRIDE": None,
+    "TEST_REQUEST_DEFAULT_FORMAT": "json",
+}
+SIMPLE_JWT = {"ACCESS_TOKEN_LIFETIME": timedelta(days=30)}
+SPECTACULAR_SETTINGS = {
+    "TITLE": "Leadline API",
+    "VERSION": "0.1.0",
+    "COMPONENT_SPLIT_REQUEST": True,
+    "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
+    "ENUM_NAME_OVERRIDES": {
+        "RoleEnum": "leadline.organisations.models.Role",
+        "MemberStatusEnum": "leadline.organisations.models.MemberStatus",
+        "KnowledgeFileStatusEnum": "leadline.knowledge.models.KnowledgeFileStatus",
+        "StageEnum": "leadline.leads.models.Stage",
+        "LeadSourceEnum": "leadline.leads.models.LeadSource",
+        "MeetingStatusEnum": "leadline.meetings.models.MeetingStatus",
+        "CallStatusEnum": "leadline.calls.models.CallStatus",
+    },
+}
+
+# Limits
+
+# Name: (request count, window in seconds).
+RATE_LIMITS = {
+    "sign_in_code_per_email": (10, 24 * 60 * 60),
+    "sign_in_code_per_address": (300, 60 * 60),
+    "sign_in_guess_per_address": (600, 60 * 60),
+    "organisation_per_user": (5, 24 * 60 * 60),
+}
+
+# Calling
+
+# Local hours of the person called.
+CALLING_WINDOW = {day: ["09:00", "20:00"] for day in ("mon", "tue", "wed", "thu", "fri", "sat")}
+
+# Providers, by the dotted path of a class or factory that takes no argument.
+
+PUSH_SENDER = "leadline.notifications.push.WebSocketPushSender"
+SMS_SENDER = "leadline.providers.asterisk.sms.SipSmsSender"
+SPEECH_PROVIDER = "leadline.voice.transcription.create_speech_provider"
+TELEPHONY_PROVIDER = "leadline.voice.sip.create_telephony_provider"
+VOICE_CATALOGUE = "leadline.providers.synthesis.create_voice_catalogue"
+# A function that gives a new organisation its first number. None leaves that to the operator.
+PHONE_NUMBER_ALLOCATOR: str | None = None
+
+LANGUAGE_MODEL_URL = env.str("LANGUAGE_MODEL_URL", default="")
+LANGUAGE_MODEL_NAME = env.str("LANGUAGE_MODEL_NAME", default="")
+LANGUAGE_MODEL_API_KEY = env.str("LANGUAGE_MODEL_API_KEY", default="")
+
+# Logging
+
+LOGGING: dict[str, Any] = {
+    "version": 1,
+    "disable_existing_loggers": False,
+    "formatters": {
+        "default": {
+            "()": "pythonjsonlogger.json.JsonFormatter",
+            "format": "%(asctime)s %(levelname)s %(name)s %(message)s",
+        }
+    },
+    "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "default"}},
+    "root": {"handlers": ["console"], "level": env.str("LOG_LEVEL", default="INFO")},
+    "loggers": {"httpx": {"level": "WARNING"}},
+}
+CELERY_WORKER_HIJACK_ROOT_LOGGER = False

@@ -1,0 +1,16 @@
+from django.db import transaction
+
+from dev.demo.organisation import (
+    DEMO_ORGANISATION_ID,
+    create_demo_agent,
+    create_demo_organisation,
+)
+from leadline.organisations.models import Organisation
+
+
+@transaction.atomic
+def seed_demo() -> None:
+    """Create the demo organisation unless it exists."""
+    if Organisation.objects.filter(id=DEMO_ORGANISATION_ID).exists():
+        return
+    create_demo_agent(create_demo_organisation())

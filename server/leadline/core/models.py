@@ -1,0 +1,20 @@
+import uuid
+
+from django.db import models
+from django.utils import timezone
+
+
+class BaseModel(models.Model):
+    id = models.UUIDField(primary_key=True, default=uuid.uuid4, editable=False)
+    created_at = models.DateTimeField(default=timezone.now, editable=False)
+
+    class Meta:
+        abstract = True
+
+
+class RateCounter(models.Model):
+    """The requests that one subject made under one limit in one window."""
+
+    key = models.CharField(primary_key=True, max_length=64)
+    request_count = models.PositiveIntegerField(default=0)
+    expires_at = models.DateTimeField(db_index=True)
