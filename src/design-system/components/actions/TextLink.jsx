@@ -1,0 +1,34 @@
+import { Pressable, StyleSheet } from 'react-native';
+
+import { getHitSlop } from '../../tokens/geometry';
+import { textVariants } from '../../tokens/typography';
+import { Typography } from '../structure/Typography';
+
+/** A button that is only text, with its hit area extended to the minimum target size. */
+export function TextLink({
+  label,
+  onPress,
+  tone = 'violet',
+  disabled = false,
+  accessibilityLabel = label,
+  style,
+}) {
+  return (
+    <Pressable
+      role="button"
+      aria-label={accessibilityLabel}
+      onPress={onPress}
+      disabled={disabled}
+      hitSlop={getHitSlop(textVariants.labelMedium.lineHeight)}
+      style={({ pressed }) => [style, pressed && styles.pressed]}
+    >
+      <Typography variant="labelMedium" color="textTertiary" tone={disabled ? undefined : tone}>
+        {label}
+      </Typography>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.6 },
+});

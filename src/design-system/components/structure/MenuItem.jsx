@@ -1,0 +1,73 @@
+import { StyleSheet } from 'react-native';
+
+import { PANEL_PADDING, spacing } from '../../tokens/geometry';
+import { IconTile } from '../data/IconTile';
+import { Icon } from './Icon';
+import { PressableRow } from './PressableRow';
+import { joinLabelParts, RowText } from './RowText';
+import { Typography } from './Typography';
+
+const ICON_TILE_SIZE = 36;
+
+/** The separator inset that aligns with the title of a MenuItem that has an icon. */
+export const MENU_ITEM_INSET = PANEL_PADDING + ICON_TILE_SIZE + spacing[12];
+
+/** A row of a ListCard. `leading` replaces the icon; `value` (text) and `trailing` precede the chevron. */
+export function MenuItem({
+  title,
+  subtitle,
+  icon,
+  tone = 'violet',
+  leading,
+  value,
+  trailing,
+  onPress,
+  isDestructive = false,
+  disabled = false,
+  hasChevron = Boolean(onPress) && !isDestructive,
+  accessibilityLabel = joinLabelParts(title, subtitle, value),
+  style,
+  ...rowProps
+}) {
+  const enabledTone = isDestructive ? 'red' : tone;
+
+  return (
+    <PressableRow
+      aria-label={onPress ? accessibilityLabel : undefined}
+      onPress={onPress}
+      disabled={disabled}
+      style={[menuItemStyles.row, style]}
+      {...rowProps}
+    >
+      {leading ??
+        (icon && (
+          <IconTile icon={icon} tone={disabled ? 'grey' : enabledTone} size={ICON_TILE_SIZE} />
+        ))}
+      <RowText
+        title={title}
+        subtitle={subtitle}
+        tone={isDestructive ? 'red' : undefined}
+        disabled={disabled}
+      />
+      {value ? (
+        <Typography color="textSecondary" align="right" style={menuItemStyles.value}>
+          {value}
+        </Typography>
+      ) : null}
+      {trailing}
+      {hasChevron && !disabled && <Icon name="chevron-right" color="textTertiary" />}
+    </PressableRow>
+  );
+}
+
+export const menuItemStyles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing[12],
+    minHeight: 56,
+    paddingHorizontal: PANEL_PADDING,
+    paddingVertical: 10,
+  },
+  value: { maxWidth: '55%' },
+});
