@@ -32,11 +32,11 @@ export function BottomSheet({ isOpen, onClose, title, subtitle, footer, children
   );
 }
 
-export const sheetStyles = StyleSheet.create({
+export const sheetStyles = {
   /** Extends rows to the edges of the sheet. */
   fullWidthRows: { marginHorizontal: -SCREEN_MARGIN },
   row: { paddingHorizontal: SCREEN_MARGIN },
-});
+};
 
 const styles = StyleSheet.create({
   content: { gap: spacing[16], paddingHorizontal: SCREEN_MARGIN },
