@@ -96,6 +96,8 @@ CELERY_WORKER_ENABLE_REMOTE_CONTROL = False
 CELERY_BEAT_SCHEDULER = "celery.beat:Scheduler"
 
 PERIODIC_TASK_INTERVALS_SEC = {
+    "leadline.notifications.tasks.deliver_due_messages": 5,
+    "leadline.meetings.tasks.complete_ended_meetings": 30,
     "leadline.accounts.tasks.delete_expired_credentials": 3600,
     "leadline.core.tasks.delete_expired_rate_counters": 3600,
 }
@@ -157,6 +159,9 @@ RATE_LIMITS = {
     "sign_in_code_per_address": (300, 60 * 60),
     "sign_in_guess_per_address": (600, 60 * 60),
     "organisation_per_user": (5, 24 * 60 * 60),
+    "invitation_per_organisation": (300, 24 * 60 * 60),
+    "invitation_per_invitee": (5, 24 * 60 * 60),
+    "meeting_change_per_member": (120, 60 * 60),
 }
 
 # Calling

@@ -1,0 +1,22 @@
+import time
+
+from celery import shared_task
+
+from leadline.notifications.delivery import deliver_first_message, list_due_messages
+
+# Frees the worker for other tasks while a slow SMTP server delays a long backlog.
+MAX_SWEEP_DURATION_SEC = 4
+
+
+@shared_task
+def deliver_message(message_id: int) -> None:
+    deliver_first_message(list_due_messages().filter(id=message_id))
+
+
+@shared_task
+def deliver_due_messages() -> None:
+    """Send retries, and the messages whose wake-up was lost."""
+    deadline = time.monotonic() + MAX_SWEEP_DURATION_SEC
+    while deliver_first_message(list_due_messages()):
+        if time.monotonic() > deadline:
+            break
