@@ -183,6 +183,19 @@ LANGUAGE_MODEL_URL = env.str("LANGUAGE_MODEL_URL", default="")
 LANGUAGE_MODEL_NAME = env.str("LANGUAGE_MODEL_NAME", default="")
 LANGUAGE_MODEL_API_KEY = env.str("LANGUAGE_MODEL_API_KEY", default="")
 
+# Live telephony. The gateway does not start without the three that are empty by default.
+ASTERISK_URL = env.str("ASTERISK_URL", default="")
+ASTERISK_PASSWORD = env.str("ASTERISK_PASSWORD", default="")
+ALLOWED_CALL_REGIONS = env.list("ALLOWED_CALL_REGIONS", default=[])
+SIP_DIAL_PREFIX = env.str("SIP_DIAL_PREFIX", default="+")
+RING_TIMEOUT_SEC = env.int("RING_TIMEOUT_SEC", default=30)
+
+# Without SYNTHESIS_URL, flite speaks.
+SYNTHESIS_URL = env.str("SYNTHESIS_URL", default="")
+SYNTHESIS_MODEL = env.str("SYNTHESIS_MODEL", default="")
+SYNTHESIS_VOICES = env.list("SYNTHESIS_VOICES", default=[])
+SYNTHESIS_API_KEY = env.str("SYNTHESIS_API_KEY", default="")
+
 # Logging
 
 LOGGING: dict[str, Any] = {
