@@ -267,12 +267,6 @@ class Migration(migrations.Migration):
                 name="lead_superseded",
             ),
         ),
-        migrations.AddIndex(
-            model_name="lead",
-            index=django.contrib.postgres.indexes.GinIndex(
-                fields=["search_text"], name="lead_search", opclasses=["gin_trgm_ops"]
-            ),
-        ),
         migrations.AddConstraint(
             model_name="donotcallentry",
             constraint=models.UniqueConstraint(
@@ -323,6 +317,12 @@ class Migration(migrations.Migration):
                     )
                 ),
                 output_field=models.TextField(),
+            ),
+        ),
+        migrations.AddIndex(
+            model_name="lead",
+            index=django.contrib.postgres.indexes.GinIndex(
+                fields=["search_text"], name="lead_search", opclasses=["gin_trgm_ops"]
             ),
         ),
     ]
