@@ -32,7 +32,7 @@ const APP_LAYERS = {
   message: 'The design system must not depend on the app.',
 };
 const FEATURE_INTERNALS = {
-  regex: '^(\\.\\./)+(?!app/|api/)[a-z-]+/(screens/|hooks$|routes$)',
+  regex: '^(\\.\\./)+(?!navigation/)[a-z-]+/(screens/|hooks$|routes$)',
   message: 'A feature uses another only through its api.js or components/.',
 };
 
@@ -88,9 +88,9 @@ module.exports = [
     files: ['**/*.test.{js,jsx}', 'test/**/*.{js,jsx}'],
     languageOptions: { globals: { ...globals.jest, ...globals.node } },
   },
-  { files: ['{dev,e2e}/**/*.{js,jsx}'], languageOptions: { globals: globals.browser } },
+  { files: ['{dev,e2e}/**/*.{js,jsx,mjs}'], languageOptions: { globals: globals.browser } },
   {
-    files: ['*.config.{js,mjs}', '{scripts,e2e}/**/*.{js,mjs}'],
+    files: ['*.config.{js,mjs}', '{dev,e2e,scripts}/**/*.mjs'],
     languageOptions: { globals: globals.node },
   },
   prettier,

@@ -14,7 +14,10 @@ const HEADER = '// Generated from server/openapi.yaml by `npm run generate:api`.
 
 async function formatSource(source, file) {
   const filepath = path.join(ROOT_DIRECTORY, file);
-  return prettier.format(HEADER + source, { ...(await prettier.resolveConfig(filepath)), filepath });
+  return prettier.format(HEADER + source, {
+    ...(await prettier.resolveConfig(filepath)),
+    filepath,
+  });
 }
 
 async function generateEndpointsSource(schemaFile) {
@@ -25,6 +28,10 @@ async function generateEndpointsSource(schemaFile) {
     apiImport: 'baseApi',
     exportName: 'api',
     encodePathParams: true,
+    // The base query sets every header.
+    endpointOverrides: [
+      { pattern: /./, parameterFilter: (_name, parameter) => parameter.in !== 'header' },
+    ],
   });
   const compilerOptions = { module: ts.ModuleKind.ESNext, target: ts.ScriptTarget.ESNext };
   return ts.transpileModule(source, { compilerOptions }).outputText;
@@ -35,7 +42,7 @@ async function generateFiles(schemaFile) {
   runInServer('python', [
     'manage.py',
     'spectacular',
-    ...['--file', schemaFile, '--validate', '--fail-on-warn'],
+    ...['--file', schemaFile, '--validate', '--fail-on-warn', '--settings', 'dev.settings'],
   ]);
   const schema = readFileSync(schemaFile, 'utf8');
   const endpointsFile = 'src/api/generated/endpoints.js';

@@ -47,7 +47,7 @@ export function runInServer(command, commandArguments, env = getServerEnvironmen
 export function getServerCommands({ apiPort, stateDirectory, env }) {
   const scheduleFile = path.join(stateDirectory, 'celerybeat-schedule');
   const commands = {
-    api: `uvicorn config.asgi:application --host 127.0.0.1 --port ${apiPort} --no-access-log`,
+    api: `uvicorn config.asgi:application --host 127.0.0.1 --port ${apiPort} --no-access-log --no-proxy-headers`,
     worker: 'celery --quiet -A config worker --concurrency 2 --without-mingle --without-gossip',
     beat: `celery --quiet -A config beat --schedule "${scheduleFile}"`,
     gateway: 'python manage.py run_gateway',

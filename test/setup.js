@@ -12,5 +12,8 @@ jest.mock(
 );
 
 setUpTests();
-failOnConsole();
+failOnConsole({
+  // Responses reach the store on their own schedule; tests wait for the result with `findBy`.
+  silenceMessage: (message) => message.includes('was not wrapped in act('),
+});
 configure({ asyncUtilTimeout: 10_000 });

@@ -21,7 +21,6 @@ import { createContext, useContext } from 'react';
  * @property {{ hide: () => void }} splashScreen
  * @property {(url: string) => WebSocket} openSocket
  * @property {import('axios').AxiosAdapter} [httpAdapter] Replaces axios's default transport.
- * @property {string[]} [linkPrefixes] URL prefixes that open the app, besides `leadline://`.
  */
 
 /**
@@ -51,7 +50,6 @@ import { createContext, useContext } from 'react';
  * @property {string} body
  * @property {string} [callId]
  * @property {string} [meetingId]
- * @property {string} [organisationId]
  *
  * @typedef {'granted' | 'denied' | 'undetermined'} NotificationPermission
  *
@@ -94,7 +92,7 @@ import { createContext, useContext } from 'react';
  * @property {unknown} formPart The value to append to a `FormData`.
  *
  * @typedef {object} DocumentPicker
- * @property {(options: { extensions: Array<'pdf' | 'txt' | 'docx' | 'csv'> }) =>
+ * @property {(options: { extensions: Array<'pdf' | 'txt' | 'docx' | 'csv' | 'xlsx'> }) =>
  *   Promise<PickedDocument | null>} pickDocument Resolves to null when the user cancels.
  */
 
@@ -112,6 +110,7 @@ import { createContext, useContext } from 'react';
  * @property {(value: string) => void} onChange
  * @property {string} accessibilityLabel
  * @property {boolean} isDark
+ * @property {boolean} [disabled]
  */
 
 /**

@@ -1,0 +1,7 @@
+import { api } from '../../api';
+
+export const {
+  useCreateOrganisationMutation,
+  useSendSignInCodeMutation,
+  useVerifySignInCodeMutation,
+} = api;

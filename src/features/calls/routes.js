@@ -1,0 +1,6 @@
+import { ROUTES } from '../../navigation/routes';
+import { CallsScreen } from './screens/CallsScreen';
+
+export const callScreens = {
+  [ROUTES.CALLS]: CallsScreen,
+};

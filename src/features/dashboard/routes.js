@@ -1,0 +1,6 @@
+import { ROUTES } from '../../navigation/routes';
+import { DashboardScreen } from './screens/DashboardScreen';
+
+export const dashboardScreens = {
+  [ROUTES.DASHBOARD]: DashboardScreen,
+};

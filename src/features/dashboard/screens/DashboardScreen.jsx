@@ -1,0 +1,5 @@
+import { Screen } from '../../../components';
+
+export function DashboardScreen() {
+  return <Screen variant="large" title="Dashboard" />;
+}

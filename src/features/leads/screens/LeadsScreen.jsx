@@ -1,0 +1,5 @@
+import { Screen } from '../../../components';
+
+export function LeadsScreen() {
+  return <Screen variant="large" title="Leads" />;
+}

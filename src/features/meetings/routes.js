@@ -1,0 +1,6 @@
+import { ROUTES } from '../../navigation/routes';
+import { MeetingsScreen } from './screens/MeetingsScreen';
+
+export const meetingScreens = {
+  [ROUTES.MEETINGS]: MeetingsScreen,
+};

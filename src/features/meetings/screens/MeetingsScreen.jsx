@@ -1,0 +1,5 @@
+import { Screen } from '../../../components';
+
+export function MeetingsScreen() {
+  return <Screen variant="large" title="Meetings" />;
+}

@@ -1,0 +1,6 @@
+import { ROUTES } from '../../navigation/routes';
+import { MoreScreen } from './screens/MoreScreen';
+
+export const moreScreens = {
+  [ROUTES.MORE]: MoreScreen,
+};

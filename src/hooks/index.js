@@ -1,0 +1,6 @@
+export { useDebouncedValue } from './useDebouncedValue';
+export { useIsLive } from './useIsLive';
+export { OFFLINE_REASON, useIsOffline } from './useIsOffline';
+export { useMutationFeedback } from './useMutationFeedback';
+export { useNow } from './useNow';
+export { useRefreshControl } from './useRefreshControl';

@@ -1,0 +1,35 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
+import { useSelector } from 'react-redux';
+import { selectOrganisationId } from '../app/sessionSlice';
+import { useTheme } from '../design-system';
+import { linking } from './linking';
+import { NotificationRouter } from './NotificationRouter';
+import { RootNavigator } from './RootNavigator';
+
+function useNavigationTheme() {
+  const { colors, isDark } = useTheme();
+  return useMemo(() => {
+    const baseTheme = isDark ? DarkTheme : DefaultTheme;
+    return {
+      ...baseTheme,
+      colors: { ...baseTheme.colors, background: colors.background, primary: colors.primary },
+    };
+  }, [colors, isDark]);
+}
+
+export function NavigationRoot() {
+  const theme = useNavigationTheme();
+  const organisationId = useSelector(selectOrganisationId);
+  const [isReady, setIsReady] = useState(false);
+
+  return (
+    <NavigationContainer linking={linking} theme={theme} onReady={() => setIsReady(true)}>
+      <BottomSheetModalProvider>
+        <RootNavigator />
+      </BottomSheetModalProvider>
+      {isReady && organisationId && <NotificationRouter />}
+    </NavigationContainer>
+  );
+}

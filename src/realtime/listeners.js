@@ -1,0 +1,31 @@
+import { baseApi } from '../api/baseApi';
+import { getEventTags, liveEventReceived } from './liveEvents';
+
+export const COALESCING_WINDOW_MS = 300;
+
+/** Registers the store's reactions to live events with the listener middleware. */
+export function addLiveEventListeners(startListening) {
+  // A burst of events, as during an import, causes one refetch per window.
+  const staleTags = new Map();
+
+  startListening({
+    actionCreator: liveEventReceived,
+    effect: async ({ payload: event }, { delay, dispatch }) => {
+      const isWindowOpen = staleTags.size > 0;
+      getEventTags(event).forEach((tag) => staleTags.set(JSON.stringify(tag), tag));
+      if (isWindowOpen || staleTags.size === 0) {
+        return;
+      }
+      await delay(COALESCING_WINDOW_MS);
+      const tags = [...staleTags.values()];
+      staleTags.clear();
+      dispatch(baseApi.util.invalidateTags(tags));
+    },
+  });
+
+  startListening({
+    predicate: (action) => liveEventReceived.match(action) && action.payload.type === 'push',
+    effect: ({ payload: { type, ...message } }, { extra }) =>
+      extra.services.notifications.display(message),
+  });
+}

@@ -1,0 +1,5 @@
+export { createTestStore } from './createTestStore';
+export { createFakeServices, getLatestSocket } from './fakeServices';
+export { createAccount, createMembership, createOrganisation, TOKEN } from './fixtures';
+export { createPage, getRequestBodies, mockServer, replyNever } from './mockServer';
+export { renderScreen } from './renderScreen';
