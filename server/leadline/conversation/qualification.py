@@ -13,6 +13,7 @@ NO = "No"
 NUMBER = r"[$£€]?\s?(\d[\d,]*(?:\.\d+)?)\s?([km]\b)?"
 UNIT = r"(?:\s?[a-z%/ ]*?)"
 MULTIPLIERS = {None: 1, "k": 1_000, "m": 1_000_000}
+BOUND_OFFSETS = {"under": Decimal("-0.001"), "over": Decimal("0.001")}
 RANGE_PATTERN = re.compile(rf"(?:between |from )?{NUMBER}\s?(?:and|to|-|–)\s?{NUMBER}{UNIT}")
 COMPARISON_PATTERNS = {
     ">=": rf"(?:at least|minimum(?: of)?|min|no less than|>=|≥)\s?{NUMBER}{UNIT}"
@@ -40,7 +41,8 @@ class NumberRange:
         match = re.search(NUMBER, value.lower())
         if match is None:
             return False
-        number = _read_numbers(match)[0]
+        # "under 100" must miss "at least 100", and "over 100" must meet "more than 100".
+        number = _read_numbers(match)[0] + BOUND_OFFSETS.get(value.partition(" ")[0], 0)
         if self.is_inclusive:
             return self.minimum <= number <= self.maximum
         return self.minimum < number < self.maximum

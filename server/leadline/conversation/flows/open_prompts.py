@@ -1,0 +1,101 @@
+"""Handles replies to the opening, "How can I help?", the opt-out check and the closing."""
+
+import re
+
+from leadline.conversation.flows import agenda, callback, requests
+from leadline.conversation.phrases import Phrase
+from leadline.conversation.prompts import build_opening
+from leadline.conversation.reply import Reply
+from leadline.conversation.state import NoteKind, Topic
+from leadline.conversation.understanding.answers import clean_statement
+from leadline.conversation.understanding.types import Understanding
+
+MIN_REMARK_WORDS = 4
+INVERTED_OPENING = re.compile(r"\b(?:bad time|busy|do you mind|interrupting)\b", re.IGNORECASE)
+
+
+def is_remark(understanding: Understanding) -> bool:
+    """Return whether the utterance is long enough to be a statement rather than noise."""
+    return len(understanding.text.split()) >= MIN_REMARK_WORDS
+
+
+def handle_opening_reply(reply: Reply, understanding: Understanding) -> bool:
+    opening_question = (
+        "" if reply.state.repeat_count else build_opening(reply.configuration).question
+    )
+    is_willing = understanding.yes_no
+    if is_willing is not None and INVERTED_OPENING.search(opening_question):
+        is_willing = not is_willing or "go ahead" in understanding.text.lower()
+    if understanding.answers or understanding.need or opening_question.lower().startswith("how"):
+        is_willing = True
+    if is_willing:
+        reply.acknowledge(Phrase.AGREE)
+        agenda.ask_next(reply)
+    elif is_willing is False or understanding.time.preference:
+        callback.start_callback(reply, understanding)
+    else:
+        return False
+    return True
+
+
+def handle_help_reply(reply: Reply, understanding: Understanding) -> bool:
+    if understanding.questions:
+        if reply.has_said(Phrase.ASK_MORE_QUESTIONS):
+            reply.say(Phrase.ASK_MORE_QUESTIONS)
+        else:
+            agenda.ask_next(reply)
+    elif understanding.need or understanding.answers:
+        reply.acknowledge(Phrase.ACKNOWLEDGE_REMARK)
+        agenda.ask_next(reply)
+    elif understanding.name or understanding.asides or understanding.is_hold_request:
+        return False
+    elif understanding.yes_no is True and not is_remark(understanding):
+        reply.say(Phrase.GO_AHEAD)
+    elif understanding.yes_no is False:
+        reply.acknowledge(Phrase.ACKNOWLEDGE)
+        agenda.ask_next(reply)
+    elif is_remark(understanding):
+        _note_remark(reply, understanding)
+        agenda.ask_next(reply)
+    else:
+        return False
+    return True
+
+
+def handle_anything_else_reply(reply: Reply, understanding: Understanding) -> bool:
+    if understanding.questions or understanding.asides or understanding.is_hold_request:
+        return False
+    if understanding.answers:
+        agenda.ask_next(reply)
+    elif understanding.yes_no is False or understanding.is_unknown or reply.state.repeat_count > 2:
+        reply.say_goodbye()
+    elif is_remark(understanding):
+        _note_remark(reply, understanding)
+        agenda.ask_again(reply)
+    elif re.match(r"ye|i do\b|there is\b", understanding.text.lower()) and reply.use_retry():
+        reply.say(Phrase.GO_AHEAD)
+    else:
+        reply.say_goodbye()
+    return True
+
+
+def handle_opt_out_confirmation_reply(reply: Reply, understanding: Understanding) -> bool:
+    if understanding.yes_no is False:
+        reply.acknowledge(Phrase.ACKNOWLEDGE)
+        agenda.ask_next(reply)
+    elif understanding.yes_no or understanding.is_possible_opt_out or reply.state.repeat_count:
+        requests.opt_out(reply)
+    else:
+        return False
+    return True
+
+
+def invite_more_questions(reply: Reply) -> None:
+    reply.ask(Topic.HELP, Phrase.ASK_MORE_QUESTIONS)
+
+
+def _note_remark(reply: Reply, understanding: Understanding) -> None:
+    if not (understanding.need or understanding.objection):
+        reply.add_note(NoteKind.NEED, clean_statement(understanding.text))
+    if not reply.sentences:
+        reply.adaptable_sentence = reply.say(Phrase.ACKNOWLEDGE_REMARK)[0]

@@ -1,0 +1,65 @@
+"""Starts the operations that several flows share: transfer, callback, booking and opt-out."""
+
+from leadline.conversation.actions import (
+    AddToDoNotCallList,
+    BookMeeting,
+    FindRepresentative,
+    Marker,
+    MarkerType,
+    MoveMeeting,
+    Outcome,
+    ScheduleCallback,
+)
+from leadline.conversation.phrases import Phrase
+from leadline.conversation.reply import Reply
+from leadline.conversation.state import PhonePurpose, Topic, TransferTrigger, has_lead
+
+
+def request_transfer(reply: Reply, trigger: TransferTrigger, reason: str) -> None:
+    reply.update(transfer_trigger=trigger, transfer_reason=reason)
+    reply.send(FindRepresentative())
+
+
+def request_callback(reply: Reply, callback: ScheduleCallback) -> None:
+    reply.update(callback=callback, booking=None)
+    if has_lead(reply.configuration, reply.state):
+        reply.send(callback)
+    else:
+        ask_phone_number(reply, PhonePurpose.CALLBACK)
+
+
+def request_booking(reply: Reply) -> None:
+    """Book the slot that the customer has confirmed. A call holds at most one meeting."""
+    booking = reply.state.booking
+    assert booking is not None and booking.selected_slot is not None  # noqa: PT018
+    if not has_lead(reply.configuration, reply.state):
+        ask_phone_number(reply, PhonePurpose.BOOKING)
+    elif reply.state.meeting_at:
+        reply.send(MoveMeeting(booking.selected_slot))
+    else:
+        reply.send(BookMeeting(booking.selected_slot))
+
+
+def ask_phone_number(reply: Reply, purpose: PhonePurpose) -> None:
+    reply.update(phone_purpose=purpose, dictated_digits="")
+    if purpose == PhonePurpose.OPT_OUT:
+        reply.ask(Topic.PHONE_NUMBER, Phrase.ASK_PHONE_TO_BLOCK)
+        return
+    if purpose != PhonePurpose.CONTACT:
+        reply.say(Phrase.EXPLAIN_PHONE)
+    reply.ask(Topic.PHONE_NUMBER, Phrase.ASK_PHONE)
+
+
+def opt_out(reply: Reply, dictated_phone: str = "") -> None:
+    if not (dictated_phone or has_lead(reply.configuration, reply.state)):
+        ask_phone_number(reply, PhonePurpose.OPT_OUT)
+        return
+    record_opt_out(reply, dictated_phone)
+    reply.say(Phrase.OPTED_OUT)
+    reply.end_call()
+
+
+def record_opt_out(reply: Reply, dictated_phone: str = "") -> None:
+    reply.writes.append(AddToDoNotCallList(phone=dictated_phone or reply.state.phone))
+    reply.markers.append(Marker(MarkerType.OPTED_OUT))
+    reply.update(outcome=Outcome.OPTED_OUT, is_finished=True)

@@ -1,0 +1,1 @@
+"""Interprets an utterance in the context of the conversation."""

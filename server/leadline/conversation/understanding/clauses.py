@@ -1,0 +1,151 @@
+"""Sorts the clauses of an utterance into commands, questions and statements."""
+
+import re
+from dataclasses import dataclass, field
+from datetime import datetime
+
+from leadline.conversation import interpreter
+from leadline.conversation.configuration import AnswerType, CallConfiguration
+from leadline.conversation.interpreter import Intent, normalize_text
+from leadline.conversation.phrases import Phrase
+from leadline.conversation.state import (
+    BOOKING_TOPICS,
+    ConversationState,
+    Topic,
+    get_current_question,
+)
+from leadline.conversation.understanding import cues
+from leadline.conversation.understanding.times import read_time_reply
+from leadline.conversation.understanding.types import COMMAND_INTENTS
+
+EXPLICIT_WORDS = {
+    Intent.NOT_INTERESTED: cues.EXPLICIT_REJECTION,
+    Intent.CALLBACK_REQUEST: cues.EXPLICIT_CALLBACK,
+    Intent.GOODBYE: cues.EXPLICIT_GOODBYE,
+    Intent.BOOK_MEETING: cues.EXPLICIT_MEETING,
+    Intent.REQUEST_HUMAN: cues.EXPLICIT_PERSON,
+}
+# Topics whose prompt is open enough for any wording of an intent to count.
+OPEN_TOPICS = frozenset({Topic.OPENING, Topic.HELP, Topic.ANYTHING_ELSE, Topic.CALLBACK_TIME})
+TIME_TOPICS = BOOKING_TOPICS | {Topic.CALLBACK_TIME, Topic.CALLBACK_OFFER}
+QUESTION_WORD = re.compile(r"\b(?:what|how|when|where|which|who|why|do you|can|is it|are)\b")
+LEADING_REPLY = re.compile(r"(yes|yeah|yep|sure|no|nope|okay)\b[,.]? (?=\w+ \w)", re.IGNORECASE)
+
+
+@dataclass
+class Clauses:
+    command: Intent | None = None
+    statements: list[str] = field(default_factory=list)
+    questions: list[str] = field(default_factory=list)
+    asides: list[Phrase] = field(default_factory=list)
+    time_texts: list[str] = field(default_factory=list)
+    meeting_requests: list[str] = field(default_factory=list)
+    is_question_announced: bool = False
+
+
+def sort_clauses(
+    configuration: CallConfiguration, state: ConversationState, text: str, now: datetime
+) -> Clauses:
+    clauses = Clauses()
+    commands = set()
+    texts = interpreter.split_clauses(text)
+    local_now = now.astimezone(configuration.zone)
+    for clause in texts:
+        normalized = normalize_text(clause)
+        intent = _classify_in_context(configuration, state, clause)
+        asides = _list_asides(configuration, state, normalized, intent)
+        is_about_time = _is_time_expected(state, text) and bool(
+            read_time_reply(clause, local_now, state.booking)
+        )
+        if asides:
+            clauses.asides += asides
+        elif cues.QUESTION_ANNOUNCEMENT.search(normalized):
+            clauses.is_question_announced = True
+        elif cues.SALUTATION.fullmatch(normalized) or interpreter.is_recording_objection(clause):
+            continue
+        elif intent in COMMAND_INTENTS:
+            commands.add(intent)
+            if intent == Intent.BOOK_MEETING:
+                clauses.meeting_requests.append(clause)
+            if intent == Intent.BOOK_MEETING and state.topic in BOOKING_TOPICS:
+                clauses.statements.append(clause)
+        elif not is_about_time and _is_product_question(state, clause, intent):
+            clauses.questions.append(clause)
+        else:
+            clauses.statements.append(clause)
+            continue
+        if state.topic != Topic.HELP and (reply := LEADING_REPLY.match(clause)):
+            clauses.statements.append(reply[1])
+
+    if not commands and len(texts) > 1 and not (clauses.questions or clauses.asides):
+        commands.add(_classify_in_context(configuration, state, text))
+    clauses.command = next((intent for intent in COMMAND_INTENTS if intent in commands), None)
+    is_time_command = clauses.command in (Intent.CALLBACK_REQUEST, Intent.BOOK_MEETING)
+    if is_time_command or _is_time_expected(state, text) or state.topic == Topic.OPENING:
+        clauses.time_texts = [clause for clause in texts if clause not in clauses.questions]
+    return clauses
+
+
+def _is_time_expected(state: ConversationState, text: str) -> bool:
+    is_changing_meeting = state.meeting_at and cues.MEETING_CHANGE.search(normalize_text(text))
+    return state.topic in TIME_TOPICS or bool(is_changing_meeting)
+
+
+def _list_asides(
+    configuration: CallConfiguration, state: ConversationState, normalized: str, intent: Intent
+) -> list[Phrase]:
+    if state.meeting_at and cues.MEETING_RECALL.search(normalized):
+        return [Phrase.RECALL_MEETING]
+    asides = [phrase for phrase, pattern in cues.ASIDE_PATTERNS if pattern.search(normalized)]
+    if configuration.is_inbound:
+        asides = [Phrase.IDENTIFY if aside == Phrase.EXPLAIN_CALL else aside for aside in asides]
+    if not asides and intent == Intent.ASK_IF_BOT:
+        return [Phrase.ADMIT_AI]
+    return asides
+
+
+def _classify_in_context(
+    configuration: CallConfiguration, state: ConversationState, text: str
+) -> Intent:
+    """Return the intent of `text`, or OTHER where it is uncertain or better read as a reply."""
+    prediction = interpreter.classify_intent(text)
+    intent, normalized = prediction.intent, normalize_text(text)
+    if not prediction.is_certain or (intent == Intent.WRONG_NUMBER and configuration.is_inbound):
+        return Intent.OTHER
+    if intent == Intent.WRONG_NUMBER and state.answers and "wrong number" not in normalized:
+        return Intent.OTHER
+    if intent == Intent.REQUEST_HUMAN and cues.THIRD_PARTY.search(normalized):
+        return Intent.OTHER
+    if intent == Intent.BOOK_MEETING and re.search(r"\b(?:not|no|cancel)\b", normalized):
+        return Intent.OTHER
+    if intent == Intent.GOODBYE and state.topic == Topic.OPENING:
+        return intent if cues.EXPLICIT_GOODBYE.search(normalized) else Intent.OTHER
+    if intent not in EXPLICIT_WORDS or state.topic in OPEN_TOPICS:
+        return intent
+    if intent == Intent.NOT_INTERESTED and _is_asking_about_interest(configuration, state):
+        return Intent.OTHER
+    if intent == Intent.CALLBACK_REQUEST and state.booking and "call" not in normalized:
+        return Intent.OTHER
+    return intent if EXPLICIT_WORDS[intent].search(normalized) else Intent.OTHER
+
+
+def _is_asking_about_interest(configuration: CallConfiguration, state: ConversationState) -> bool:
+    question = get_current_question(configuration, state)
+    return (
+        question is not None
+        and question.answer_type == AnswerType.YES_NO
+        and bool(re.search(r"\b(?:interested|want|like)\b", question.text.lower()))
+        and bool(state.answers)
+    )
+
+
+def _is_product_question(state: ConversationState, clause: str, intent: Intent) -> bool:
+    """Return whether `clause` asks for information. "About 200?" is a hesitant answer."""
+    normalized = normalize_text(clause)
+    if not interpreter.is_question(clause):
+        is_open = state.topic in (Topic.HELP, Topic.ANYTHING_ELSE)
+        return is_open and intent == Intent.PRODUCT_QUESTION and not cues.NEED.search(normalized)
+    if interpreter.is_question(normalized) or QUESTION_WORD.match(normalized):
+        return not interpreter.is_refusal(clause)
+    is_answer_expected = state.topic in (Topic.QUESTION, Topic.NAME, Topic.PHONE_NUMBER)
+    return intent == Intent.PRODUCT_QUESTION and not is_answer_expected

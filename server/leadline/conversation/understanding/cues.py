@@ -1,0 +1,94 @@
+"""Patterns for remarks about the call itself. Each applies to normalised text."""
+
+import re
+
+from leadline.conversation.phrases import Phrase
+
+ASIDES = (
+    (
+        Phrase.IDENTIFY,
+        r"\bwho (?:is (?:this|that|calling|speaking)|are you|am i (?:speaking|talking))"
+        r"|\bwhat (?:is|was) your name|\b(?:what|which) company (?:is this|are you|did you)"
+        r"|\bwhere are you calling from",
+    ),
+    (
+        Phrase.EXPLAIN_CALL,
+        r"\bwhy (?:are|did) you call|\bwhat is (?:this|it)(?: call)?(?: all)? (?:about|regarding)"
+        r"|\b(?:how|where) did you get (?:my|this)|\bwhat do you want$|\bis this a (?:scam|sales)"
+        r"|\bwhat are you (?:calling|selling)",
+    ),
+    (
+        Phrase.EXPLAIN_MEETING,
+        r"\bhow long (?:\w+ ){1,2}the meeting|\bwhat (?:is|happens (?:in|at)) the meeting"
+        r"|\bwho (?:\w+ ){1,3}meet(?:ing)?\b|\bwhat (?:kind of )?meeting",
+    ),
+    (
+        Phrase.EXPLAIN_DURATION,
+        r"\bhow long (?:will|is|does) this(?: call)?(?: going to)? take|\bwill this take long"
+        r"|\bhow many (?:more )?questions|\bare we (?:almost |nearly )?done",
+    ),
+    (
+        Phrase.EXPLAIN_PURPOSE,
+        r"\bwhy (?:do|would) you (?:need|want|ask|care)|\bwhy are you asking|^why$"
+        r"|\bwhy does (?:that|it) matter|\bwhat do you need (?:that|it) for",
+    ),
+    (Phrase.EXPLAIN_RECORDING, r"\b(?:is this|am i|are (?:you|we)) (?:\w+ ){0,2}record(?:ed|ing)"),
+    (
+        Phrase.EXPLAIN_SENDING,
+        r"\b(?:send|email|text|mail) me (?:\w+ ){0,3}(?:info\w*|details|email|brochure|something)"
+        r"|\bjust (?:email|text) me",
+    ),
+    (Phrase.CONFIRM_PRESENCE, r"\bcan you hear me|\b(?:are you|anyone|anybody) (?:still )?there"),
+    (Phrase.SMALL_TALK, r"\bhow are you(?: doing)?(?: today)?$|\bhow is it going|\band you$"),
+)
+ASIDE_PATTERNS = tuple((phrase, re.compile(pattern)) for phrase, pattern in ASIDES)
+
+SALUTATION = re.compile(r"(?:(?:hi|hello|hey|good (?:morning|afternoon|evening))(?: there)? ?)+")
+QUESTION_ANNOUNCEMENT = re.compile(
+    r"\b(?:(?:have|got|ask(?: you)?|just|one more) (?:(?:a|an|another|one|some|few|couple|of"
+    r"|quick|more|other) )*questions?(?: first| for you)?|ask (?:you )?something)$"
+)
+SCREENING_HOLD = re.compile(
+    r"\b(?:stay on the line|please (?:hold|wait)|connect(?:ing)? (?:you|your call)|one moment"
+    r"|see if (?:\w+ ){1,3}available|let me (?:try|see|check))"
+)
+OBJECTION = re.compile(
+    r"\b(?:too (?:expensive|pricey|costly|risky|much money)|(?:sounds|seems|is) (?:\w+ )?expensive"
+    r"|not afford|out of (?:my|our) budget|already (?:have|got|use|signed|went)"
+    r"|(?:need|have|want|like) to (?:think (?:about it|it over)"
+    r"|(?:talk|speak|check|ask) (?:\w+ )?my)"
+    r"|(?:worried|concerned|sceptical|skeptical|nervous)|not trust|bad (?:experience|reviews)"
+    r"|(?:just|only) (?:looking|browsing)$|shopping around|other quotes|not ready)\b"
+)
+NEED = re.compile(
+    r"\b(?:(?:i|we) (?:\w+ )?(?:need|want|would (?:like|love))(?! to (?:know|ask|think|go))"
+    r"|looking (?:for|to|into|at)|(?<!not )interested in|calling (?:about|because|to)|trying to)\b"
+)
+CANCELLATION = re.compile(r"\b(?:cancel|call it off|forget (?:it|the meeting)|never mind)\b")
+EXISTING_MEETING = re.compile(
+    r"\b(?:cancel|reschedule|move|change|confirm) (?:my|our) (?:\w+ )?"
+    r"(?:meeting|appointment|booking|demo)|\b(?:when|what time) is my (?:meeting|appointment)"
+)
+MEETING_RECALL = re.compile(
+    r"\b(?:when|what time|what day) (?:is|was) (?:that|it|the meeting|my \w+)(?: again)?$"
+)
+MEETING_CHANGE = re.compile(r"\b(?:move|change|reschedule|make (?:it|that)|instead|actually)\b")
+
+# In the middle of a questionnaire or a booking, an intent needs one of its own words: "We already
+# have a supplier" and "Next month" are answers there, not a rejection and a callback request.
+EXPLICIT_REJECTION = re.compile(
+    r"\b(?:interest\w*|not (?:want|need) (?:this|it|any)|changed my mind|waste|no longer)\b"
+)
+EXPLICIT_CALLBACK = re.compile(
+    r"\b(?:call|ring|phone|try (?:me|again)|driving|(?:bad|good) time|right now|at the moment"
+    r"|in a meeting|middle of|talk (?:later|now)|get back)\b"
+)
+EXPLICIT_GOODBYE = re.compile(r"\b(?:\w*bye|(?:have|got|need) to (?:go|run)|hang(?:ing)? up)\b")
+EXPLICIT_MEETING = re.compile(
+    r"\b(?:book|schedule|meeting|meet|appointment|demo|consultation|set up|come (?:in|out))\b"
+)
+EXPLICIT_PERSON = re.compile(
+    r"\b(?:speak|talk|transfer|connect|put me|get me|give me|human|operator|representative"
+    r"|real person|agent)\b"
+)
+THIRD_PARTY = re.compile(r"\b(?:to|with) my (?:wife|husband|partner|spouse|boss|team|manager)\b")

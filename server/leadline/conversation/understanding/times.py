@@ -1,0 +1,98 @@
+"""Reads a reply about when to meet or call, relative to what the agent offered."""
+
+import re
+from dataclasses import replace
+from datetime import datetime, time, timedelta
+
+from leadline.conversation.interpreter import (
+    TimeExpression,
+    normalize_text,
+    parse_choice,
+    parse_quantity,
+    parse_time_expression,
+)
+from leadline.conversation.state import Booking
+from leadline.conversation.understanding.types import TimeReply
+
+SEGMENT_BOUNDARY = re.compile(
+    r"[,;?!]\s+|(?<![ap]\.m)\.\s+|\s+(?=(?:but|so|how about|what about|except|maybe|can we)\b)",
+    re.IGNORECASE,
+)
+UNSUITABLE = re.compile(
+    r"\b(?:not(?! (?:until|till|before|after|mind|sure|know))|busy(?! (?:until|till))|away|except"
+    r"|no good|is (?:out|bad)|too (?:early|late|soon)|i (?:am at )?work|out of town|anything but)\b"
+)
+FLEXIBLE = re.compile(
+    r"\b(?:any ?time|whenever|any day|flexible|earliest|soonest|as soon as|first available"
+    r"|what (?:\w+ ){0,2}(?:do you have|have you got|(?:is|are) (?:available|free|open))"
+    r"|(?:any|some)thing else|other (?:times?|options?|slots?))\b"
+)
+OTHER_DAY = re.compile(r"\b(?:another|different|other) day\b|\blater (?:in the|this) week\b")
+LATER = re.compile(r"\blater\b(?! one)|\btoo (?:early|soon)\b")
+EARLIER = re.compile(r"\b(?:earlier|sooner)\b(?! one)|\btoo late\b")
+SAME_TIME = re.compile(r"\bsame time\b")
+MAX_BARE_HOUR_WORDS = 5
+
+
+def read_time_reply(text: str, local_now: datetime, booking: Booking | None) -> TimeReply:
+    """Return what `text` says about time; `booking` supplies the slots under discussion."""
+    normalized = normalize_text(text)
+    booking = booking or Booking()
+    slots = (booking.selected_slot,) if booking.selected_slot else booking.offered_slots
+    local_slots = [slot.astimezone(local_now.tzinfo) for slot in slots]
+
+    segments = SEGMENT_BOUNDARY.split(text)
+    unsuitable = [segment for segment in segments if UNSUITABLE.search(normalize_text(segment))]
+    suitable_text = " ".join(segment for segment in segments if segment not in unsuitable)
+    exclusion = parse_time_expression(" ".join(unsuitable), local_now)
+    if local_slots and OTHER_DAY.search(normalized):
+        return TimeReply(exclusion=TimeExpression(local_slots[0].date(), local_slots[-1].date()))
+
+    preference = parse_time_expression(suitable_text, local_now)
+    if preference is None and booking.offered_slots:
+        index = parse_choice(text, len(booking.offered_slots))
+        if index is not None:
+            return TimeReply(slot=booking.offered_slots[index])
+    if preference is None and local_slots:
+        preference = _read_bare_hour(suitable_text, local_now)
+    if preference is None and local_slots and (shifted := _read_shift(normalized, local_slots)):
+        return TimeReply(preference=shifted)
+    if preference is None:
+        return TimeReply(exclusion=exclusion, is_flexible=bool(FLEXIBLE.search(normalized)))
+
+    if local_slots and SAME_TIME.search(normalized):
+        preference = replace(preference, time=local_slots[0].time())
+    matches = [slot for slot in local_slots if preference.contains(slot)]
+    is_browsing = re.search(r"\b(?:any|some)thing\b|\bwhat else\b|\blater\b", normalized)
+    if len(matches) == 1 and not is_browsing:
+        return TimeReply(slot=slots[local_slots.index(matches[0])])
+    if preference.date is None and len({slot.date() for slot in local_slots}) == 1:
+        is_whole_day_excluded = exclusion is not None and exclusion.date is not None
+        if not is_whole_day_excluded:
+            preference = replace(preference, date=local_slots[0].date())
+    return TimeReply(preference=preference, exclusion=exclusion)
+
+
+def _read_bare_hour(text: str, local_now: datetime) -> TimeExpression | None:
+    """Read "Ten works" or "Make it three" as a time of day."""
+    quantity = parse_quantity(text)
+    if quantity is None or quantity.unit or quantity.value not in range(1, 13):
+        return None
+    normalized = normalize_text(text)
+    if len(normalized.split()) > MAX_BARE_HOUR_WORDS or re.search(r"\w one\b", normalized):
+        return None
+    return parse_time_expression(f"at {quantity.value:.0f}", local_now)
+
+
+def _read_shift(text: str, local_slots: list[datetime]) -> TimeExpression | None:
+    """Read "anything later?" as a range after the slots under discussion."""
+    first, last = local_slots[0], local_slots[-1]
+    day = first.date() if first.date() == last.date() else None
+    if LATER.search(text):
+        start = max(slot.time() for slot in local_slots)
+        start = (datetime.combine(last.date(), start) + timedelta(hours=1)).time()
+        return TimeExpression(date=day, start_time=start, end_time=time.max)
+    if EARLIER.search(text):
+        end = min(slot.time() for slot in local_slots)
+        return TimeExpression(date=day, start_time=time.min, end_time=end)
+    return None

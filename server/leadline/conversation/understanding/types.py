@@ -1,0 +1,79 @@
+from dataclasses import dataclass
+from datetime import datetime
+
+from leadline.conversation.configuration import Answer
+from leadline.conversation.interpreter import Greeting, Intent, TimeExpression
+from leadline.conversation.phrases import Phrase
+from leadline.conversation.retrieval import KnowledgeAnswer
+
+# Intents that redirect the call, the strongest first.
+COMMAND_INTENTS = (
+    Intent.OPT_OUT,
+    Intent.WRONG_NUMBER,
+    Intent.REQUEST_HUMAN,
+    Intent.CALLBACK_REQUEST,
+    Intent.NOT_INTERESTED,
+    Intent.BOOK_MEETING,
+    Intent.GOODBYE,
+    Intent.REPEAT_REQUEST,
+)
+
+
+@dataclass(frozen=True)
+class ProductQuestion:
+    text: str
+    answer: KnowledgeAnswer | None
+
+
+@dataclass(frozen=True)
+class TimeReply:
+    """What an utterance says about when to meet or call.
+
+    Attributes:
+        exclusion: A time that does not suit: "I can't do Thursday".
+        slot: The offered slot that the customer picked.
+    """
+
+    preference: TimeExpression | None = None
+    exclusion: TimeExpression | None = None
+    slot: datetime | None = None
+    is_flexible: bool = False
+
+    def __bool__(self) -> bool:
+        return bool(self.preference or self.exclusion or self.slot or self.is_flexible)
+
+
+@dataclass(frozen=True)
+class Understanding:
+    """One interpreted customer turn.
+
+    Attributes:
+        command: One of COMMAND_INTENTS, or None.
+        asides: Replies to questions about the call itself, such as "Who is this?".
+        transfer_reason: Set when the utterance meets a transfer rule.
+        is_certain: False if nothing that the engine can act on was recognised.
+    """
+
+    text: str = ""
+    greeting: Greeting = Greeting.HUMAN
+    command: Intent | None = None
+    yes_no: bool | None = None
+    answers: tuple[Answer, ...] = ()
+    questions: tuple[ProductQuestion, ...] = ()
+    asides: tuple[Phrase, ...] = ()
+    time: TimeReply = TimeReply()
+    name: str = ""
+    digits: str = ""
+    need: str = ""
+    objection: str = ""
+    transfer_reason: str = ""
+    is_possible_opt_out: bool = False
+    is_salutation: bool = False
+    is_refusal: bool = False
+    is_unknown: bool = False
+    is_hold_request: bool = False
+    is_question_announced: bool = False
+    is_cancellation: bool = False
+    is_recording_objection: bool = False
+    has_payment_details: bool = False
+    is_certain: bool = True

@@ -1,0 +1,196 @@
+"""Combines the built-in interpreter's readings of an utterance into one Understanding."""
+
+import re
+from dataclasses import replace
+from datetime import datetime
+
+from leadline.conversation import interpreter
+from leadline.conversation.configuration import Answer, CallConfiguration
+from leadline.conversation.events import Utterance
+from leadline.conversation.interpreter import Greeting, Intent, normalize_text
+from leadline.conversation.payment import has_payment_details
+from leadline.conversation.phrases import Phrase
+from leadline.conversation.retrieval import KnowledgeIndex
+from leadline.conversation.state import (
+    BOOKING_TOPICS,
+    ConversationState,
+    Topic,
+    get_current_question,
+    list_open_questions,
+)
+from leadline.conversation.transfer_rules import find_raised_topic
+from leadline.conversation.understanding import cues
+from leadline.conversation.understanding.answers import (
+    clean_statement,
+    extract_answers,
+    is_need_question,
+)
+from leadline.conversation.understanding.clauses import Clauses, sort_clauses
+from leadline.conversation.understanding.times import read_time_reply
+from leadline.conversation.understanding.types import ProductQuestion, TimeReply, Understanding
+
+MAX_UTTERANCE_LENGTH = 1000
+MAX_QUESTIONS_PER_TURN = 2
+# Voicemail is only recognised this early; later, the same words are the customer's own.
+GREETING_TURN_COUNT = 2
+
+
+def understand_utterance(
+    configuration: CallConfiguration,
+    state: ConversationState,
+    utterance: Utterance,
+    now: datetime,
+    knowledge: KnowledgeIndex | None = None,
+) -> Understanding:
+    text = utterance.text.strip()[:MAX_UTTERANCE_LENGTH]
+    normalized = normalize_text(text)
+    if not normalized:
+        return Understanding()
+    prediction = interpreter.classify_intent(text)
+    understanding = Understanding(
+        text=text,
+        greeting=_classify_greeting(configuration, state, text),
+        is_recording_objection=interpreter.is_recording_objection(text),
+    )
+    if prediction.intent == Intent.OPT_OUT and prediction.is_certain:
+        return replace(understanding, command=Intent.OPT_OUT, greeting=Greeting.HUMAN)
+    if understanding.greeting != Greeting.HUMAN:
+        return understanding
+    if has_payment_details(text):
+        return replace(understanding, has_payment_details=True)
+
+    clauses = sort_clauses(configuration, state, text, now)
+    statement = " ".join(clauses.statements)
+    understanding = replace(
+        understanding,
+        command=clauses.command,
+        yes_no=interpreter.parse_yes_no(statement),
+        answers=_find_answers(configuration, state, clauses, utterance.at_second),
+        questions=tuple(
+            ProductQuestion(question, knowledge.find_answer(question) if knowledge else None)
+            for question in clauses.questions[:MAX_QUESTIONS_PER_TURN]
+        ),
+        asides=tuple(dict.fromkeys(clauses.asides)),
+        time=_read_time(configuration, state, clauses, now),
+        name=_read_name(configuration, state, clauses, text),
+        digits=_read_digits(state, statement),
+        need=_find_statement(cues.NEED, clauses.statements),
+        objection=_find_statement(cues.OBJECTION, clauses.statements),
+        transfer_reason=_find_transfer_reason(configuration, state, clauses, normalized),
+        is_possible_opt_out=prediction.intent == Intent.OPT_OUT
+        and not understanding.is_recording_objection,
+        is_salutation=bool(cues.SALUTATION.fullmatch(normalized)),
+        is_refusal=interpreter.is_refusal(text),
+        is_unknown=interpreter.is_dont_know(statement),
+        is_hold_request=interpreter.is_hold_request(text),
+        is_question_announced=clauses.is_question_announced,
+        is_cancellation=bool(cues.CANCELLATION.search(normalized)),
+    )
+    return replace(understanding, is_certain=_is_actionable(state, understanding))
+
+
+def _classify_greeting(
+    configuration: CallConfiguration, state: ConversationState, text: str
+) -> Greeting:
+    is_screened = state.topic == Topic.SCREENING
+    is_early = state.turn_count < GREETING_TURN_COUNT and not state.answers
+    if configuration.is_inbound or not (is_early or is_screened):
+        return Greeting.HUMAN
+    greeting = interpreter.classify_greeting(text)
+    is_held = is_screened and cues.SCREENING_HOLD.search(normalize_text(text))
+    return Greeting.SCREENING if greeting == Greeting.HUMAN and is_held else greeting
+
+
+def _find_answers(
+    configuration: CallConfiguration, state: ConversationState, clauses: Clauses, at_second: int
+) -> tuple[Answer, ...]:
+    if state.topic in (Topic.PHONE_NUMBER, Topic.PHONE_CONFIRMATION, Topic.CALLBACK_TIME):
+        return ()
+    values = extract_answers(configuration, state, clauses.statements)
+    current = get_current_question(configuration, state)
+    need = _find_statement(cues.NEED, clauses.statements + clauses.meeting_requests)
+    for question in list_open_questions(configuration, state):
+        if (
+            need
+            and is_need_question(question)
+            and (state.topic == Topic.HELP or question == current)
+        ):
+            values.setdefault(question.id, need)
+            break
+    stored = {answer.question_id: answer.value for answer in state.answers}
+    return tuple(
+        Answer(question_id, value, at_second)
+        for question_id, value in values.items()
+        if stored.get(question_id) != value
+    )
+
+
+def _read_time(
+    configuration: CallConfiguration, state: ConversationState, clauses: Clauses, now: datetime
+) -> TimeReply:
+    if not clauses.time_texts:
+        return TimeReply()
+    is_callback = clauses.command == Intent.CALLBACK_REQUEST or state.topic not in BOOKING_TOPICS
+    booking = None if is_callback else state.booking
+    return read_time_reply(
+        " ".join(clauses.time_texts), now.astimezone(configuration.zone), booking
+    )
+
+
+def _read_name(
+    configuration: CallConfiguration, state: ConversationState, clauses: Clauses, text: str
+) -> str:
+    if not configuration.is_inbound or configuration.lead_name:
+        return ""
+    if state.topic == Topic.NAME:
+        return interpreter.parse_name(" ".join(clauses.statements), is_expected=True) or ""
+    is_introduction = state.topic == Topic.HELP or "my name" in normalize_text(text)
+    return (interpreter.parse_name(text) or "") if is_introduction else ""
+
+
+def _read_digits(state: ConversationState, statement: str) -> str:
+    """Return `statement` if it continues or restates a dictated phone number."""
+    is_dictating = state.topic in (Topic.PHONE_NUMBER, Topic.PHONE_CONFIRMATION)
+    return statement if is_dictating and interpreter.parse_quantities(statement) else ""
+
+
+def _find_statement(pattern: re.Pattern[str], statements: list[str]) -> str:
+    matches = (statement for statement in statements if pattern.search(normalize_text(statement)))
+    return clean_statement(next(matches, ""))
+
+
+def _find_transfer_reason(
+    configuration: CallConfiguration, state: ConversationState, clauses: Clauses, normalized: str
+) -> str:
+    if state.meeting_at is None and cues.EXISTING_MEETING.search(normalized):
+        return "Asked about an existing meeting"
+    for clause in clauses.questions + clauses.statements:
+        if topic := find_raised_topic(configuration.transfer_rules, clause):
+            return f"Brought up {topic}"
+    return ""
+
+
+def _is_actionable(state: ConversationState, understanding: Understanding) -> bool:
+    is_yes_no_usable = understanding.yes_no is not None and state.topic != Topic.QUESTION
+    return any(
+        (
+            state.topic in (Topic.CONNECTING, Topic.SCREENING, Topic.ENDED),
+            state.topic == Topic.HELP and understanding.need,
+            is_yes_no_usable,
+            understanding.command,
+            understanding.answers,
+            understanding.questions,
+            set(understanding.asides) - {Phrase.SMALL_TALK},
+            understanding.time,
+            understanding.name,
+            understanding.digits,
+            understanding.transfer_reason,
+            understanding.is_possible_opt_out,
+            understanding.is_salutation,
+            understanding.is_refusal,
+            understanding.is_unknown,
+            understanding.is_hold_request,
+            understanding.is_question_announced,
+            understanding.is_recording_objection,
+        )
+    )
