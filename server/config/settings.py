@@ -99,6 +99,7 @@ PERIODIC_TASK_INTERVALS_SEC = {
     "leadline.notifications.tasks.deliver_due_messages": 5,
     "leadline.meetings.tasks.complete_ended_meetings": 30,
     "leadline.accounts.tasks.delete_expired_credentials": 3600,
+    "leadline.rehearsals.tasks.delete_expired_rehearsals": 3600,
     "leadline.core.tasks.delete_expired_rate_counters": 3600,
 }
 CELERY_BEAT_SCHEDULE = {
@@ -141,12 +142,14 @@ SPECTACULAR_SETTINGS = {
     "COMPONENT_SPLIT_REQUEST": True,
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
     "ENUM_NAME_OVERRIDES": {
+        "TestEventTypeEnum": "leadline.rehearsals.serializers.EVENT_TYPE_CHOICES",
         "RoleEnum": "leadline.organisations.models.Role",
         "MemberStatusEnum": "leadline.organisations.models.MemberStatus",
         "KnowledgeFileStatusEnum": "leadline.knowledge.models.KnowledgeFileStatus",
         "StageEnum": "leadline.leads.models.Stage",
         "LeadSourceEnum": "leadline.leads.models.LeadSource",
         "MeetingStatusEnum": "leadline.meetings.models.MeetingStatus",
+        "NoticeStateEnum": "leadline.meetings.serializers.NoticeState",
         "CallStatusEnum": "leadline.calls.models.CallStatus",
     },
 }
@@ -159,6 +162,7 @@ RATE_LIMITS = {
     "sign_in_code_per_address": (300, 60 * 60),
     "sign_in_guess_per_address": (600, 60 * 60),
     "organisation_per_user": (5, 24 * 60 * 60),
+    "test_message_per_member": (1000, 60 * 60),
     "invitation_per_organisation": (300, 24 * 60 * 60),
     "invitation_per_invitee": (5, 24 * 60 * 60),
     "meeting_change_per_member": (120, 60 * 60),
@@ -172,6 +176,8 @@ CALLING_WINDOW = {day: ["09:00", "20:00"] for day in ("mon", "tue", "wed", "thu"
 # Providers, by the dotted path of a class or factory that takes no argument.
 
 PUSH_SENDER = "leadline.notifications.push.WebSocketPushSender"
+# Tells the outbox whether (organisation ID, E.164 number) must not be texted.
+DO_NOT_CALL_CHECK = "leadline.leads.selectors.is_do_not_call"
 SMS_SENDER = "leadline.providers.asterisk.sms.SipSmsSender"
 SPEECH_PROVIDER = "leadline.voice.transcription.create_speech_provider"
 TELEPHONY_PROVIDER = "leadline.voice.sip.create_telephony_provider"

@@ -13,7 +13,6 @@ from leadline.meetings.models import MEETING_DURATION
 from leadline.meetings.slots import is_within_hours, list_overlapping_meetings, list_rep_groups
 from leadline.organisations.models import Member, MemberStatus
 
-BOOKING_HORIZON = timedelta(days=365)
 WORKLOAD_PERIOD = timedelta(days=1)
 
 
@@ -21,6 +20,9 @@ class SlotUnavailableError(ConflictError):
     def __init__(self, code: str, message: str, next_free_slot: datetime | None = None) -> None:
         super().__init__(code, message, nextFreeSlot=next_free_slot)
         self.next_free_slot = next_free_slot
+
+    def with_next_slot(self, free_slots: list[datetime]) -> "SlotUnavailableError":
+        return SlotUnavailableError(self.code, self.message, free_slots[0] if free_slots else None)
 
 
 def require_free_slot(*, rep: Member, lead_id: UUID, starts_at: datetime, meeting_id: UUID) -> None:

@@ -6,10 +6,11 @@ from django.db.models import Count, Q, QuerySet
 from django.db.models.functions import TruncDate
 from django.utils import timezone
 
-from leadline.core.errors import NotFoundError
+from leadline.core.errors import ForbiddenError, NotFoundError
 from leadline.core.schedules import convert_to_utc
 from leadline.meetings.models import MEETING_DURATION, Meeting, MeetingStatus
 from leadline.organisations.models import Member, MemberStatus
+from leadline.organisations.selectors import list_active_members
 
 
 def list_meetings(member: Member) -> QuerySet[Meeting]:
@@ -35,9 +36,32 @@ def can_change_meeting(member: Member, meeting: Meeting) -> bool:
     return not member.is_rep or meeting.rep_id == member.id
 
 
-def list_bookings(member: Member, start: datetime, end: datetime) -> QuerySet[Meeting]:
+def get_changeable_meeting(member: Member, meeting_id: UUID) -> Meeting:
+    meeting = get_meeting(member, meeting_id)
+    if not can_change_meeting(member, meeting):
+        raise ForbiddenError("forbidden", "Only its representative or a manager can change this.")
+    return meeting
+
+
+def get_bookable_rep(member: Member, rep_id: UUID | None) -> Member | None:
+    """Return the active member `rep_id`, or None without one. Representatives book themselves."""
+    if rep_id is None:
+        return member if member.is_rep else None
+    members = list_active_members(member.organisation_id).select_related("organisation")
+    rep = members.filter(id=rep_id).first()
+    if rep is None:
+        raise NotFoundError("member")
+    if member.is_rep and rep != member:
+        raise ForbiddenError("forbidden", "Only a manager can book a meeting for someone else.")
+    return rep
+
+
+def list_bookings(
+    member: Member, start: datetime, end: datetime | None = None
+) -> QuerySet[Meeting]:
     """Return the meetings that were booked from `start` and before `end`, in any status."""
-    return list_meetings(member).filter(created_at__gte=start, created_at__lt=end)
+    bookings = list_meetings(member).filter(created_at__gte=start)
+    return bookings.filter(created_at__lt=end) if end else bookings
 
 
 def list_upcoming_meetings(member: Member) -> QuerySet[Meeting]:
@@ -63,15 +87,19 @@ def filter_upcoming(meetings: QuerySet[Meeting]) -> QuerySet[Meeting]:
 
 
 def filter_meetings(
-    meetings: QuerySet[Meeting],
     member: Member,
     *,
     from_date: date | None = None,
     to_date: date | None = None,
+    booked_after: datetime | None = None,
     needs_rep: bool = False,
     **field_values: UUID | str,
 ) -> QuerySet[Meeting]:
     """Both dates are inclusive and in the organisation's zone."""
+    if booked_after:
+        meetings = list_bookings(member, booked_after).order_by("-created_at")
+    else:
+        meetings = list_meetings(member).order_by("starts_at")
     zone = member.organisation.zone
     if from_date:
         meetings = meetings.filter(starts_at__gte=convert_to_utc(from_date, "00:00", zone))
@@ -86,12 +114,11 @@ def count_meetings_by_day(
     member: Member, *, from_date: date, to_date: date, **field_values: UUID
 ) -> dict[date, int]:
     """Return the number of meetings that are not cancelled, for every day of the range."""
-    meetings = filter_meetings(
-        list_meetings(member), member, from_date=from_date, to_date=to_date
-    ).filter(**field_values)
+    meetings = filter_meetings(member, from_date=from_date, to_date=to_date).filter(**field_values)
     rows = (
         meetings.exclude(status=MeetingStatus.CANCELLED)
         .annotate(day=TruncDate("starts_at", tzinfo=member.organisation.zone))
+        .order_by("day")
         .values_list("day")
         .annotate(meeting_count=Count("*"))
     )

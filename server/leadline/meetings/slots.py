@@ -13,7 +13,7 @@ from django.utils import timezone
 from leadline.core.schedules import WeeklySchedule
 from leadline.leads.models import Lead
 from leadline.meetings.models import MEETING_DURATION, Meeting, MeetingStatus
-from leadline.organisations.models import Member
+from leadline.organisations.models import Member, MemberStatus
 from leadline.organisations.selectors import list_active_members, list_sales_members
 
 DEFAULT_SEARCH_PERIOD = timedelta(days=14)
@@ -31,6 +31,7 @@ def find_free_slots(
 
     `ignored_meeting_id` is the meeting being rescheduled, which does not conflict with itself.
     """
+    reps = [rep for rep in reps if rep.status == MemberStatus.ACTIVE]
     start = max(starts_from, timezone.now())
     end = start + period
     meetings = list_overlapping_meetings(start, end + MEETING_DURATION, ignored_meeting_id)

@@ -1,9 +1,9 @@
 from uuid import UUID
 
-from django.db.models import QuerySet
+from django.db.models import Q, QuerySet
 
 from leadline.accounts.models import User
-from leadline.core.errors import ApplicationError, ForbiddenError
+from leadline.core.errors import ApplicationError, ForbiddenError, NotFoundError
 from leadline.organisations.models import Member, MemberStatus, Role
 
 
@@ -37,3 +37,23 @@ def list_sales_members(organisation_id: UUID) -> QuerySet[Member]:
     members = list_active_members(organisation_id).select_related("organisation")
     representatives = members.filter(role=Role.REP)
     return representatives if representatives.exists() else members
+
+
+def list_team(
+    organisation_id: UUID, *, status: str | None = None, search: str = ""
+) -> QuerySet[Member]:
+    """Return the active and the invited members."""
+    members = Member.objects.filter(organisation_id=organisation_id)
+    members = members.exclude(status=MemberStatus.REMOVED)
+    if status:
+        members = members.filter(status=status)
+    if search:
+        members = members.filter(Q(name__icontains=search) | Q(email__icontains=search))
+    return members
+
+
+def get_team_member(organisation_id: UUID, member_id: UUID) -> Member:
+    member = list_team(organisation_id).select_related("organisation").filter(id=member_id).first()
+    if member is None:
+        raise NotFoundError("member")
+    return member

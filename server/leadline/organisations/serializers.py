@@ -1,9 +1,11 @@
+import phonenumbers
 from django.conf import settings
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from leadline.core.serializers import (
     CamelCaseSerializer,
+    LowercaseEmailField,
     SingleLineField,
     TimeZoneField,
     WeeklyHoursSerializer,
@@ -44,6 +46,15 @@ class OrganisationSerializer(NewOrganisationSerializer):
         return organisation.intake_secret if self.context["member"].role == Role.ADMIN else None
 
 
+class OrganisationChangeSerializer(NewOrganisationSerializer):
+    country = serializers.CharField(help_text="An ISO 3166 code such as US.")
+
+    def validate_country(self, country: str) -> str:
+        if country.upper() not in phonenumbers.SUPPORTED_REGIONS:
+            raise serializers.ValidationError("Choose a country code such as US.")
+        return country.upper()
+
+
 class MemberSummarySerializer(CamelCaseSerializer):
     id = serializers.UUIDField()
     name = serializers.CharField()
@@ -57,3 +68,35 @@ class MemberSerializer(MemberSummarySerializer):
     availability = WeeklyHoursSerializer()
     away = serializers.BooleanField()
     notifications_enabled = serializers.BooleanField()
+    joined_at = serializers.DateTimeField(allow_null=True)
+
+
+class TeamQuerySerializer(CamelCaseSerializer):
+    status = serializers.ChoiceField(MemberStatus.choices, required=False)
+    search = serializers.CharField(required=False, allow_blank=True, max_length=200)
+
+
+class InvitationSerializer(CamelCaseSerializer):
+    email = LowercaseEmailField()
+    role = serializers.ChoiceField(Role.choices)
+
+
+class MemberDetailsSerializer(CamelCaseSerializer):
+    name = SingleLineField(max_length=120)
+    transfer_phone = serializers.CharField(allow_blank=True, max_length=40)
+    availability = WeeklyHoursSerializer()
+    away = serializers.BooleanField(help_text="Stops transfers. Meetings can still be booked.")
+
+
+class ProfileChangeSerializer(MemberDetailsSerializer):
+    notifications_enabled = serializers.BooleanField()
+
+
+class MemberChangeSerializer(MemberDetailsSerializer):
+    role = serializers.ChoiceField(Role.choices)
+
+
+class RemovalSerializer(CamelCaseSerializer):
+    reassigned_lead_count = serializers.IntegerField()
+    moved_meeting_count = serializers.IntegerField()
+    flagged_meeting_count = serializers.IntegerField(help_text="Nobody was free to take these.")

@@ -8,6 +8,7 @@ from django.utils.module_loading import import_string
 
 from leadline.accounts.models import User
 from leadline.core.countries import get_country_of_zone
+from leadline.core.errors import ConflictError
 from leadline.core.rate_limits import enforce_rate_limit
 from leadline.core.schedules import WeeklyHours
 from leadline.core.updates import save_changes
@@ -48,6 +49,31 @@ def derive_name(email: str) -> str:
     """Return a first display name: "Maya Okafor" for maya.okafor@example.com."""
     local_part = email.partition("@")[0].partition("+")[0]
     return (re.sub(r"[._-]+", " ", local_part).strip().title() or email)[:120]
+
+
+@transaction.atomic
+def save_invitation(*, organisation: Organisation, email: str, role: str) -> Member:
+    """Create or renew an invitation. A removed member returns with a new member's settings."""
+    initial_values = {
+        "user": None,
+        "role": role,
+        "status": MemberStatus.INVITED,
+        "joined_at": None,
+        "transfer_phone": "",
+        "availability": organisation.business_hours,
+        "away": False,
+    }
+    member, _ = Member.objects.select_for_update(no_key=True).get_or_create(
+        organisation=organisation,
+        email=email,
+        defaults={**initial_values, "name": derive_name(email)},
+    )
+    if member.status == MemberStatus.ACTIVE:
+        raise ConflictError("already_member", f"{member.name} is already on the team.")
+    save_changes(
+        member, initial_values if member.status == MemberStatus.REMOVED else {"role": role}
+    )
+    return member
 
 
 @transaction.atomic
