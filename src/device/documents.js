@@ -1,0 +1,67 @@
+import { mkdir, TemporaryDirectoryPath, writeFile } from '@dr.pogodin/react-native-fs';
+import { errorCodes, pick, saveDocuments, types } from '@react-native-documents/picker';
+
+import { getFileUri, removePath } from './files';
+
+const FILE_TYPES_BY_EXTENSION = {
+  pdf: types.pdf,
+  txt: types.plainText,
+  docx: types.docx,
+  csv: types.csv,
+  xlsx: types.xlsx,
+};
+const EXPORT_DIRECTORY = `${TemporaryDirectoryPath}/export`;
+
+/** Resolves to null if the user dismisses the system dialog behind `dialogPromise`. */
+async function ignoreCancellation(dialogPromise) {
+  try {
+    return await dialogPromise;
+  } catch (error) {
+    if (error.code === errorCodes.OPERATION_CANCELED) {
+      return null;
+    }
+    throw error;
+  }
+}
+
+/** @type {import('../app/services').DocumentPicker} */
+export const documentPicker = {
+  async pickDocument({ extensions }) {
+    const documents = await ignoreCancellation(
+      pick({ type: extensions.flatMap((extension) => FILE_TYPES_BY_EXTENSION[extension]) }),
+    );
+    if (!documents) {
+      return null;
+    }
+    const [{ uri, size, type }] = documents;
+    const name = documents[0].name ?? 'document';
+    // Android's networking layer rejects a file part without a content type.
+    return { name, size, type, formPart: { uri, name, type: type ?? 'application/octet-stream' } };
+  },
+};
+
+/** @type {import('../app/services').FileExporter} */
+export const fileExporter = {
+  async saveFile({ name, type, text }) {
+    // iOS names the saved file after its source.
+    const path = `${EXPORT_DIRECTORY}/${name.replaceAll('/', '-')}`;
+    try {
+      await mkdir(EXPORT_DIRECTORY);
+      await writeFile(path, text, 'utf8');
+      const results = await ignoreCancellation(
+        saveDocuments({
+          sourceUris: [getFileUri(path)],
+          fileName: name,
+          mimeType: type,
+          copy: true,
+        }),
+      );
+      if (results?.[0].error) {
+        throw new Error(`Saving ${name} failed: ${results[0].error}`);
+      }
+      return results !== null;
+    } finally {
+      await removePath(path);
+    }
+  },
+};
