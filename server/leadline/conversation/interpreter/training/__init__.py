@@ -1,0 +1,1 @@
+"""Trains the intent model: `python -m leadline.conversation.interpreter.training`."""
