@@ -17,6 +17,11 @@ textarea {
   outline: none;
 }
 
+/* A browser scrolls hidden overflow to reveal a focused field, which would shift an opening sheet. */
+[role='dialog'] > div {
+  overflow: clip !important;
+}
+
 .desk {
   align-items: center;
   background: #e2dfee;

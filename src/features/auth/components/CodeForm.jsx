@@ -62,14 +62,17 @@ export function CodeForm({ email, onChangeEmail }) {
 
   return (
     <View style={styles.form}>
-      <View>
+      <View style={styles.heading}>
         <Typography variant="headlineMedium" role="heading">
           Check your email
         </Typography>
         <View style={styles.addressRow}>
-          <Typography color="textSecondary" style={styles.address}>
-            Code sent to <Typography variant="titleSmall">{email}</Typography>
-          </Typography>
+          <View style={styles.address}>
+            <Typography color="textSecondary">We sent a code to</Typography>
+            <Typography variant="titleSmall" numberOfLines={1} ellipsizeMode="middle">
+              {email}
+            </Typography>
+          </View>
           <Button
             variant="text"
             size="small"
@@ -99,7 +102,8 @@ export function CodeForm({ email, onChangeEmail }) {
 }
 
 const styles = StyleSheet.create({
-  form: { gap: spacing[12] },
+  form: { gap: spacing[16] },
+  heading: { gap: spacing[4] },
   addressRow: { alignItems: 'center', flexDirection: 'row', gap: spacing[8] },
   address: { flex: 1 },
 });

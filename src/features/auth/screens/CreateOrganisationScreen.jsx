@@ -95,6 +95,7 @@ export function CreateOrganisationScreen() {
             name="name"
             label="Organisation name"
             icon="domain"
+            placeholder="Your business name"
             hint="Your agent says this name on every call."
             autoCapitalize="words"
             autoComplete="organization"
