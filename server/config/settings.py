@@ -50,6 +50,7 @@ USE_I18N = False
 # HTTPS
 
 SECURE_SSL_REDIRECT = True
+SECURE_REDIRECT_EXEMPT = [r"^(health|ready)$"]
 SECURE_HSTS_SECONDS = 365 * 24 * 60 * 60
 SECURE_HSTS_INCLUDE_SUBDOMAINS = True
 SECURE_HSTS_PRELOAD = True
@@ -101,6 +102,7 @@ PERIODIC_TASK_INTERVALS_SEC = {
     "leadline.accounts.tasks.delete_expired_credentials": 3600,
     "leadline.rehearsals.tasks.delete_expired_rehearsals": 3600,
     "leadline.core.tasks.delete_expired_rate_counters": 3600,
+    "leadline.knowledge.tasks.enqueue_pending_files": 30,
 }
 CELERY_BEAT_SCHEDULE = {
     task_name: {"task": task_name, "schedule": interval_sec, "options": {"expires": interval_sec}}

@@ -99,3 +99,6 @@ PAYROLL = Business(
         }
     ),
 )
+
+# Accepts the call and answers each of SOLAR's questions, which leads to the meeting offer.
+SOLAR_ANSWERS = ("Yes", "I do", "About 180 dollars", "Ten years", "In the spring")
