@@ -1,6 +1,10 @@
 from django.urls import include, path
 
+from leadline.core.health import get_health, get_readiness
+
 urlpatterns = [
+    path("health", get_health),
+    path("ready", get_readiness),
     path("", include("leadline.accounts.urls")),
     path("", include("leadline.organisations.urls")),
     path("", include("leadline.agents.urls")),

@@ -102,8 +102,6 @@ class RefusalSerializer(CamelCaseSerializer):
 
     error = serializers.CharField()
     message = serializers.CharField()
-
-    def get_fields(self) -> dict[str, serializers.Field]:
-        # Declaring `fields` as an attribute would shadow Serializer.fields.
-        field_errors = serializers.DictField(child=serializers.CharField(), required=False)
-        return {**super().get_fields(), "fields": field_errors}
+    fields = serializers.DictField(  # type: ignore[assignment]
+        child=serializers.CharField(), required=False, help_text="A message by field path."
+    )

@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from leadline.intake import views
+
+urlpatterns = [path("intake/<uuid:org_id>", views.IntakeView.as_view())]

@@ -24,7 +24,7 @@ class KnowledgeFile(BaseModel):
         max_length=16, choices=KnowledgeFileStatus, default=KnowledgeFileStatus.UPLOADED
     )
     error = models.CharField(max_length=300, blank=True)
-    text = models.TextField(blank=True)
+    passages = models.JSONField(default=list)
     processing_started_at = models.DateTimeField(null=True)
 
 
