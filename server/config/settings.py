@@ -6,6 +6,7 @@ from typing import Any
 from urllib.parse import urlsplit
 
 import environ
+from pythonjsonlogger.core import RESERVED_ATTRS
 
 env = environ.Env()
 
@@ -36,6 +37,7 @@ INSTALLED_APPS = [
     "leadline.rehearsals",
 ]
 MIDDLEWARE = [
+    "leadline.core.request_log.RequestLogMiddleware",
     "django.middleware.security.SecurityMiddleware",
     "django.middleware.csrf.CsrfViewMiddleware",
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
@@ -97,6 +99,9 @@ CELERY_WORKER_ENABLE_REMOTE_CONTROL = False
 CELERY_BEAT_SCHEDULER = "celery.beat:Scheduler"
 
 PERIODIC_TASK_INTERVALS_SEC = {
+    "leadline.calls.tasks.schedule_calls": 5,
+    "leadline.calls.tasks.expire_calls": 30,
+    "leadline.calls.tasks.process_due_recordings": 30,
     "leadline.notifications.tasks.deliver_due_messages": 5,
     "leadline.meetings.tasks.complete_ended_meetings": 30,
     "leadline.accounts.tasks.delete_expired_credentials": 3600,
@@ -153,6 +158,9 @@ SPECTACULAR_SETTINGS = {
         "MeetingStatusEnum": "leadline.meetings.models.MeetingStatus",
         "NoticeStateEnum": "leadline.meetings.serializers.NoticeState",
         "CallStatusEnum": "leadline.calls.models.CallStatus",
+        "CallOutcomeEnum": "leadline.calls.models.OUTCOME_CHOICES",
+        "MarkerTypeEnum": "leadline.calls.models.MARKER_TYPE_CHOICES",
+        "TransferStatusEnum": "leadline.calls.models.TransferStatus",
     },
 }
 
@@ -174,6 +182,13 @@ RATE_LIMITS = {
 
 # Local hours of the person called.
 CALLING_WINDOW = {day: ["09:00", "20:00"] for day in ("mon", "tue", "wed", "thu", "fri", "sat")}
+# Per organisation: calls at once, and outbound calls in one local day.
+CALL_CONCURRENCY_LIMIT = env.int("CALL_CONCURRENCY_LIMIT", default=20)
+CALL_DAILY_LIMIT = env.int("CALL_DAILY_LIMIT", default=2000)
+# A conversation with the agent, and one with a representative after a transfer.
+CALL_DURATION_LIMIT_SEC = env.int("CALL_DURATION_LIMIT_SEC", default=15 * 60)
+TRANSFER_DURATION_LIMIT_SEC = env.int("TRANSFER_DURATION_LIMIT_SEC", default=2 * 60 * 60)
+GATEWAY_CALL_LIMIT = env.int("GATEWAY_CALL_LIMIT", default=50)
 
 # Providers, by the dotted path of a class or factory that takes no argument.
 
@@ -213,10 +228,21 @@ LOGGING: dict[str, Any] = {
         "default": {
             "()": "pythonjsonlogger.json.JsonFormatter",
             "format": "%(asctime)s %(levelname)s %(name)s %(message)s",
+            # Django attaches the request, whose query can hold the intake secret.
+            "reserved_attrs": [*RESERVED_ATTRS, "request", "color_message"],
         }
     },
     "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "default"}},
     "root": {"handlers": ["console"], "level": env.str("LOG_LEVEL", default="INFO")},
-    "loggers": {"httpx": {"level": "WARNING"}},
+    "loggers": {
+        "celery": {"level": "WARNING"},
+        "django.request": {"level": "ERROR"},
+        "httpx": {"level": "WARNING"},
+        "uvicorn": {"level": "WARNING", "propagate": True},
+        # RequestLogMiddleware replaces this log, which holds query strings.
+        "uvicorn.access": {"propagate": False},
+        # At DEBUG this log holds every frame, including tokens and transcripts.
+        "websockets": {"level": "WARNING"},
+    },
 }
 CELERY_WORKER_HIJACK_ROOT_LOGGER = False
