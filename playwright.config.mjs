@@ -30,7 +30,11 @@ export default defineConfig({
   use: {
     actionTimeout: 15_000,
     baseURL: process.env.E2E_PREVIEW_URL,
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? findChromium() },
+    launchOptions: {
+      // Phones do not hint fonts; hinting changes the width of text.
+      args: ['--font-render-hinting=none'],
+      executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
+    },
     locale: 'en-US',
     permissions: ['clipboard-read', 'clipboard-write'],
     screenshot: 'only-on-failure',

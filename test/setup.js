@@ -3,7 +3,11 @@ import { configure } from '@testing-library/react-native';
 import failOnConsole from 'jest-fail-on-console';
 import { setUpTests } from 'react-native-reanimated';
 
-jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/mock'));
+jest.mock('@gorhom/bottom-sheet', () => ({
+  ...require('@gorhom/bottom-sheet/mock'),
+  // The library's mock lacks this hook.
+  useBottomSheetScrollableCreator: () => require('react-native').ScrollView,
+}));
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );

@@ -1,25 +1,16 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { createPage, mockServer, renderScreen, replyNever } from '../../test';
-import { api, buildCursorListQuery, getListTag, TAGS } from '../api';
+import { probeApi } from '../../test/probeApi';
 import { PagedList } from './PagedList';
 import { Screen } from './Screen';
-
-const { useListRowPagesInfiniteQuery } = api.injectEndpoints({
-  endpoints: (build) => ({
-    listRowPages: buildCursorListQuery(build, {
-      url: '/rows',
-      providesTags: [getListTag(TAGS.LEAD)],
-    }),
-  }),
-});
 
 const HANA = { id: '1', name: 'Hana Sato' };
 const OWEN = { id: '2', name: 'Owen Castillo' };
 
 function ListScreen({ route }) {
   const search = route.params?.search ?? '';
-  const query = useListRowPagesInfiniteQuery({ search });
+  const query = probeApi.useListProbePagesInfiniteQuery({ search });
   return (
     <Screen title="Rows" query={query}>
       <PagedList
@@ -35,7 +26,7 @@ function ListScreen({ route }) {
 const LEAD_CHANGED = { type: 'lead.changed', leadId: '2' };
 
 test('shows placeholders while the first page loads', () => {
-  mockServer.onGet('/rows').reply(replyNever);
+  mockServer.onGet('/probes').reply(replyNever);
 
   renderScreen(ListScreen);
 
@@ -43,7 +34,7 @@ test('shows placeholders while the first page loads', () => {
 });
 
 test('shows the empty view without rows', async () => {
-  mockServer.onGet('/rows').reply(200, createPage([]));
+  mockServer.onGet('/probes').reply(200, createPage([]));
 
   renderScreen(ListScreen);
 
@@ -51,7 +42,7 @@ test('shows the empty view without rows', async () => {
 });
 
 test('shows "No matches" when a filter leaves no rows', async () => {
-  mockServer.onGet('/rows', { params: { search: 'zoe' } }).reply(200, createPage([]));
+  mockServer.onGet('/probes', { params: { search: 'zoe' } }).reply(200, createPage([]));
 
   renderScreen(ListScreen, { params: { search: 'zoe' } });
 
@@ -59,8 +50,8 @@ test('shows "No matches" when a filter leaves no rows', async () => {
 });
 
 test('loads the next page with its cursor when the end is in view', async () => {
-  mockServer.onGet('/rows', { params: { cursor: 'page-2' } }).reply(200, createPage([OWEN]));
-  mockServer.onGet('/rows', { params: {} }).reply(200, createPage([HANA], 'page-2'));
+  mockServer.onGet('/probes', { params: { cursor: 'page-2' } }).reply(200, createPage([OWEN]));
+  mockServer.onGet('/probes', { params: {} }).reply(200, createPage([HANA], 'page-2'));
 
   renderScreen(ListScreen);
 
@@ -69,8 +60,8 @@ test('loads the next page with its cursor when the end is in view', async () => 
 });
 
 test('"Try again" loads the rows after a timeout', async () => {
-  mockServer.onGet('/rows').timeoutOnce();
-  mockServer.onGet('/rows').reply(200, createPage([HANA]));
+  mockServer.onGet('/probes').timeoutOnce();
+  mockServer.onGet('/probes').reply(200, createPage([HANA]));
   renderScreen(ListScreen);
 
   fireEvent.press(await screen.findByRole('button', { name: 'Try again' }));
@@ -79,8 +70,8 @@ test('"Try again" loads the rows after a timeout', async () => {
 });
 
 test('a live event refetches the rows', async () => {
-  mockServer.onGet('/rows').replyOnce(200, createPage([HANA]));
-  mockServer.onGet('/rows').reply(200, createPage([OWEN, HANA]));
+  mockServer.onGet('/probes').replyOnce(200, createPage([HANA]));
+  mockServer.onGet('/probes').reply(200, createPage([OWEN, HANA]));
   const { emitLiveEvent } = renderScreen(ListScreen);
   await screen.findByText(HANA.name);
 
@@ -90,8 +81,8 @@ test('a live event refetches the rows', async () => {
 });
 
 test('a failed refetch keeps the rows under an alert', async () => {
-  mockServer.onGet('/rows').replyOnce(200, createPage([HANA]));
-  mockServer.onGet('/rows').reply(500);
+  mockServer.onGet('/probes').replyOnce(200, createPage([HANA]));
+  mockServer.onGet('/probes').reply(500);
   const { emitLiveEvent } = renderScreen(ListScreen);
   await screen.findByText(HANA.name);
 
@@ -102,8 +93,8 @@ test('a failed refetch keeps the rows under an alert', async () => {
 });
 
 test('an unreachable server keeps the rows under the offline banner', async () => {
-  mockServer.onGet('/rows').replyOnce(200, createPage([HANA]));
-  mockServer.onGet('/rows').networkError();
+  mockServer.onGet('/probes').replyOnce(200, createPage([HANA]));
+  mockServer.onGet('/probes').networkError();
   const { emitLiveEvent } = renderScreen(ListScreen);
   await screen.findByText(HANA.name);
 
@@ -114,7 +105,7 @@ test('an unreachable server keeps the rows under the offline banner', async () =
 });
 
 test('asks for a connection when offline with nothing cached', async () => {
-  mockServer.onGet('/rows').networkError();
+  mockServer.onGet('/probes').networkError();
 
   renderScreen(ListScreen, { isOffline: true });
 
@@ -122,7 +113,7 @@ test('asks for a connection when offline with nothing cached', async () => {
 });
 
 test('a 403 shows who has access', async () => {
-  mockServer.onGet('/rows').reply(403, { error: 'forbidden', message: 'Only administrators.' });
+  mockServer.onGet('/probes').reply(403, { error: 'forbidden', message: 'Only administrators.' });
 
   renderScreen(ListScreen);
 
@@ -130,8 +121,8 @@ test('a 403 shows who has access', async () => {
 });
 
 test('a 404 replaces the cached rows', async () => {
-  mockServer.onGet('/rows').replyOnce(200, createPage([HANA]));
-  mockServer.onGet('/rows').reply(404, { error: 'not_found', message: 'Not found.' });
+  mockServer.onGet('/probes').replyOnce(200, createPage([HANA]));
+  mockServer.onGet('/probes').reply(404, { error: 'not_found', message: 'Not found.' });
   const { emitLiveEvent } = renderScreen(ListScreen);
   await screen.findByText(HANA.name);
 

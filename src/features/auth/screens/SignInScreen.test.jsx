@@ -89,7 +89,9 @@ describe('email step', () => {
 
 describe('code step', () => {
   test('the sixth digit signs in and stores the token in the keychain', async () => {
-    mockServer.onPost('/auth/verify', { email: EMAIL, code: '123456' }).reply(200, { token: 'abc' });
+    mockServer
+      .onPost('/auth/verify', { email: EMAIL, code: '123456' })
+      .reply(200, { token: 'abc' });
     const { services } = await renderCodeStep();
 
     enterCode('123456');
