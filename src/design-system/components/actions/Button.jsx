@@ -1,3 +1,4 @@
+import { useContext } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { useForegroundColor, useTheme } from '../../theme/ThemeProvider';
@@ -5,6 +6,7 @@ import { getHitSlop, radii, spacing } from '../../tokens/geometry';
 import { Icon } from '../structure/Icon';
 import { PressableScale } from '../structure/PressableScale';
 import { Typography } from '../structure/Typography';
+import { IsInButtonRowContext } from './ButtonRow';
 
 const HEIGHTS = { large: 52, small: 44 };
 
@@ -47,7 +49,9 @@ export function Button({
   const { backgroundColor, foreground } = getAppearance({ variant, tone, disabled }, useTheme());
   const spinnerColor = useForegroundColor(foreground);
   const isLarge = size === 'large';
-  const iconSize = isLarge ? 20 : 18;
+  // Two labels with icons fit side by side on a phone only at a smaller size.
+  const isCondensed = useContext(IsInButtonRowContext) && Boolean(icon);
+  const iconSize = isLarge && !isCondensed ? 20 : 18;
 
   return (
     <PressableScale
@@ -59,6 +63,7 @@ export function Button({
       style={[
         styles.button,
         !isLarge && styles.small,
+        isCondensed && styles.condensed,
         { minHeight: HEIGHTS[size], backgroundColor },
         style,
       ]}
@@ -69,7 +74,11 @@ export function Button({
         <Typography
           variant="titleSmallBold"
           align="center"
-          style={[styles.label, !isLarge && styles.smallLabel]}
+          style={[
+            styles.label,
+            isCondensed && styles.condensedLabel,
+            !isLarge && styles.smallLabel,
+          ]}
           {...foreground}
         >
           {label}
@@ -90,9 +99,11 @@ const styles = StyleSheet.create({
     paddingVertical: spacing[8],
     borderRadius: radii.control,
   },
+  condensed: { paddingHorizontal: spacing[8] },
   small: { paddingHorizontal: 14 },
   content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
   hidden: { opacity: 0 },
   label: { flexShrink: 1 },
+  condensedLabel: { fontSize: 14 },
   smallLabel: { fontSize: 13, lineHeight: 18 },
 });

@@ -1,8 +1,10 @@
-import { Children } from 'react';
+import { Children, createContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsLargeText } from '../../theme/useIsLargeText';
 import { spacing } from '../../tokens/geometry';
+
+export const IsInButtonRowContext = createContext(false);
 
 /** Buttons side by side. They stack at large text sizes, or when their labels do not fit. */
 export function ButtonRow({ style, children }) {
@@ -11,7 +13,7 @@ export function ButtonRow({ style, children }) {
     <View style={[styles.row, style]}>
       {Children.toArray(children).map((button) => (
         <View key={button.key} style={isLargeText ? styles.stackedCell : styles.cell}>
-          {button}
+          <IsInButtonRowContext value>{button}</IsInButtonRowContext>
         </View>
       ))}
     </View>

@@ -1,18 +1,25 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { useContext } from 'react';
+import { useBottomSheetInternal } from '@gorhom/bottom-sheet';
+import { useId } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 
 import { useTheme } from '../../theme/ThemeProvider';
 import { MAX_FONT_SCALE, textVariants } from '../../tokens/typography';
-import { IsInsideSheetContext } from '../modals/SheetModal';
 
 /** A themed text input without a frame. Inside a bottom sheet, it lifts the sheet above the keyboard. */
-export function BaseTextInput({ style, ...textInputProps }) {
+export function BaseTextInput({ onFocus, style, ...textInputProps }) {
   const { colors, tones, isDark } = useTheme();
-  const Input = useContext(IsInsideSheetContext) ? BottomSheetTextInput : TextInput;
+  const inputId = useId();
+  // Undefined outside a sheet. A sheet ignores the keyboard until an input sets its `target`.
+  const sheetKeyboardState = useBottomSheetInternal(true)?.animatedKeyboardState;
+
+  function handleFocus(event) {
+    sheetKeyboardState?.set((state) => ({ ...state, target: inputId }));
+    onFocus?.(event);
+  }
 
   return (
-    <Input
+    <TextInput
+      onFocus={handleFocus}
       placeholderTextColor={colors.textTertiary}
       cursorColor={tones.violet.graphic}
       keyboardAppearance={isDark ? 'dark' : 'light'}

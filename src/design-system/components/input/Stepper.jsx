@@ -55,7 +55,7 @@ export function Stepper({
 
 const styles = StyleSheet.create({
   row: { flexWrap: 'wrap' },
-  text: { flexDirection: 'row', flexGrow: 1, flexBasis: 120 },
+  text: { flexDirection: 'row', flexGrow: 1, flexBasis: 96 },
   controls: { flexDirection: 'row', alignItems: 'center', gap: spacing[8] },
   value: { minWidth: 32 },
 });

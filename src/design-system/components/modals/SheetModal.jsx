@@ -1,5 +1,5 @@
 import { BottomSheetBackdrop, BottomSheetModal } from '@gorhom/bottom-sheet';
-import { createContext, useEffect, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,8 +7,6 @@ import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radii, spacing } from '../../tokens/geometry';
 import { timings } from '../../tokens/motion';
 import { Typography } from '../structure/Typography';
-
-export const IsInsideSheetContext = createContext(false);
 
 /**
  * A bottom sheet that is presented while it is mounted; the library animates it out on unmount.
@@ -60,7 +58,7 @@ export function SheetModal({ onClose, snapPoints, children }) {
       handleComponent={Handle}
       backgroundStyle={styles.background}
     >
-      <IsInsideSheetContext value>{children}</IsInsideSheetContext>
+      {children}
     </BottomSheetModal>
   );
 }
