@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 import Video from 'react-native-video';
 
 const PROGRESS_INTERVAL_MS = 250;
-const SEEK_TOLERANCE_MS = 0;
 
 /** @param {import('../app/services').AudioProps} props */
 export function Audio({ ref, uri, paused, rate = 1, onLoad, onProgress, onEnd, onError }) {
@@ -11,12 +10,7 @@ export function Audio({ ref, uri, paused, rate = 1, onLoad, onProgress, onEnd, o
   // A new `source` object makes the native player reload.
   const source = useMemo(() => ({ uri }), [uri]);
 
-  // The default tolerance lets iOS land just before a transcript line, on the previous one.
-  useImperativeHandle(
-    ref,
-    () => ({ seek: (seconds) => videoRef.current?.seek(seconds, SEEK_TOLERANCE_MS) }),
-    [],
-  );
+  useImperativeHandle(ref, () => ({ seek: (seconds) => videoRef.current?.seek(seconds) }), []);
 
   return (
     <Video
