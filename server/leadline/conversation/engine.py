@@ -151,7 +151,7 @@ def _handle_silence(reply: Reply) -> None:
         reply.say(Phrase.SILENCE_GOODBYE)
         reply.end_call(is_finished=False)
     else:
-        reply.say(Phrase.SILENCE)
+        reply.say(Phrase.LONG_SILENCE if state.silence_count else Phrase.SILENCE)
         if state.silence_count:
             reply.say(Phrase.KEYPAD_HELP)
         agenda.ask_again(reply)

@@ -40,12 +40,14 @@ class Phrase(Enum):
     ACKNOWLEDGE_CORRECTION = ("Okay, I've updated that.", "No problem, I've changed that.")
     ACKNOWLEDGE_REMARK = ("Thanks for letting me know.", "I see.", "I've made a note of that.")
     ACKNOWLEDGE_OBJECTION = ("I understand.", "That's a fair point.", "I hear you.")
-    AGREE = ("Great.", "Sure.", "Happy to.")
+    AGREE = ("Great.", "Good.", "Perfect.")
+    COMPLY = ("Certainly.", "Happy to.")
     NO_PROBLEM = ("No problem.", "That's fine.", "Not to worry.")
     NOT_UNDERSTOOD = ("Sorry, I didn't catch that.", "Sorry, I missed that.", "I didn't follow.")
     REPEAT = ("Of course.", "Sure, here it is again.", "Once more.")
     HOLD = ("Take your time.", "No rush.", "I'll wait.")
-    SILENCE = ("Are you still there?", "I can't hear anything on my end.")
+    SILENCE = ("Are you still there?", "Can you still hear me?")
+    LONG_SILENCE = ("I can't hear anything on my end.",)
     KEYPAD_HELP = ("You can press 1 for yes, 2 for no, 0 for a person, or 9 to stop our calls.",)
 
     # Questionnaire
@@ -83,6 +85,10 @@ class Phrase(Enum):
         "I don't know that one, so I've noted it for the team.",
         "I don't have that information, but I'll pass the question on.",
         "That's one for the team, and I've written it down.",
+    )
+    PARTLY_UNKNOWN = (
+        "I don't know about the rest, so I've noted it for the team.",
+        "The other part is one for the team.",
     )
     OFFER_PERSON = ("Would you like to speak to a person about it?", "Shall I get someone for you?")
 

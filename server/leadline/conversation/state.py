@@ -237,6 +237,12 @@ def list_open_questions(
     ]
 
 
+def get_selected_slot(state: ConversationState) -> datetime:
+    if state.booking is None or state.booking.selected_slot is None:
+        raise ValueError(f"No slot is selected in topic {state.topic}.")
+    return state.booking.selected_slot
+
+
 def has_lead(configuration: CallConfiguration, state: ConversationState) -> bool:
     return configuration.is_number_known or bool(state.phone)
 

@@ -7,7 +7,7 @@ from tests.conversation.businesses import SOLAR, SOLAR_ANSWERS
 from tests.conversation.simulation import run_call
 from tests.voice.scripted_model import HANG, ScriptedModel, create_interpretation
 
-UNCLEAR = "Mortgage finally cleared in June"
+UNCLEAR = "Mortgage finally cleared, thankfully"
 
 
 async def test_model_is_not_asked_when_interpreter_is_certain():

@@ -5,7 +5,7 @@ from datetime import datetime
 
 from leadline.conversation.actions import CancelMeeting, Marker, MarkerType, ScheduleCallback
 from leadline.conversation.flows import agenda, requests, slot_offers
-from leadline.conversation.interpreter import Intent
+from leadline.conversation.interpreter import Intent, TimeExpression
 from leadline.conversation.phrases import Phrase
 from leadline.conversation.reply import Reply
 from leadline.conversation.spoken_forms import (
@@ -13,7 +13,7 @@ from leadline.conversation.spoken_forms import (
     format_relative_time,
     get_first_name,
 )
-from leadline.conversation.state import Booking, Topic, TransferTrigger
+from leadline.conversation.state import Booking, Topic, TransferTrigger, get_selected_slot
 from leadline.conversation.understanding.types import TimeReply, Understanding
 
 MAX_SEARCH_COUNT = 6
@@ -26,11 +26,17 @@ def start_booking(reply: Reply, time: TimeReply) -> None:
         reply.say(Phrase.NO_SLOTS)
         _offer_callback(reply)
         return
-    if time.preference is None:
+    preference = time.preference
+    if preference is None:
         booking = _reject_offer(booking)
-    exclusions = (*booking.exclusions, time.exclusion) if time.exclusion else booking.exclusions
+        # "Not Monday" narrows an earlier "next week" or "afternoon".
+        earlier = booking.preference
+        if time.exclusions and earlier and (earlier.end_date or not earlier.date):
+            preference = earlier
+    # An exact time overrides what was ruled out earlier.
+    kept = () if time.preference and time.preference.time else booking.exclusions
     slot_offers.search_slots(
-        reply, replace(booking, preference=time.preference, exclusions=exclusions)
+        reply, replace(booking, preference=preference, exclusions=kept + time.exclusions)
     )
 
 
@@ -88,7 +94,7 @@ def handle_free_slots(reply: Reply, slots: tuple[datetime, ...]) -> None:
         return
     if is_transfer_fallback and not reply.has_said(Phrase.OFFER_MEETING_INSTEAD):
         reply.say(Phrase.OFFER_MEETING_INSTEAD)
-    if not is_preferred:
+    if not is_preferred and booking.preference not in booking.exclusions:
         reply.say(Phrase.PREFERENCE_UNAVAILABLE)
     if len(offered) == 1:
         _select_slot(reply, booking, offered[0])
@@ -99,8 +105,7 @@ def handle_free_slots(reply: Reply, slots: tuple[datetime, ...]) -> None:
 
 def handle_meeting_booked(reply: Reply, representative_name: str) -> None:
     state, zone = reply.state, reply.configuration.zone
-    assert state.booking is not None and state.booking.selected_slot is not None  # noqa: PT018
-    slot = state.booking.selected_slot
+    slot = get_selected_slot(state)
     time, name = format_relative_time(slot, reply.now, zone), get_first_name(representative_name)
     phrase = Phrase.MOVED if state.meeting_at else Phrase.BOOKED_WITH if name else Phrase.BOOKED
     reply.make_repeatable(reply.say(phrase, time=time, name=name))
@@ -114,11 +119,11 @@ def handle_meeting_booked(reply: Reply, representative_name: str) -> None:
 
 
 def handle_booking_refused(reply: Reply) -> None:
-    booking = reply.state.booking or Booking()
+    """Offer the slots nearest to the one that was refused."""
+    slot = get_selected_slot(reply.state).astimezone(reply.configuration.zone)
+    refused = TimeExpression(date=slot.date(), time=slot.time())
     reply.say(Phrase.SLOT_TAKEN)
-    preference = booking.preference and replace(booking.preference, time=None)
-    reply.update(booking=_reject_offer(booking))
-    start_booking(reply, TimeReply(preference=preference))
+    start_booking(reply, TimeReply(preference=refused, exclusions=(refused,)))
 
 
 def cancel_meeting(reply: Reply) -> None:

@@ -13,6 +13,7 @@ from leadline.conversation.state import Topic, TransferTrigger
 from leadline.conversation.understanding.types import Understanding
 
 DEFAULT_TIME = time(10)
+LAST_HOUR = 21
 SAME_DAY_DELAY = timedelta(hours=2)
 # A scheduled time this close to the requested one needs no explanation.
 TIME_TOLERANCE = timedelta(minutes=5)
@@ -77,9 +78,7 @@ def handle_callback_scheduled(reply: Reply, scheduled_at: datetime | None) -> No
 
 def resolve_callback_time(preference: TimeExpression, local_now: datetime) -> datetime:
     """Return the first future moment that `preference` describes."""
-    start = preference.time or max(preference.start_time or DEFAULT_TIME, time(9))
-    if preference.time is None and preference.end_time and start >= preference.end_time:
-        start = preference.start_time or start
+    start = preference.time or _choose_time_in_range(preference)
     moment = datetime.combine(preference.date or local_now.date(), start, local_now.tzinfo)
     if moment > local_now:
         return moment
@@ -91,6 +90,18 @@ def resolve_callback_time(preference: TimeExpression, local_now: datetime) -> da
     return datetime.combine(local_now.date() + timedelta(days=1), start, local_now.tzinfo)
 
 
+def _choose_time_in_range(preference: TimeExpression) -> time:
+    """Return the middle of a part of the day, or the start of an open range such as "after 5"."""
+    start, end = preference.start_time, preference.end_time
+    if start is None or end is None:
+        return DEFAULT_TIME
+    if start < DEFAULT_TIME < end:
+        return DEFAULT_TIME
+    if end.hour >= LAST_HOUR:
+        return start
+    return max(start, time(max((start.hour + end.hour) // 2, end.hour - 2)))
+
+
 def _schedule(reply: Reply, preference: TimeExpression | None) -> None:
     local_now = reply.now.astimezone(reply.configuration.zone)
     is_for_person = (
@@ -98,5 +109,5 @@ def _schedule(reply: Reply, preference: TimeExpression | None) -> None:
         or reply.state.transfer_trigger == TransferTrigger.REQUEST
     )
     at = resolve_callback_time(preference, local_now) if preference else None
-    reply.acknowledge(Phrase.ACKNOWLEDGE)
+    reply.acknowledge(Phrase.COMPLY)
     requests.request_callback(reply, ScheduleCallback(at, is_for_person))

@@ -11,6 +11,7 @@ from leadline.conversation.understanding.answers import clean_statement
 from leadline.conversation.understanding.types import Understanding
 
 MIN_REMARK_WORDS = 4
+THANKS = re.compile(r"\b(?:thanks?|cheers|good|set|nothing)\b", re.IGNORECASE)
 INVERTED_OPENING = re.compile(r"\b(?:bad time|busy|do you mind|interrupting)\b", re.IGNORECASE)
 
 
@@ -74,8 +75,10 @@ def handle_anything_else_reply(reply: Reply, understanding: Understanding) -> bo
         agenda.ask_again(reply)
     elif re.match(r"ye|i do\b|there is\b", understanding.text.lower()) and reply.use_retry():
         reply.say(Phrase.GO_AHEAD)
-    else:
+    elif understanding.yes_no or reply.state.repeat_count or THANKS.search(understanding.text):
         reply.say_goodbye()
+    else:
+        return False
     return True
 
 

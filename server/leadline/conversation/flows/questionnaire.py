@@ -56,6 +56,8 @@ def handle_question_reply(reply: Reply, understanding: Understanding) -> bool:
 def clarify_question(reply: Reply, question: Question, understanding: Understanding) -> None:
     if not reply.use_retry():
         _skip_question(reply, question)
+    elif understanding.yes_no and question.answer_type == AnswerType.YES_NO:
+        agenda.ask_again(reply)
     elif is_remark(understanding) and question.answer_type == AnswerType.YES_NO:
         reply.adaptable_sentence = reply.say(Phrase.ACKNOWLEDGE_REMARK)[0]
         reply.say(Phrase.ASK_YES_OR_NO)

@@ -12,7 +12,13 @@ from leadline.conversation.actions import (
 )
 from leadline.conversation.phrases import Phrase
 from leadline.conversation.reply import Reply
-from leadline.conversation.state import PhonePurpose, Topic, TransferTrigger, has_lead
+from leadline.conversation.state import (
+    PhonePurpose,
+    Topic,
+    TransferTrigger,
+    get_selected_slot,
+    has_lead,
+)
 
 
 def request_transfer(reply: Reply, trigger: TransferTrigger, reason: str) -> None:
@@ -30,14 +36,13 @@ def request_callback(reply: Reply, callback: ScheduleCallback) -> None:
 
 def request_booking(reply: Reply) -> None:
     """Book the slot that the customer has confirmed. A call holds at most one meeting."""
-    booking = reply.state.booking
-    assert booking is not None and booking.selected_slot is not None  # noqa: PT018
+    slot = get_selected_slot(reply.state)
     if not has_lead(reply.configuration, reply.state):
         ask_phone_number(reply, PhonePurpose.BOOKING)
     elif reply.state.meeting_at:
-        reply.send(MoveMeeting(booking.selected_slot))
+        reply.send(MoveMeeting(slot))
     else:
-        reply.send(BookMeeting(booking.selected_slot))
+        reply.send(BookMeeting(slot))
 
 
 def ask_phone_number(reply: Reply, purpose: PhonePurpose) -> None:

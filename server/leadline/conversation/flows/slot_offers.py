@@ -46,13 +46,23 @@ def choose_slots(
     ]
     fresh = [slot for slot in allowed if slot not in booking.rejected_slots]
     if preference is None:
-        return _choose_spaced_pair(fresh, zone, prefers_other_day=True), True
+        distinct = [
+            slot
+            for slot in fresh
+            if all(abs(slot - rejected) >= PREFERRED_GAP for rejected in booking.rejected_slots)
+        ]
+        return _choose_spaced_pair(distinct or fresh, zone, prefers_other_day=True), True
     # An exact time is honoured even if the customer turned it down earlier.
-    candidates = sorted(set(slots)) if preference.date and preference.time else fresh
+    candidates = allowed if preference.time else fresh
     matching = [slot for slot in candidates if preference.contains(slot.astimezone(zone))]
     if matching:
         return _choose_spaced_pair(matching, zone, prefers_other_day=False), True
     nearest = sorted(fresh, key=lambda slot: _measure_distance(slot.astimezone(zone), preference))
+    if nearest and preference.time is None:
+        # Two adjacent slots on the wrong day are no real choice.
+        nearest_day = nearest[0].astimezone(zone).date()
+        other_days = [slot for slot in nearest if slot.astimezone(zone).date() > nearest_day]
+        nearest[1:] = other_days or nearest[1:]
     return tuple(sorted(nearest[:2])), False
 
 

@@ -21,10 +21,15 @@ def request_person(reply: Reply) -> None:
 
 
 def handle_person_offer_reply(reply: Reply, understanding: Understanding) -> bool:
+    is_declined = (
+        understanding.yes_no is False or understanding.is_refusal or understanding.is_unknown
+    )
     if understanding.yes_no is True:
         reason = "Asked a question that the agent could not answer"
         requests.request_transfer(reply, TransferTrigger.REQUEST, reason)
-    elif understanding.yes_no is False or understanding.answers or understanding.is_unknown:
+    elif understanding.questions:
+        return False
+    elif is_declined or understanding.answers or reply.state.repeat_count:
         reply.acknowledge(Phrase.NO_PROBLEM)
         agenda.ask_next(reply)
     else:

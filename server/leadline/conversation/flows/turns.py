@@ -160,7 +160,7 @@ def _follow_command(reply: Reply, understanding: Understanding) -> bool:
         transfer.request_person(reply)
     elif command == Intent.CALLBACK_REQUEST:
         callback.start_callback(reply, understanding)
-    elif state.meeting_at and understanding.is_cancellation and "cancel" in understanding.text:
+    elif understanding.is_meeting_cancellation:
         booking.cancel_meeting(reply)
     elif command == Intent.NOT_INTERESTED and state.topic != Topic.ANYTHING_ELSE:
         reply.add_note(NoteKind.OBJECTION, clean_statement(understanding.text))
@@ -173,7 +173,7 @@ def _follow_command(reply: Reply, understanding: Understanding) -> bool:
     elif not is_booking and state.meeting_at and understanding.time:
         booking.start_booking(reply, understanding.time)
     elif not is_booking and command == Intent.BOOK_MEETING:
-        reply.acknowledge(Phrase.AGREE)
+        reply.acknowledge(Phrase.COMPLY)
         booking.start_booking(reply, understanding.time)
     else:
         return False
@@ -198,7 +198,8 @@ def _offer_person(reply: Reply, understanding: Understanding) -> bool:
     if all(question.answer for question in understanding.questions):
         return False
     reply.adaptable_sentence = ""
-    reply.make_repeatable(reply.say(Phrase.UNKNOWN_ANSWER))
+    is_partial = any(question.answer for question in understanding.questions)
+    reply.make_repeatable(reply.say(Phrase.PARTLY_UNKNOWN if is_partial else Phrase.UNKNOWN_ANSWER))
     if reply.has_said(Phrase.OFFER_PERSON) or reply.state.transfer_trigger:
         return False
     reply.ask(Topic.PERSON_OFFER, Phrase.OFFER_PERSON)

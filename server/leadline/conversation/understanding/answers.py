@@ -25,15 +25,24 @@ from leadline.conversation.understanding.numbers import (
 
 MAX_ANSWER_LENGTH = 300
 SEGMENT_BOUNDARY = re.compile(
-    r",\s+|\s+(?=(?:and|but|plus)\s+(?:i|we|my|our|it|the|there|they)\b)", re.IGNORECASE
+    r",\s+|\s+(?=(?:and|but|plus)\s+(?:i|we|my|our|it|the|there|they)\b)"
+    r"|(?<!\band)(?<!\bbut)\s+(?=(?:my|our) (?:\w+ ){1,3}(?:is|are)\b)",
+    re.IGNORECASE,
 )
 LEADING_FILLER = re.compile(
-    r"^(?:(?:um+|uh+|oh|well|so|and|but|okay|hmm+|actually|sorry|yeah)\b[\s,.]*)+", re.IGNORECASE
+    r"^(?:(?:um+|uh+|oh|well|so|and|but|okay|hmm+|actually|sorry|yeah|hi|hello|hey)\b[\s,.]*)+",
+    re.IGNORECASE,
 )
 NEGATION = re.compile(r"\b(?:not|no|never|without)\b")
 FIRST_PERSON = re.compile(r"^(?:\w+ ){0,3}(?:i|we)\b")
 HYPOTHETICAL = re.compile(r"\b(?:used to|wish|if|hope|hoping|want to|like to|going to|might)\b")
-EXPLICIT_CORRECTION = re.compile(r"\b(?:meant|make that|misspoke|mistake|wrong|scratch|wait)\b")
+EXPLICIT_CORRECTION = re.compile(
+    r"\b(?:meant|make that|misspoke|mistake|wrong|scratch|wait|i said|no sorry|sorry no)\b"
+)
+BEFORE_REVISION = re.compile(r"^.*\b(?:meant|make that|scratch that|but|more like)\b[\s,]*")
+# These accept a proposal, but after "Do you own your home?" they only mean "I heard you".
+ASSENT = re.compile(r"(?:(?:oh|okay|all right|fine|go on|go ahead|great|good|thanks|i see) ?)+")
+PROPOSAL = re.compile(r"^(?:would|can|could|may|shall|is (?:it|that) (?:ok|all right))", re.I)
 TIMELINE_QUESTION = re.compile(r"^when\b|\bhow soon\b|\btime ?(?:line|frame)\b", re.IGNORECASE)
 TIMELINE_ANSWER = re.compile(
     r"\b(?:start|begin|install|move|buy|switch|launch|done|looking|hoping|planning|like|want)\b.*"
@@ -44,13 +53,25 @@ NEED_QUESTION = re.compile(
     r"^(?:what|how|which|why)\b.*\b(?:help|need|looking for|brings|reason|interested in)\b",
     re.IGNORECASE,
 )
-# A question about the first of a pair is answered by a statement of the second.
-OPPOSITES = (
-    (re.compile(r"\b(?:own|owner|homeowner)\b"), re.compile(r"\b(?:rent\w*|tenants?|landlord)\b")),
-    (re.compile(r"\bnew\b"), re.compile(r"\b(?:existing|returning|been (?:\w+ ){0,2}before)\b")),
-    (re.compile(r"\binsur"), re.compile(r"\b(?:uninsured|out of pocket|self pay)\b")),
+# Wording of a question, then statements that mean yes and no without repeating its terms.
+PARAPHRASES = (
+    (
+        r"\b(?:own|owner|homeowner)\b",
+        r"\b(?:(?:i|we) (?:do )?own|(?:am|are) (?:the |a )?(?:home)?owners?|it is (?:mine|ours))\b",
+        r"\b(?:rent\w*|tenants?|(?:my|our) landlord)\b",
+    ),
+    (
+        r"\bnew (?:patient|customer|client)|\bfirst (?:time|visit)",
+        r"\bfirst (?:time|visit)\b",
+        r"\b(?:existing|returning|been (?:\w+ ){0,2}before)\b",
+    ),
+    (r"\binsur", r"\b(?:am|are) (?:insured|covered)\b", r"\b(?:uninsured|out of pocket)\b"),
+    (
+        r"\bdecision",
+        r"\b(?:i (?:decide|make the|sign off)|(?:is|be) my (?:call|decision)|up to me)\b",
+        r"\b(?:my (?:boss|manager)|the board) (?:is|does|decides|makes)\b",
+    ),
 )
-OWNERSHIP = re.compile(r"\b(?:(?:i|we) (?:do )?own|(?:am|are) (?:the |a )?(?:home)?owners?)\b")
 GENERIC_TERMS = frozenset(
     extract_terms("roughly approximately currently average typical usually many much like think")
 )
@@ -66,16 +87,19 @@ def extract_answers(
     remaining = []
     for statement in statements:
         unclaimed = []
-        for segment in SEGMENT_BOUNDARY.split(statement):
+        segments = SEGMENT_BOUNDARY.split(statement)
+        for segment in segments:
             match = _match_volunteered_answer(others, current, segment, state)
             if match:
                 values[match[0].id] = match[1]
             else:
                 unclaimed.append(segment)
-        remaining.append(", ".join(unclaimed))
+        is_whole = len(unclaimed) == len(segments)
+        remaining.append(statement if is_whole else ", ".join(unclaimed))
     text = " ".join(filter(None, remaining))
 
-    is_correcting = is_correction(" ".join(statements))
+    whole_text = " ".join(statements)
+    is_correcting = is_correction(whole_text) or normalize_text(whole_text).startswith("no sorry")
     answered_ids = {answer.question_id for answer in state.answers}
     if is_correcting and answered_ids & values.keys():
         # The "no" of "No, wait, we rent" belongs to the correction.
@@ -93,7 +117,9 @@ def read_answer(question: Question, text: str) -> str | None:
         return read_number_answer(question, text)
     if question.answer_type == AnswerType.TEXT:
         return _read_text_answer(question, text)
-    polarity = _read_opposite(question, text)
+    if ASSENT.fullmatch(normalize_text(text)) and not PROPOSAL.match(question.text):
+        return None
+    polarity = _read_paraphrase(question, text)
     if polarity is None:
         polarity = compare_with_threshold(question, text)
     if polarity is None:
@@ -149,7 +175,10 @@ def _score_relevance(question: Question, segment: str) -> int:
     score = 2 * len(_get_key_terms(question) & set(extract_terms(segment)))
     if question.answer_type == AnswerType.NUMBER and (quantity := parse_quantity(segment)):
         score += has_matching_unit(question, quantity)
-    if question.answer_type == AnswerType.YES_NO and _read_opposite(question, segment) is not None:
+    if (
+        question.answer_type == AnswerType.YES_NO
+        and _read_paraphrase(question, segment) is not None
+    ):
         score += 2
     if _is_timeline_answer(question, segment):
         score += 2
@@ -163,7 +192,7 @@ def _read_volunteered_answer(question: Question, segment: str) -> str | None:
         shared_terms = _get_key_terms(question) & set(extract_terms(segment))
         is_match = len(shared_terms) >= 2 or _is_timeline_answer(question, segment)
         return _read_text_answer(question, segment) if is_match else None
-    polarity = _read_opposite(question, segment)
+    polarity = _read_paraphrase(question, segment)
     if polarity is None:
         polarity = _read_restatement(question, segment, minimum_share=0.6)
     return _format_polarity(polarity)
@@ -174,11 +203,11 @@ def _match_correction(
 ) -> dict[str, str]:
     """Apply a correction that names no question, such as "Sorry, I meant 220"."""
     is_explicit = bool(EXPLICIT_CORRECTION.search(normalize_text(text)))
-    if state.topic in BOOKING_TOPICS and state.booking:
+    if state.booking or state.meeting_at:
         return {}
     if current and _score_relevance(current, text) >= 2:
         return {}
-    for position, answer in enumerate(reversed(state.answers)):
+    for position, answer in enumerate(reversed(state.answers[-2:])):
         question = configuration.get_question(answer.question_id)
         if question is None or (position and question.answer_type != AnswerType.NUMBER):
             continue
@@ -190,7 +219,7 @@ def _match_correction(
             is_ambiguous = read_answer(current, text) is not None
         if is_ambiguous and not is_explicit:
             continue
-        revised = re.sub(r"^.*\b(?:meant|make that|scratch that)\b[\s,]*", "", text) or text
+        revised = BEFORE_REVISION.sub("", text) or text
         if question.answer_type == AnswerType.TEXT and (revised == text or parse_quantity(text)):
             continue
         if value := read_answer(question, revised):
@@ -198,15 +227,15 @@ def _match_correction(
     return {}
 
 
-def _read_opposite(question: Question, text: str) -> bool | None:
+def _read_paraphrase(question: Question, text: str) -> bool | None:
     wording, normalized = normalize_text(question.text), normalize_text(text)
     if HYPOTHETICAL.search(normalized) or NEGATION.search(normalized.removeprefix("no ")):
         return None
-    for subject, opposite in OPPOSITES:
-        if subject.search(wording) and not opposite.search(wording):
-            if subject is OPPOSITES[0][0] and OWNERSHIP.search(normalized):
+    for subject, affirmation, denial in PARAPHRASES:
+        if re.search(subject, wording) and not re.search(denial, wording):
+            if re.search(affirmation, normalized):
                 return True
-            if opposite.search(normalized):
+            if re.search(denial, normalized):
                 return False
     return None
 

@@ -29,7 +29,8 @@ EXPLICIT_WORDS = {
 OPEN_TOPICS = frozenset({Topic.OPENING, Topic.HELP, Topic.ANYTHING_ELSE, Topic.CALLBACK_TIME})
 TIME_TOPICS = BOOKING_TOPICS | {Topic.CALLBACK_TIME, Topic.CALLBACK_OFFER}
 QUESTION_WORD = re.compile(r"\b(?:what|how|when|where|which|who|why|do you|can|is it|are)\b")
-LEADING_REPLY = re.compile(r"(yes|yeah|yep|sure|no|nope|okay)\b[,.]? (?=\w+ \w)", re.IGNORECASE)
+TIME_CLAUSE = re.compile(r"when(?:ever)? (?:i|we|you|it|the|my|our)\b")
+LEADING_REPLY = re.compile(r"(yes|yeah|yep|sure|no|nope|okay)\b[,.]? (?=\S+ \S)", re.IGNORECASE)
 
 
 @dataclass
@@ -41,6 +42,7 @@ class Clauses:
     time_texts: list[str] = field(default_factory=list)
     meeting_requests: list[str] = field(default_factory=list)
     is_question_announced: bool = False
+    is_meeting_cancellation: bool = False
 
 
 def sort_clauses(
@@ -63,6 +65,8 @@ def sort_clauses(
             clauses.is_question_announced = True
         elif cues.SALUTATION.fullmatch(normalized) or interpreter.is_recording_objection(clause):
             continue
+        elif state.meeting_at and cues.MEETING_CANCELLATION.search(normalized):
+            clauses.is_meeting_cancellation = True
         elif intent in COMMAND_INTENTS:
             commands.add(intent)
             if intent == Intent.BOOK_MEETING:
@@ -97,11 +101,22 @@ def _list_asides(
     if state.meeting_at and cues.MEETING_RECALL.search(normalized):
         return [Phrase.RECALL_MEETING]
     asides = [phrase for phrase, pattern in cues.ASIDE_PATTERNS if pattern.search(normalized)]
+    if configuration.is_inbound and _is_checking_business(configuration, state, normalized):
+        return [Phrase.IDENTIFY]
     if configuration.is_inbound:
         asides = [Phrase.IDENTIFY if aside == Phrase.EXPLAIN_CALL else aside for aside in asides]
     if not asides and intent == Intent.ASK_IF_BOT:
         return [Phrase.ADMIT_AI]
     return asides
+
+
+def _is_checking_business(
+    configuration: CallConfiguration, state: ConversationState, normalized: str
+) -> bool:
+    """Return whether the caller asks "Is this the dentist?" or "Is that Maple Street?"."""
+    match = re.search(r"\b(?:is (?:this|that)|have i reached) (\w+)", normalized)
+    names = {"the", *normalize_text(configuration.business_name).split()[:1]}
+    return match is not None and match[1] in names and state.turn_count < 2
 
 
 def _classify_in_context(
@@ -110,8 +125,14 @@ def _classify_in_context(
     """Return the intent of `text`, or OTHER where it is uncertain or better read as a reply."""
     prediction = interpreter.classify_intent(text)
     intent, normalized = prediction.intent, normalize_text(text)
-    if not prediction.is_certain or (intent == Intent.WRONG_NUMBER and configuration.is_inbound):
+    if state.topic == Topic.OPENING and cues.POLITE_REJECTION.fullmatch(normalized):
+        return Intent.NOT_INTERESTED
+    if state.topic == Topic.OPENING and cues.LEAD_ABSENT.search(normalized):
+        return intent if intent == Intent.WRONG_NUMBER else Intent.CALLBACK_REQUEST
+    if not prediction.is_certain:
         return Intent.OTHER
+    if intent == Intent.WRONG_NUMBER and configuration.is_inbound:
+        return Intent.GOODBYE if state.topic == Topic.HELP else Intent.OTHER
     if intent == Intent.WRONG_NUMBER and state.answers and "wrong number" not in normalized:
         return Intent.OTHER
     if intent == Intent.REQUEST_HUMAN and cues.THIRD_PARTY.search(normalized):
@@ -124,8 +145,8 @@ def _classify_in_context(
         return intent
     if intent == Intent.NOT_INTERESTED and _is_asking_about_interest(configuration, state):
         return Intent.OTHER
-    if intent == Intent.CALLBACK_REQUEST and state.booking and "call" not in normalized:
-        return Intent.OTHER
+    if intent == Intent.CALLBACK_REQUEST and state.topic in BOOKING_TOPICS:
+        return intent if re.search(r"\b(?:call|ring|driving)\b", normalized) else Intent.OTHER
     return intent if EXPLICIT_WORDS[intent].search(normalized) else Intent.OTHER
 
 
@@ -142,10 +163,12 @@ def _is_asking_about_interest(configuration: CallConfiguration, state: Conversat
 def _is_product_question(state: ConversationState, clause: str, intent: Intent) -> bool:
     """Return whether `clause` asks for information. "About 200?" is a hesitant answer."""
     normalized = normalize_text(clause)
+    if TIME_CLAUSE.match(normalized):
+        return False
     if not interpreter.is_question(clause):
         is_open = state.topic in (Topic.HELP, Topic.ANYTHING_ELSE)
         return is_open and intent == Intent.PRODUCT_QUESTION and not cues.NEED.search(normalized)
     if interpreter.is_question(normalized) or QUESTION_WORD.match(normalized):
         return not interpreter.is_refusal(clause)
     is_answer_expected = state.topic in (Topic.QUESTION, Topic.NAME, Topic.PHONE_NUMBER)
-    return intent == Intent.PRODUCT_QUESTION and not is_answer_expected
+    return not is_answer_expected and interpreter.parse_yes_no(clause) is None

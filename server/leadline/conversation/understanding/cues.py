@@ -19,7 +19,7 @@ ASIDES = (
     ),
     (
         Phrase.EXPLAIN_MEETING,
-        r"\bhow long (?:\w+ ){1,2}the meeting|\bwhat (?:is|happens (?:in|at)) the meeting"
+        r"\bhow long (?:\w+ ){1,2}the meeting|\bwhat (?:\w+ ){1,2}the meeting"
         r"|\bwho (?:\w+ ){1,3}meet(?:ing)?\b|\bwhat (?:kind of )?meeting",
     ),
     (
@@ -44,6 +44,12 @@ ASIDES = (
 ASIDE_PATTERNS = tuple((phrase, re.compile(pattern)) for phrase, pattern in ASIDES)
 
 SALUTATION = re.compile(r"(?:(?:hi|hello|hey|good (?:morning|afternoon|evening))(?: there)? ?)+")
+# These two apply to the original text, to keep its spelling.
+SELF_INTRODUCTION = re.compile(
+    r"^(?:this is|my name(?: is|'s))(?: (?!(?:i|we|and|calling|about)\b)[\w-]+){1,3}[,.]?",
+    re.IGNORECASE,
+)
+MEETING_PRONOUN = re.compile(r"\bis (?:it|that) free\b", re.IGNORECASE)
 QUESTION_ANNOUNCEMENT = re.compile(
     r"\b(?:(?:have|got|ask(?: you)?|just|one more) (?:(?:a|an|another|one|some|few|couple|of"
     r"|quick|more|other) )*questions?(?: first| for you)?|ask (?:you )?something)$"
@@ -57,6 +63,7 @@ OBJECTION = re.compile(
     r"|not afford|out of (?:my|our) budget|already (?:have|got|use|signed|went)"
     r"|(?:need|have|want|like) to (?:think (?:about it|it over)"
     r"|(?:talk|speak|check|ask) (?:\w+ )?my)"
+    r"|let me think (?:about it|it over)|(?:i|we) will (?:think about it|get back to you)"
     r"|(?:worried|concerned|sceptical|skeptical|nervous)|not trust|bad (?:experience|reviews)"
     r"|(?:just|only) (?:looking|browsing)$|shopping around|other quotes|not ready)\b"
 )
@@ -65,6 +72,14 @@ NEED = re.compile(
     r"|looking (?:for|to|into|at)|(?<!not )interested in|calling (?:about|because|to)|trying to)\b"
 )
 CANCELLATION = re.compile(r"\b(?:cancel|call it off|forget (?:it|the meeting)|never mind)\b")
+MEETING_CANCELLATION = re.compile(
+    r"^(?!.*\b(?:if|how|not|later|policy)\b).*\bcancel (?:it|that|(?:the|my) (?:meeting|booking"
+    r"|appointment))\b"
+)
+POLITE_REJECTION = re.compile(r"(?:no )?(?:no|i am (?:good|all set)|we are good) thank(?:s| you)")
+LEAD_ABSENT = re.compile(
+    r"\b(?:he|she) is (?:not (?:home|in|available|around)|at work|out|busy|away|asleep|sleeping)\b"
+)
 EXISTING_MEETING = re.compile(
     r"\b(?:cancel|reschedule|move|change|confirm) (?:my|our) (?:\w+ )?"
     r"(?:meeting|appointment|booking|demo)|\b(?:when|what time) is my (?:meeting|appointment)"
@@ -83,7 +98,9 @@ EXPLICIT_CALLBACK = re.compile(
     r"\b(?:call|ring|phone|try (?:me|again)|driving|(?:bad|good) time|right now|at the moment"
     r"|in a meeting|middle of|talk (?:later|now)|get back)\b"
 )
-EXPLICIT_GOODBYE = re.compile(r"\b(?:\w*bye|(?:have|got|need) to (?:go|run)|hang(?:ing)? up)\b")
+EXPLICIT_GOODBYE = re.compile(
+    r"\b(?:\w*bye|(?:have|got|need) to (?:go|run)|hang(?:ing)? up|all (?:i|we) (?:need|want)ed)\b"
+)
 EXPLICIT_MEETING = re.compile(
     r"\b(?:book|schedule|meeting|meet|appointment|demo|consultation|set up|come (?:in|out))\b"
 )

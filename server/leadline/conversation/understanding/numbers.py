@@ -16,6 +16,7 @@ UPPER_BOUND = re.compile(r"(?<!not )(?<!no )\b(?:under|below|(?:less|fewer) than
 LOWER_BOUND = re.compile(r"(?<!not )(?<!no )\b(?:over|above|more than)\b")
 WORDED_COUNTS = (
     (re.compile(r"^(?:\w+ ){0,2}(?:none|nothing|nobody|no one)\b|\bnot have any\b"), 0),
+    (re.compile(r"\bbrand new\b"), 0),
     (re.compile(r"\b(?:just|only) (?:me|myself)$"), 1),
 )
 
@@ -79,7 +80,10 @@ def compare_with_threshold(question: Question, text: str) -> bool | None:
 
 
 def _has_conflicting_unit(question: Question, quantity: Quantity) -> bool:
-    if quantity.unit is None or has_matching_unit(question, quantity):
+    if quantity.unit is None:
+        # "2015" is a date, not an age.
+        return "how old" in question.text.lower() and 1800 < quantity.value < 2200
+    if has_matching_unit(question, quantity):
         return False
     if is_money_question(question):
         return True

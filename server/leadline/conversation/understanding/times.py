@@ -15,13 +15,19 @@ from leadline.conversation.state import Booking
 from leadline.conversation.understanding.types import TimeReply
 
 SEGMENT_BOUNDARY = re.compile(
-    r"[,;?!]\s+|(?<![ap]\.m)\.\s+|\s+(?=(?:but|so|how about|what about|except|maybe|can we)\b)",
+    r"[,;?!]\s+|(?<![ap]\.m)\.\s+|\s+(?=(?:but|so|how about|what about|except|maybe|can we)\b)"
+    r"|(?<=t work)\s+(?!for)",
     re.IGNORECASE,
 )
 UNSUITABLE = re.compile(
     r"\b(?:not(?! (?:until|till|before|after|mind|sure|know))|busy(?! (?:until|till))|away|except"
-    r"|no good|is (?:out|bad)|too (?:early|late|soon)|i (?:am at )?work|out of town|anything but)\b"
+    r"|no good|is out|(?<!not )bad|too (?:early|late|soon)|i (?:am at )?work|out of town|anything but)\b"
 )
+# The date parser ignores a time that is ruled out, so these words are removed first.
+NEGATING_WORDS = re.compile(
+    r"\b(?:\w+n['’]?t|not|cannot|no|busy|except|but|bad|out|too|work|instead of)\b", re.IGNORECASE
+)
+NAMED_DAY = re.compile(r"day\b|\btomorrow\b|\bweek\b|\d(?:st|nd|rd|th)\b")
 FLEXIBLE = re.compile(
     r"\b(?:any ?time|whenever|any day|flexible|earliest|soonest|as soon as|first available"
     r"|what (?:\w+ ){0,2}(?:do you have|have you got|(?:is|are) (?:available|free|open))"
@@ -44,12 +50,15 @@ def read_time_reply(text: str, local_now: datetime, booking: Booking | None) -> 
     segments = SEGMENT_BOUNDARY.split(text)
     unsuitable = [segment for segment in segments if UNSUITABLE.search(normalize_text(segment))]
     suitable_text = " ".join(segment for segment in segments if segment not in unsuitable)
-    exclusion = parse_time_expression(" ".join(unsuitable), local_now)
+    ruled_out = (NEGATING_WORDS.sub("", segment) for segment in unsuitable)
+    exclusions = tuple(filter(None, (parse_time_expression(part, local_now) for part in ruled_out)))
     if local_slots and OTHER_DAY.search(normalized):
-        return TimeReply(exclusion=TimeExpression(local_slots[0].date(), local_slots[-1].date()))
+        return TimeReply(exclusions=tuple(TimeExpression(slot.date()) for slot in local_slots))
 
     preference = parse_time_expression(suitable_text, local_now)
-    if preference is None and booking.offered_slots:
+    # "The second" is also a date, but after an offer it is the second slot.
+    is_ordinal = preference is None or not (preference.time or NAMED_DAY.search(normalized))
+    if is_ordinal and booking.offered_slots:
         index = parse_choice(text, len(booking.offered_slots))
         if index is not None:
             return TimeReply(slot=booking.offered_slots[index])
@@ -58,7 +67,7 @@ def read_time_reply(text: str, local_now: datetime, booking: Booking | None) -> 
     if preference is None and local_slots and (shifted := _read_shift(normalized, local_slots)):
         return TimeReply(preference=shifted)
     if preference is None:
-        return TimeReply(exclusion=exclusion, is_flexible=bool(FLEXIBLE.search(normalized)))
+        return TimeReply(exclusions=exclusions, is_flexible=bool(FLEXIBLE.search(normalized)))
 
     if local_slots and SAME_TIME.search(normalized):
         preference = replace(preference, time=local_slots[0].time())
@@ -66,11 +75,10 @@ def read_time_reply(text: str, local_now: datetime, booking: Booking | None) -> 
     is_browsing = re.search(r"\b(?:any|some)thing\b|\bwhat else\b|\blater\b", normalized)
     if len(matches) == 1 and not is_browsing:
         return TimeReply(slot=slots[local_slots.index(matches[0])])
-    if preference.date is None and len({slot.date() for slot in local_slots}) == 1:
-        is_whole_day_excluded = exclusion is not None and exclusion.date is not None
-        if not is_whole_day_excluded:
-            preference = replace(preference, date=local_slots[0].date())
-    return TimeReply(preference=preference, exclusion=exclusion)
+    is_one_day = len({slot.date() for slot in local_slots}) == 1
+    if preference.date is None and is_one_day and not any(part.date for part in exclusions):
+        preference = replace(preference, date=local_slots[0].date())
+    return TimeReply(preference=preference, exclusions=exclusions)
 
 
 def _read_bare_hour(text: str, local_now: datetime) -> TimeExpression | None:

@@ -30,17 +30,17 @@ class TimeReply:
     """What an utterance says about when to meet or call.
 
     Attributes:
-        exclusion: A time that does not suit: "I can't do Thursday".
+        exclusions: Times that do not suit: "I can't do Thursday".
         slot: The offered slot that the customer picked.
     """
 
     preference: TimeExpression | None = None
-    exclusion: TimeExpression | None = None
+    exclusions: tuple[TimeExpression, ...] = ()
     slot: datetime | None = None
     is_flexible: bool = False
 
     def __bool__(self) -> bool:
-        return bool(self.preference or self.exclusion or self.slot or self.is_flexible)
+        return bool(self.preference or self.exclusions or self.slot or self.is_flexible)
 
 
 @dataclass(frozen=True)
@@ -51,6 +51,8 @@ class Understanding:
         command: One of COMMAND_INTENTS, or None.
         asides: Replies to questions about the call itself, such as "Who is this?".
         transfer_reason: Set when the utterance meets a transfer rule.
+        is_cancellation: Withdraws from the booking in progress: "Never mind".
+        is_meeting_cancellation: Asks to cancel the meeting booked in this call.
         is_certain: False if nothing that the engine can act on was recognised.
     """
 
@@ -74,6 +76,7 @@ class Understanding:
     is_hold_request: bool = False
     is_question_announced: bool = False
     is_cancellation: bool = False
+    is_meeting_cancellation: bool = False
     is_recording_objection: bool = False
     has_payment_details: bool = False
     is_certain: bool = True

@@ -10,7 +10,7 @@ from leadline.conversation.events import Utterance
 from leadline.conversation.interpreter import Greeting, Intent, normalize_text
 from leadline.conversation.payment import has_payment_details
 from leadline.conversation.phrases import Phrase
-from leadline.conversation.retrieval import KnowledgeIndex
+from leadline.conversation.retrieval import KnowledgeAnswer, KnowledgeIndex
 from leadline.conversation.state import (
     BOOKING_TOPICS,
     ConversationState,
@@ -31,6 +31,7 @@ from leadline.conversation.understanding.types import ProductQuestion, TimeReply
 
 MAX_UTTERANCE_LENGTH = 1000
 MAX_QUESTIONS_PER_TURN = 2
+MIN_REASON_WORDS = 4
 # Voicemail is only recognised this early; later, the same words are the customer's own.
 GREETING_TURN_COUNT = 2
 
@@ -67,7 +68,7 @@ def understand_utterance(
         yes_no=interpreter.parse_yes_no(statement),
         answers=_find_answers(configuration, state, clauses, utterance.at_second),
         questions=tuple(
-            ProductQuestion(question, knowledge.find_answer(question) if knowledge else None)
+            ProductQuestion(question, _look_up(state, question, knowledge))
             for question in clauses.questions[:MAX_QUESTIONS_PER_TURN]
         ),
         asides=tuple(dict.fromkeys(clauses.asides)),
@@ -82,9 +83,10 @@ def understand_utterance(
         is_salutation=bool(cues.SALUTATION.fullmatch(normalized)),
         is_refusal=interpreter.is_refusal(text),
         is_unknown=interpreter.is_dont_know(statement),
-        is_hold_request=interpreter.is_hold_request(text),
+        is_hold_request=interpreter.is_hold_request(text) and not cues.OBJECTION.search(normalized),
         is_question_announced=clauses.is_question_announced,
-        is_cancellation=bool(cues.CANCELLATION.search(normalized)),
+        is_cancellation=bool(cues.CANCELLATION.search(normalize_text(statement))),
+        is_meeting_cancellation=clauses.is_meeting_cancellation,
     )
     return replace(understanding, is_certain=_is_actionable(state, understanding))
 
@@ -101,6 +103,15 @@ def _classify_greeting(
     return Greeting.SCREENING if greeting == Greeting.HUMAN and is_held else greeting
 
 
+def _look_up(
+    state: ConversationState, question: str, knowledge: KnowledgeIndex | None
+) -> KnowledgeAnswer | None:
+    if state.topic in BOOKING_TOPICS:
+        # Here "Is it free?" is about the meeting, and must not be answered with a product's price.
+        question = cues.MEETING_PRONOUN.sub("Is the meeting free", question)
+    return knowledge.find_answer(question) if knowledge else None
+
+
 def _find_answers(
     configuration: CallConfiguration, state: ConversationState, clauses: Clauses, at_second: int
 ) -> tuple[Answer, ...]:
@@ -108,21 +119,26 @@ def _find_answers(
         return ()
     values = extract_answers(configuration, state, clauses.statements)
     current = get_current_question(configuration, state)
-    need = _find_statement(cues.NEED, clauses.statements + clauses.meeting_requests)
-    for question in list_open_questions(configuration, state):
-        if (
-            need
-            and is_need_question(question)
-            and (state.topic == Topic.HELP or question == current)
-        ):
-            values.setdefault(question.id, need)
-            break
+    open_questions = list_open_questions(configuration, state)
+    question = next(filter(is_need_question, open_questions), None)
+    is_asked = state.topic == Topic.HELP or question == current
+    if question and is_asked and (need := _find_reason_for_call(clauses)):
+        values.setdefault(question.id, need)
     stored = {answer.question_id: answer.value for answer in state.answers}
     return tuple(
         Answer(question_id, value, at_second)
         for question_id, value in values.items()
         if stored.get(question_id) != value
     )
+
+
+def _find_reason_for_call(clauses: Clauses) -> str:
+    """Return the caller's first full statement, without a leading "This is Maria"."""
+    for statement in clauses.meeting_requests + clauses.statements:
+        reason = clean_statement(cues.SELF_INTRODUCTION.sub("", clean_statement(statement)))
+        if len(reason.split()) >= MIN_REASON_WORDS:
+            return reason
+    return ""
 
 
 def _read_time(
@@ -188,6 +204,7 @@ def _is_actionable(state: ConversationState, understanding: Understanding) -> bo
             understanding.is_possible_opt_out,
             understanding.is_salutation,
             understanding.is_refusal,
+            understanding.is_meeting_cancellation,
             understanding.is_unknown,
             understanding.is_hold_request,
             understanding.is_question_announced,

@@ -15,11 +15,7 @@ from leadline.voice.model_interpretation import (
     Interpretation,
     complete_json,
 )
-from tests.contract.language_model.generated_model import (
-    BANNED_TOKEN_IDS,
-    CONTEXT_LENGTH,
-    write_model,
-)
+from tests.contract.language_model.generated_model import CONTEXT_LENGTH, write_model
 from tests.conversation.businesses import SOLAR
 from tests.conversation.simulation import run_call
 from tests.support import wait_until
@@ -42,7 +38,6 @@ def server_url(tmp_path_factory):
         *("--model", directory / "model.gguf", "--offline", "--chat-template", "chatml"),
         *("--host", "127.0.0.1", "--port", str(port), "--api-key", API_KEY),
         *("--threads", "1", "--parallel", "1", "--ctx-size", str(CONTEXT_LENGTH)),
-        *(part for token_id in BANNED_TOKEN_IDS for part in ("--logit-bias", f"{token_id}-inf")),
     ]
     url, log_path = f"http://127.0.0.1:{port}", directory / "server.log"
 
