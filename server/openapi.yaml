@@ -1076,6 +1076,678 @@ paths:
               schema:
                 $ref: '#/components/schemas/Refusal'
           description: A service that the request needs is unavailable.
+  /calls:
+    get:
+      operationId: listCalls
+      description: List calls, newest first. A representative gets those transferred
+        to them.
+      parameters:
+      - in: header
+        name: X-Organisation-Id
+        schema:
+          type: string
+          format: uuid
+        description: Selects the membership. Optional for a user who has one.
+      - in: query
+        name: agentId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: answered
+        schema:
+          type: boolean
+          nullable: true
+        description: Completed or transferred; for a representative, accepted by them.
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: direction
+        schema:
+          enum:
+          - inbound
+          - outbound
+          type: string
+          minLength: 1
+      - in: query
+        name: includeMissed
+        schema:
+          type: boolean
+          default: false
+        description: For a representative, adds the transfers they did not take.
+      - in: query
+        name: leadId
+        schema:
+          type: string
+          format: uuid
+      - name: limit
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - in: query
+        name: live
+        schema:
+          type: boolean
+          nullable: true
+        description: Not yet ended.
+      - in: query
+        name: outcome
+        schema:
+          enum:
+          - qualified
+          - meeting_booked
+          - transferred
+          - callback
+          - not_interested
+          - opted_out
+          - wrong_number
+          - voicemail
+          - incomplete
+          type: string
+          minLength: 1
+      - in: query
+        name: range
+        schema:
+          enum:
+          - today
+          - 7d
+          - 30d
+          type: string
+          minLength: 1
+      - in: query
+        name: search
+        schema:
+          type: string
+          maxLength: 100
+      - in: query
+        name: status
+        schema:
+          enum:
+          - queued
+          - ringing
+          - in_progress
+          - transferred
+          - completed
+          - no_answer
+          - failed
+          type: string
+          minLength: 1
+      tags:
+      - calls
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedCallList'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The request is invalid.
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The credential is missing, expired or revoked.
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The member's role does not allow this.
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The record does not exist or belongs to someone else.
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: A service that the request needs is unavailable.
+    post:
+      operationId: startCall
+      description: Have the agent call a lead now. A 409 gives the reason why it may
+        not.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+        description: Repeating a request with the same key returns the first record.
+      - in: header
+        name: X-Organisation-Id
+        schema:
+          type: string
+          format: uuid
+        description: Selects the membership. Optional for a user who has one.
+      tags:
+      - calls
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewCallRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Call'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The request is invalid.
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The credential is missing, expired or revoked.
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The member's role does not allow this.
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The record does not exist or belongs to someone else.
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The request conflicts with the current state.
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The body is larger than the route's limit.
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The body's content type is not supported.
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: A service that the request needs is unavailable.
+  /calls/{call_id}:
+    get:
+      operationId: getCall
+      description: Sets `member` and enforces `allowed_roles`, which maps each HTTP
+        method to its roles.
+      parameters:
+      - in: header
+        name: X-Organisation-Id
+        schema:
+          type: string
+          format: uuid
+        description: Selects the membership. Optional for a user who has one.
+      - in: path
+        name: call_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - calls
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CallDetail'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The request is invalid.
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The credential is missing, expired or revoked.
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The member's role does not allow this.
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The record does not exist or belongs to someone else.
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: A service that the request needs is unavailable.
+  /calls/{call_id}/recording.mp3:
+    get:
+      operationId: getCallRecording
+      description: Serve a call's `audioUrl`, honouring Range.
+      parameters:
+      - in: path
+        name: call_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: token
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 500
+        required: true
+      tags:
+      - calls
+      responses:
+        '200':
+          content:
+            audio/mpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        '206':
+          content:
+            audio/mpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The request is invalid.
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The member's role does not allow this.
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The record does not exist or belongs to someone else.
+        '416':
+          description: No response body
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: A service that the request needs is unavailable.
+  /calls/totals:
+    get:
+      operationId: getCallTotals
+      description: Count today's calls, in the organisation's time zone.
+      parameters:
+      - in: header
+        name: X-Organisation-Id
+        schema:
+          type: string
+          format: uuid
+        description: Selects the membership. Optional for a user who has one.
+      tags:
+      - calls
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CallTotals'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The request is invalid.
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The credential is missing, expired or revoked.
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The member's role does not allow this.
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The record does not exist or belongs to someone else.
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: A service that the request needs is unavailable.
+  /dashboard:
+    get:
+      operationId: getDashboard
+      description: Return the whole team's figures or, for a representative, their
+        own.
+      parameters:
+      - in: header
+        name: X-Organisation-Id
+        schema:
+          type: string
+          format: uuid
+        description: Selects the membership. Optional for a user who has one.
+      - in: query
+        name: range
+        schema:
+          enum:
+          - today
+          - 7d
+          - 30d
+          type: string
+          default: 7d
+          minLength: 1
+      tags:
+      - dashboard
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Dashboard'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The request is invalid.
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The credential is missing, expired or revoked.
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The member's role does not allow this.
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The record does not exist or belongs to someone else.
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: A service that the request needs is unavailable.
+  /do-not-call:
+    get:
+      operationId: listDoNotCallEntries
+      description: Sets `member` and enforces `allowed_roles`, which maps each HTTP
+        method to its roles.
+      parameters:
+      - in: header
+        name: X-Organisation-Id
+        schema:
+          type: string
+          format: uuid
+        description: Selects the membership. Optional for a user who has one.
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: limit
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - in: query
+        name: search
+        schema:
+          type: string
+          default: ''
+          maxLength: 200
+      tags:
+      - do-not-call
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedDoNotCallEntryList'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The request is invalid.
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The credential is missing, expired or revoked.
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The member's role does not allow this.
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The record does not exist or belongs to someone else.
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: A service that the request needs is unavailable.
+    post:
+      operationId: addDoNotCallEntry
+      description: Block calls and SMS to a number. A number that is already listed
+        keeps its entry.
+      parameters:
+      - in: header
+        name: X-Organisation-Id
+        schema:
+          type: string
+          format: uuid
+        description: Selects the membership. Optional for a user who has one.
+      tags:
+      - do-not-call
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewDoNotCallEntryRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DoNotCallEntry'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The request is invalid.
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The credential is missing, expired or revoked.
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The member's role does not allow this.
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The record does not exist or belongs to someone else.
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The body is larger than the route's limit.
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The body's content type is not supported.
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: A service that the request needs is unavailable.
+  /do-not-call/{entry_id}/lift:
+    post:
+      operationId: liftDoNotCallEntry
+      description: Take a number off the list, recording its holder's new consent.
+      parameters:
+      - in: header
+        name: X-Organisation-Id
+        schema:
+          type: string
+          format: uuid
+        description: Selects the membership. Optional for a user who has one.
+      - in: path
+        name: entry_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - do-not-call
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DoNotCallLiftRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The request is invalid.
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The credential is missing, expired or revoked.
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The member's role does not allow this.
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The record does not exist or belongs to someone else.
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The body is larger than the route's limit.
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The body's content type is not supported.
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: A service that the request needs is unavailable.
   /intake/{org_id}:
     post:
       operationId: submitForm
@@ -1141,6 +1813,573 @@ paths:
               schema:
                 $ref: '#/components/schemas/Refusal'
           description: The body's content type is not supported.
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: A service that the request needs is unavailable.
+  /leads:
+    get:
+      operationId: listLeads
+      description: List leads, newest first. A representative gets only their own.
+      parameters:
+      - in: header
+        name: X-Organisation-Id
+        schema:
+          type: string
+          format: uuid
+        description: Selects the membership. Optional for a user who has one.
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: limit
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - in: query
+        name: milestone
+        schema:
+          enum:
+          - created
+          - qualified
+          - won
+          type: string
+          default: created
+          minLength: 1
+        description: What happened to the lead within `range`.
+      - in: query
+        name: ownerId
+        schema:
+          type: string
+          minLength: 1
+          pattern: ^(none|[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12})$
+        description: A member's ID, or `none` for unassigned leads.
+      - in: query
+        name: range
+        schema:
+          enum:
+          - today
+          - 7d
+          - 30d
+          type: string
+          minLength: 1
+      - in: query
+        name: search
+        schema:
+          type: string
+          default: ''
+          maxLength: 200
+      - in: query
+        name: source
+        schema:
+          enum:
+          - web_form
+          - manual
+          - inbound_call
+          - import
+          type: string
+          minLength: 1
+      - in: query
+        name: stage
+        schema:
+          enum:
+          - new
+          - contacted
+          - qualified
+          - meeting_booked
+          - won
+          - lost
+          type: string
+          minLength: 1
+      tags:
+      - leads
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedLeadList'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The request is invalid.
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The credential is missing, expired or revoked.
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The member's role does not allow this.
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The record does not exist or belongs to someone else.
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: A service that the request needs is unavailable.
+    post:
+      operationId: createLead
+      description: Add a lead. A duplicate is refused with the `leadId` that has the
+        number, if visible.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+        description: Repeating a request with the same key returns the first record.
+      - in: header
+        name: X-Organisation-Id
+        schema:
+          type: string
+          format: uuid
+        description: Selects the membership. Optional for a user who has one.
+      tags:
+      - leads
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewLeadRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LeadDetail'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The request is invalid.
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The credential is missing, expired or revoked.
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The member's role does not allow this.
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The record does not exist or belongs to someone else.
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The request conflicts with the current state.
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The body is larger than the route's limit.
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The body's content type is not supported.
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: A service that the request needs is unavailable.
+  /leads/{lead_id}:
+    get:
+      operationId: getLead
+      description: Sets `member` and enforces `allowed_roles`, which maps each HTTP
+        method to its roles.
+      parameters:
+      - in: header
+        name: X-Organisation-Id
+        schema:
+          type: string
+          format: uuid
+        description: Selects the membership. Optional for a user who has one.
+      - in: path
+        name: lead_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - leads
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LeadDetail'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The request is invalid.
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The credential is missing, expired or revoked.
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The member's role does not allow this.
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The record does not exist or belongs to someone else.
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: A service that the request needs is unavailable.
+    patch:
+      operationId: updateLead
+      description: Edit, reassign, pause or resume a lead, change its stage, or record
+        its consent.
+      parameters:
+      - in: header
+        name: X-Organisation-Id
+        schema:
+          type: string
+          format: uuid
+        description: Selects the membership. Optional for a user who has one.
+      - in: path
+        name: lead_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - leads
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedLeadChangesRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LeadDetail'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The request is invalid.
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The credential is missing, expired or revoked.
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The member's role does not allow this.
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The record does not exist or belongs to someone else.
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The request conflicts with the current state.
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The body is larger than the route's limit.
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The body's content type is not supported.
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: A service that the request needs is unavailable.
+    delete:
+      operationId: deleteLead
+      description: Delete a lead with its calls, recordings and transcripts, and cancel
+        its meetings.
+      parameters:
+      - in: header
+        name: X-Organisation-Id
+        schema:
+          type: string
+          format: uuid
+        description: Selects the membership. Optional for a user who has one.
+      - in: path
+        name: lead_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - leads
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The request is invalid.
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The credential is missing, expired or revoked.
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The member's role does not allow this.
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The record does not exist or belongs to someone else.
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: A service that the request needs is unavailable.
+  /leads/{lead_id}/follow-up:
+    post:
+      operationId: scheduleFollowUp
+      description: Plan a call at the next permitted time, with all attempts available
+        again.
+      parameters:
+      - in: header
+        name: X-Organisation-Id
+        schema:
+          type: string
+          format: uuid
+        description: Selects the membership. Optional for a user who has one.
+      - in: path
+        name: lead_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - leads
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LeadDetail'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The request is invalid.
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The credential is missing, expired or revoked.
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The member's role does not allow this.
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The record does not exist or belongs to someone else.
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The request conflicts with the current state.
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The body is larger than the route's limit.
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The body's content type is not supported.
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: A service that the request needs is unavailable.
+  /leads/counts:
+    get:
+      operationId: getLeadCounts
+      description: Sets `member` and enforces `allowed_roles`, which maps each HTTP
+        method to its roles.
+      parameters:
+      - in: header
+        name: X-Organisation-Id
+        schema:
+          type: string
+          format: uuid
+        description: Selects the membership. Optional for a user who has one.
+      - in: query
+        name: milestone
+        schema:
+          enum:
+          - created
+          - qualified
+          - won
+          type: string
+          default: created
+          minLength: 1
+        description: What happened to the lead within `range`.
+      - in: query
+        name: ownerId
+        schema:
+          type: string
+          minLength: 1
+          pattern: ^(none|[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12})$
+        description: A member's ID, or `none` for unassigned leads.
+      - in: query
+        name: range
+        schema:
+          enum:
+          - today
+          - 7d
+          - 30d
+          type: string
+          minLength: 1
+      - in: query
+        name: search
+        schema:
+          type: string
+          default: ''
+          maxLength: 200
+      - in: query
+        name: source
+        schema:
+          enum:
+          - web_form
+          - manual
+          - inbound_call
+          - import
+          type: string
+          minLength: 1
+      tags:
+      - leads
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LeadCounts'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The request is invalid.
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The credential is missing, expired or revoked.
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The member's role does not allow this.
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The record does not exist or belongs to someone else.
         '503':
           content:
             application/json:
@@ -3041,6 +4280,9 @@ components:
       - number
       - text
       type: string
+    BlankEnum:
+      enum:
+      - ''
     BookingRefusal:
       type: object
       description: '`error` is a stable code and `message` is a sentence for the user.'
@@ -3078,22 +4320,667 @@ components:
       required:
       - leadId
       - startsAt
+    Call:
+      type: object
+      description: A list row. A representative's missed transfer has `canOpen` false
+        and no content.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        leadId:
+          type: string
+          format: uuid
+          nullable: true
+        agentId:
+          type: string
+          format: uuid
+        lead:
+          allOf:
+          - $ref: '#/components/schemas/CallLead'
+          nullable: true
+        agent:
+          $ref: '#/components/schemas/CallParty'
+        rep:
+          allOf:
+          - $ref: '#/components/schemas/CallParty'
+          nullable: true
+          description: The representative whose phone is ringing, or who accepted.
+        phone:
+          type: string
+          readOnly: true
+          description: Empty when it is withheld.
+        direction:
+          allOf:
+          - $ref: '#/components/schemas/DirectionEnum'
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/CallStatusEnum'
+          readOnly: true
+        outcome:
+          nullable: true
+          readOnly: true
+          oneOf:
+          - $ref: '#/components/schemas/CallOutcomeEnum'
+          - $ref: '#/components/schemas/NullEnum'
+        failureMessage:
+          type: string
+          nullable: true
+          readOnly: true
+        isLive:
+          type: boolean
+        startedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        answeredAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        durationSec:
+          type: integer
+          readOnly: true
+        transferredTo:
+          type: string
+          format: uuid
+          nullable: true
+          readOnly: true
+          description: Set once they have accepted.
+        qualified:
+          type: boolean
+          readOnly: true
+          nullable: true
+        score:
+          type: integer
+          readOnly: true
+        transcriptStatus:
+          allOf:
+          - $ref: '#/components/schemas/TranscriptStatusEnum'
+          readOnly: true
+        latestLine:
+          type: string
+          nullable: true
+          readOnly: true
+          description: Set while the call is live.
+        nextAttemptAt:
+          type: string
+          format: date-time
+          nullable: true
+          readOnly: true
+        canOpen:
+          type: boolean
+          readOnly: true
+      required:
+      - agent
+      - agentId
+      - answeredAt
+      - canOpen
+      - direction
+      - durationSec
+      - failureMessage
+      - id
+      - isLive
+      - latestLine
+      - lead
+      - leadId
+      - nextAttemptAt
+      - outcome
+      - phone
+      - qualified
+      - rep
+      - score
+      - startedAt
+      - status
+      - transcriptStatus
+      - transferredTo
+    CallAnswer:
+      type: object
+      description: One question of the call, answered or not.
+      properties:
+        questionId:
+          type: string
+          format: uuid
+        questionText:
+          type: string
+        qualifying:
+          type: boolean
+        acceptedAnswer:
+          type: string
+        value:
+          type: string
+          nullable: true
+        isAccepted:
+          type: boolean
+          nullable: true
+        atSec:
+          type: integer
+          nullable: true
+          description: Null unless given in this call.
+      required:
+      - acceptedAnswer
+      - atSec
+      - isAccepted
+      - qualifying
+      - questionId
+      - questionText
+      - value
+    CallBlocker:
+      type: object
+      description: Declared and validated in snake_case; camelCase on the wire and
+        in the schema.
+      properties:
+        code:
+          $ref: '#/components/schemas/CodeEnum'
+        message:
+          type: string
+      required:
+      - code
+      - message
+    CallDetail:
+      type: object
+      description: Lines and markers interleave in the order of (`atSec`, `position`).
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        leadId:
+          type: string
+          format: uuid
+          nullable: true
+        agentId:
+          type: string
+          format: uuid
+        lead:
+          allOf:
+          - $ref: '#/components/schemas/CallLead'
+          nullable: true
+        agent:
+          $ref: '#/components/schemas/CallParty'
+        rep:
+          allOf:
+          - $ref: '#/components/schemas/CallParty'
+          nullable: true
+          description: The representative whose phone is ringing, or who accepted.
+        phone:
+          type: string
+          readOnly: true
+          description: Empty when it is withheld.
+        direction:
+          allOf:
+          - $ref: '#/components/schemas/DirectionEnum'
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/CallStatusEnum'
+          readOnly: true
+        outcome:
+          nullable: true
+          readOnly: true
+          oneOf:
+          - $ref: '#/components/schemas/CallOutcomeEnum'
+          - $ref: '#/components/schemas/NullEnum'
+        failureMessage:
+          type: string
+          nullable: true
+          readOnly: true
+        isLive:
+          type: boolean
+        startedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        answeredAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        durationSec:
+          type: integer
+          readOnly: true
+        transferredTo:
+          type: string
+          format: uuid
+          nullable: true
+          readOnly: true
+          description: Set once they have accepted.
+        qualified:
+          type: boolean
+          readOnly: true
+          nullable: true
+        score:
+          type: integer
+          readOnly: true
+        transcriptStatus:
+          allOf:
+          - $ref: '#/components/schemas/TranscriptStatusEnum'
+          readOnly: true
+        latestLine:
+          type: string
+          nullable: true
+          readOnly: true
+          description: Set while the call is live.
+        nextAttemptAt:
+          type: string
+          format: date-time
+          nullable: true
+          readOnly: true
+        canOpen:
+          type: boolean
+          readOnly: true
+        highlights:
+          type: array
+          items:
+            type: string
+          readOnly: true
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/TranscriptLine'
+          readOnly: true
+        markers:
+          type: array
+          items:
+            $ref: '#/components/schemas/CallMarker'
+        answers:
+          type: array
+          items:
+            $ref: '#/components/schemas/CallAnswer'
+          readOnly: true
+        transfer:
+          allOf:
+          - $ref: '#/components/schemas/Transfer'
+          nullable: true
+          readOnly: true
+          description: The latest offer.
+        recordingStatus:
+          allOf:
+          - $ref: '#/components/schemas/RecordingStatusEnum'
+          readOnly: true
+        peaks:
+          type: array
+          items:
+            type: number
+            format: double
+          readOnly: true
+        audioUrl:
+          type: string
+          nullable: true
+          readOnly: true
+          description: Signed anew in every response.
+        audioUrlExpiresAt:
+          type: string
+          format: date-time
+          nullable: true
+          readOnly: true
+      required:
+      - agent
+      - agentId
+      - answeredAt
+      - answers
+      - audioUrl
+      - audioUrlExpiresAt
+      - canOpen
+      - direction
+      - durationSec
+      - failureMessage
+      - highlights
+      - id
+      - isLive
+      - latestLine
+      - lead
+      - leadId
+      - lines
+      - markers
+      - nextAttemptAt
+      - outcome
+      - peaks
+      - phone
+      - qualified
+      - recordingStatus
+      - rep
+      - score
+      - startedAt
+      - status
+      - transcriptStatus
+      - transfer
+      - transferredTo
+    CallLead:
+      type: object
+      description: Declared and validated in snake_case; camelCase on the wire and
+        in the schema.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+        phone:
+          type: string
+          readOnly: true
+        source:
+          allOf:
+          - $ref: '#/components/schemas/LeadSourceEnum'
+          readOnly: true
+        stage:
+          allOf:
+          - $ref: '#/components/schemas/StageEnum'
+          readOnly: true
+        score:
+          type: integer
+          readOnly: true
+        canOpen:
+          type: boolean
+          readOnly: true
+      required:
+      - canOpen
+      - id
+      - name
+      - phone
+      - score
+      - source
+      - stage
+    CallMarker:
+      type: object
+      description: Declared and validated in snake_case; camelCase on the wire and
+        in the schema.
+      properties:
+        position:
+          type: integer
+          readOnly: true
+        atSec:
+          type: integer
+          readOnly: true
+        type:
+          allOf:
+          - $ref: '#/components/schemas/MarkerTypeEnum'
+          readOnly: true
+        detail:
+          type: string
+          readOnly: true
+      required:
+      - atSec
+      - detail
+      - position
+      - type
+    CallOutcomeEnum:
+      enum:
+      - qualified
+      - meeting_booked
+      - transferred
+      - callback
+      - not_interested
+      - opted_out
+      - wrong_number
+      - voicemail
+      - incomplete
+      type: string
+    CallParty:
+      type: object
+      description: Declared and validated in snake_case; camelCase on the wire and
+        in the schema.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+      required:
+      - id
+      - name
+    CallStatusEnum:
+      enum:
+      - queued
+      - ringing
+      - in_progress
+      - transferred
+      - completed
+      - no_answer
+      - failed
+      type: string
+    CallTotals:
+      type: object
+      description: Declared and validated in snake_case; camelCase on the wire and
+        in the schema.
+      properties:
+        callCount:
+          type: integer
+        answeredCount:
+          type: integer
+      required:
+      - answeredCount
+      - callCount
     ChannelEnum:
       enum:
       - email
       - sms
       - push
       type: string
+    Checklist:
+      type: object
+      description: Declared and validated in snake_case; camelCase on the wire and
+        in the schema.
+      properties:
+        agentId:
+          type: string
+          format: uuid
+          nullable: true
+        hasActiveAgent:
+          type: boolean
+        hasPhoneNumber:
+          type: boolean
+        hasFormLead:
+          type: boolean
+      required:
+      - agentId
+      - hasActiveAgent
+      - hasFormLead
+      - hasPhoneNumber
+    CodeEnum:
+      enum:
+      - test_lead
+      - superseded
+      - do_not_call
+      - no_consent
+      - call_in_progress
+      - no_agent
+      - agent_inactive
+      - no_phone_number
+      - stage_closed
+      - paused
+      - attempts_exhausted
+      - not_scheduled
+      - no_common_hours
+      - outside_calling_window
+      - outside_business_hours
+      - number_limit
+      - concurrency_limit
+      - daily_limit
+      type: string
+    Consent:
+      type: object
+      description: Declared and validated in snake_case; camelCase on the wire and
+        in the schema.
+      properties:
+        source:
+          $ref: '#/components/schemas/ConsentSourceEnum'
+        wording:
+          type: string
+      required:
+      - source
+      - wording
+    ConsentSourceEnum:
+      enum:
+      - web_form
+      - hosted_form
+      - callback_request
+      - manual
+      - import
+      type: string
+    Counters:
+      type: object
+      description: Each count equals the length of the list that it names, requested
+        with the same `range`.
+      properties:
+        newLeads:
+          type: integer
+          description: GET /leads
+        calls:
+          type: integer
+          description: GET /calls?includeMissed=true. For a representative, the transfers
+            offered.
+        answeredCalls:
+          type: integer
+          description: GET /calls?answered=true, with direction=outbound except for
+            a representative.
+        answeredRate:
+          type: integer
+          description: Percentage of finished outbound calls, or of a representative's
+            transfers.
+        qualifiedLeads:
+          type: integer
+          description: GET /leads?milestone=qualified
+        meetingsBooked:
+          type: integer
+          description: GET /meetings
+        dealsWon:
+          type: integer
+          description: GET /leads?milestone=won
+        medianTimeToFirstCallSec:
+          type: integer
+          nullable: true
+          description: Over the new web-form leads that were dialled.
+      required:
+      - answeredCalls
+      - answeredRate
+      - calls
+      - dealsWon
+      - medianTimeToFirstCallSec
+      - meetingsBooked
+      - newLeads
+      - qualifiedLeads
     CreatedByEnum:
       enum:
       - agent
       - user
       type: string
+    DailyCalls:
+      type: object
+      description: Declared and validated in snake_case; camelCase on the wire and
+        in the schema.
+      properties:
+        date:
+          type: string
+          format: date
+        total:
+          type: integer
+        answered:
+          type: integer
+      required:
+      - answered
+      - date
+      - total
+    Dashboard:
+      type: object
+      description: Declared and validated in snake_case; camelCase on the wire and
+        in the schema.
+      properties:
+        range:
+          $ref: '#/components/schemas/RangeEnum'
+        counters:
+          $ref: '#/components/schemas/Counters'
+        previousCounters:
+          allOf:
+          - $ref: '#/components/schemas/Counters'
+          description: The period before, up to the same time of day.
+        callsPerDay:
+          type: array
+          items:
+            $ref: '#/components/schemas/DailyCalls'
+          description: At least seven days.
+        funnel:
+          allOf:
+          - $ref: '#/components/schemas/StageCounts'
+          description: The range's new leads, by their current stage.
+        liveCallCount:
+          type: integer
+        latestLiveCall:
+          allOf:
+          - $ref: '#/components/schemas/LiveCallSummary'
+          nullable: true
+        nextMeetings:
+          type: array
+          items:
+            $ref: '#/components/schemas/Meeting'
+        teamActivity:
+          type: array
+          items:
+            $ref: '#/components/schemas/MemberActivity'
+          nullable: true
+          description: Null for a representative.
+        checklist:
+          allOf:
+          - $ref: '#/components/schemas/Checklist'
+          nullable: true
+          description: Null except for administrators.
+      required:
+      - callsPerDay
+      - checklist
+      - counters
+      - funnel
+      - latestLiveCall
+      - liveCallCount
+      - nextMeetings
+      - previousCounters
+      - range
+      - teamActivity
     DirectionEnum:
       enum:
       - inbound
       - outbound
       type: string
+    DoNotCallEntry:
+      type: object
+      description: Declared and validated in snake_case; camelCase on the wire and
+        in the schema.
+      properties:
+        id:
+          type: string
+          format: uuid
+        phone:
+          type: string
+        reason:
+          $ref: '#/components/schemas/ReasonEnum'
+        addedBy:
+          allOf:
+          - $ref: '#/components/schemas/MemberSummary'
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - addedBy
+      - createdAt
+      - id
+      - phone
+      - reason
+    DoNotCallLiftRequest:
+      type: object
+      description: Declared and validated in snake_case; camelCase on the wire and
+        in the schema.
+      properties:
+        consentWording:
+          type: string
+          minLength: 1
+          description: How the number's holder agreed to automated calls again.
+          maxLength: 500
+      required:
+      - consentWording
     FailureReasonEnum:
       enum:
       - rejected
@@ -3164,13 +5051,6 @@ components:
       required:
       - email
       - role
-    KindEnum:
-      enum:
-      - when_qualified
-      - topic
-      - on_request
-      - needs_model
-      type: string
     KnowledgeFile:
       type: object
       description: Declared and validated in snake_case; camelCase on the wire and
@@ -3208,6 +5088,344 @@ components:
       - processing
       - ready
       - failed
+      type: string
+    Lead:
+      type: object
+      description: A list row. It holds what Lead Detail needs to render offline.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        phone:
+          type: string
+        email:
+          type: string
+          nullable: true
+          readOnly: true
+        timezone:
+          type: string
+        source:
+          $ref: '#/components/schemas/LeadSourceEnum'
+        stage:
+          $ref: '#/components/schemas/StageEnum'
+        score:
+          type: integer
+        ownerId:
+          type: string
+          format: uuid
+          nullable: true
+        owner:
+          allOf:
+          - $ref: '#/components/schemas/MemberSummary'
+          nullable: true
+        agentId:
+          type: string
+          format: uuid
+          nullable: true
+        agent:
+          allOf:
+          - $ref: '#/components/schemas/LeadAgent'
+          nullable: true
+        attempts:
+          type: integer
+        nextCallAt:
+          type: string
+          format: date-time
+          nullable: true
+          readOnly: true
+          description: Null without an active agent.
+        followUpPaused:
+          type: boolean
+        callbackRequested:
+          type: boolean
+        hasConsent:
+          type: boolean
+          readOnly: true
+        isTest:
+          type: boolean
+        isOnCall:
+          type: boolean
+        extraFields:
+          type: object
+          additionalProperties:
+            type: string
+        lastContactAt:
+          type: string
+          format: date-time
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - agent
+      - agentId
+      - attempts
+      - callbackRequested
+      - createdAt
+      - email
+      - extraFields
+      - followUpPaused
+      - hasConsent
+      - id
+      - isOnCall
+      - isTest
+      - lastContactAt
+      - name
+      - nextCallAt
+      - owner
+      - ownerId
+      - phone
+      - score
+      - source
+      - stage
+      - timezone
+    LeadAgent:
+      type: object
+      description: Declared and validated in snake_case; camelCase on the wire and
+        in the schema.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        active:
+          type: boolean
+        maxAttempts:
+          type: integer
+      required:
+      - active
+      - id
+      - maxAttempts
+      - name
+    LeadAnswer:
+      type: object
+      description: Declared and validated in snake_case; camelCase on the wire and
+        in the schema.
+      properties:
+        questionId:
+          type: string
+          format: uuid
+        question:
+          type: string
+        qualifying:
+          type: boolean
+        value:
+          type: string
+          nullable: true
+        isAccepted:
+          type: boolean
+          nullable: true
+        acceptedAnswer:
+          type: string
+          nullable: true
+        atSec:
+          type: integer
+          nullable: true
+        callId:
+          type: string
+          format: uuid
+          nullable: true
+          readOnly: true
+          description: Null unless the member may open it.
+      required:
+      - acceptedAnswer
+      - atSec
+      - callId
+      - isAccepted
+      - qualifying
+      - question
+      - questionId
+      - value
+    LeadCounts:
+      type: object
+      description: Declared and validated in snake_case; camelCase on the wire and
+        in the schema.
+      properties:
+        total:
+          type: integer
+        stages:
+          $ref: '#/components/schemas/StageCounts'
+        limit:
+          type: integer
+          description: A count that equals this means at least as many.
+        addedToday:
+          type: integer
+          description: Exact, and regardless of the filters.
+      required:
+      - addedToday
+      - limit
+      - stages
+      - total
+    LeadDetail:
+      type: object
+      description: A list row. It holds what Lead Detail needs to render offline.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        phone:
+          type: string
+        email:
+          type: string
+          nullable: true
+          readOnly: true
+        timezone:
+          type: string
+        source:
+          $ref: '#/components/schemas/LeadSourceEnum'
+        stage:
+          $ref: '#/components/schemas/StageEnum'
+        score:
+          type: integer
+        ownerId:
+          type: string
+          format: uuid
+          nullable: true
+        owner:
+          allOf:
+          - $ref: '#/components/schemas/MemberSummary'
+          nullable: true
+        agentId:
+          type: string
+          format: uuid
+          nullable: true
+        agent:
+          allOf:
+          - $ref: '#/components/schemas/LeadAgent'
+          nullable: true
+        attempts:
+          type: integer
+        nextCallAt:
+          type: string
+          format: date-time
+          nullable: true
+          readOnly: true
+          description: Null without an active agent.
+        followUpPaused:
+          type: boolean
+        callbackRequested:
+          type: boolean
+        hasConsent:
+          type: boolean
+          readOnly: true
+        isTest:
+          type: boolean
+        isOnCall:
+          type: boolean
+        extraFields:
+          type: object
+          additionalProperties:
+            type: string
+        lastContactAt:
+          type: string
+          format: date-time
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+        pauseReason:
+          oneOf:
+          - $ref: '#/components/schemas/PauseReasonEnum'
+          - $ref: '#/components/schemas/BlankEnum'
+        followUpBlocker:
+          allOf:
+          - $ref: '#/components/schemas/CallBlocker'
+          nullable: true
+          readOnly: true
+          description: Why follow-up does not dial.
+        callBlocker:
+          allOf:
+          - $ref: '#/components/schemas/CallBlocker'
+          nullable: true
+          readOnly: true
+          description: Why "Call now" would be refused.
+        answers:
+          type: array
+          items:
+            $ref: '#/components/schemas/LeadAnswer'
+          readOnly: true
+        timeline:
+          type: array
+          items:
+            $ref: '#/components/schemas/TimelineEntry'
+          readOnly: true
+      required:
+      - agent
+      - agentId
+      - answers
+      - attempts
+      - callBlocker
+      - callbackRequested
+      - createdAt
+      - email
+      - extraFields
+      - followUpBlocker
+      - followUpPaused
+      - hasConsent
+      - id
+      - isOnCall
+      - isTest
+      - lastContactAt
+      - name
+      - nextCallAt
+      - owner
+      - ownerId
+      - pauseReason
+      - phone
+      - score
+      - source
+      - stage
+      - timeline
+      - timezone
+    LeadSourceEnum:
+      enum:
+      - web_form
+      - manual
+      - inbound_call
+      - import
+      type: string
+    LiveCallSummary:
+      type: object
+      description: Declared and validated in snake_case; camelCase on the wire and
+        in the schema.
+      properties:
+        id:
+          type: string
+          format: uuid
+        status:
+          $ref: '#/components/schemas/CallStatusEnum'
+        agentName:
+          type: string
+        leadName:
+          type: string
+          nullable: true
+        phone:
+          type: string
+        answeredAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - agentName
+      - answeredAt
+      - id
+      - leadName
+      - phone
+      - status
+    MarkerTypeEnum:
+      enum:
+      - answer_saved
+      - knowledge_cited
+      - transfer_requested
+      - meeting_booked
+      - callback_scheduled
+      - opted_out
+      - call_ended
       type: string
     Meeting:
       type: object
@@ -3452,6 +5670,24 @@ components:
       - role
       - status
       - transferPhone
+    MemberActivity:
+      type: object
+      description: Declared and validated in snake_case; camelCase on the wire and
+        in the schema.
+      properties:
+        member:
+          $ref: '#/components/schemas/MemberSummary'
+        transfers:
+          type: integer
+        meetingsBooked:
+          type: integer
+        dealsWon:
+          type: integer
+      required:
+      - dealsWon
+      - meetingsBooked
+      - member
+      - transfers
     MemberStatusEnum:
       enum:
       - invited
@@ -3495,6 +5731,56 @@ components:
       - orgId
       - organisationName
       - role
+    NewCallRequest:
+      type: object
+      description: Declared and validated in snake_case; camelCase on the wire and
+        in the schema.
+      properties:
+        leadId:
+          type: string
+          format: uuid
+      required:
+      - leadId
+    NewDoNotCallEntryRequest:
+      type: object
+      description: Declared and validated in snake_case; camelCase on the wire and
+        in the schema.
+      properties:
+        phone:
+          type: string
+          minLength: 1
+          maxLength: 64
+      required:
+      - phone
+    NewLeadRequest:
+      type: object
+      description: Declared and validated in snake_case; camelCase on the wire and
+        in the schema.
+      properties:
+        name:
+          type: string
+          default: ''
+          maxLength: 200
+        phone:
+          type: string
+          minLength: 1
+          description: Read in the organisation's country.
+          maxLength: 64
+        email:
+          nullable: true
+          oneOf:
+          - type: string
+            format: email
+            default: ''
+            maxLength: 254
+          - type: string
+            maxLength: 0
+        hasConsent:
+          type: boolean
+          default: false
+          description: The lead agreed to an automated call.
+      required:
+      - phone
     NewOrganisationRequest:
       type: object
       description: Declared and validated in snake_case; camelCase on the wire and
@@ -3588,6 +5874,34 @@ components:
           type: string
           nullable: true
           description: The `cursor` of the next page, or null on the last page.
+    PaginatedCallList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Call'
+        next:
+          type: string
+          nullable: true
+          description: The `cursor` of the next page, or null on the last page.
+    PaginatedDoNotCallEntryList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/DoNotCallEntry'
+        next:
+          type: string
+          nullable: true
+          description: The `cursor` of the next page, or null on the last page.
     PaginatedKnowledgeFileList:
       type: object
       required:
@@ -3598,6 +5912,20 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/KnowledgeFile'
+        next:
+          type: string
+          nullable: true
+          description: The `cursor` of the next page, or null on the last page.
+    PaginatedLeadList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Lead'
         next:
           type: string
           nullable: true
@@ -3666,7 +5994,7 @@ components:
         line:
           type: string
         kind:
-          $ref: '#/components/schemas/KindEnum'
+          $ref: '#/components/schemas/ParsedRuleKindEnum'
         description:
           type: string
           description: How the line was understood.
@@ -3674,6 +6002,13 @@ components:
       - description
       - kind
       - line
+    ParsedRuleKindEnum:
+      enum:
+      - when_qualified
+      - topic
+      - on_request
+      - needs_model
+      type: string
     ParsedRules:
       type: object
       description: Declared and validated in snake_case; camelCase on the wire and
@@ -3723,6 +6058,44 @@ components:
         callWindowRespect:
           type: boolean
         active:
+          type: boolean
+    PatchedLeadChangesRequest:
+      type: object
+      description: Declared and validated in snake_case; camelCase on the wire and
+        in the schema.
+      properties:
+        name:
+          type: string
+          default: ''
+          maxLength: 200
+        phone:
+          type: string
+          minLength: 1
+          description: Read in the organisation's country.
+          maxLength: 64
+        email:
+          nullable: true
+          oneOf:
+          - type: string
+            format: email
+            default: ''
+            maxLength: 254
+          - type: string
+            maxLength: 0
+        hasConsent:
+          type: boolean
+          default: false
+          description: The lead agreed to an automated call.
+        timezone:
+          type: string
+          description: Empty uses the number's time zones.
+        stage:
+          $ref: '#/components/schemas/StageEnum'
+        ownerId:
+          type: string
+          format: uuid
+          nullable: true
+        followUpPaused:
           type: boolean
     PatchedMemberChangeRequest:
       type: object
@@ -3808,6 +6181,12 @@ components:
           type: string
           minLength: 1
           maxLength: 24
+    PauseReasonEnum:
+      enum:
+      - user
+      - not_interested
+      - number_rejected
+      type: string
     PhoneNumber:
       type: object
       description: Declared and validated in snake_case; camelCase on the wire and
@@ -3903,6 +6282,27 @@ components:
           maxItems: 20
       required:
       - questions
+    RangeEnum:
+      enum:
+      - today
+      - 7d
+      - 30d
+      type: string
+    ReasonEnum:
+      enum:
+      - opted_out
+      - wrong_number
+      - manual
+      - import
+      type: string
+    RecordingStatusEnum:
+      enum:
+      - none
+      - pending
+      - ready
+      - failed
+      - discarded
+      type: string
     Refusal:
       type: object
       description: '`error` is a stable code and `message` is a sentence for the user.'
@@ -4012,6 +6412,35 @@ components:
       required:
       - date
       - slots
+    SpeakerEnum:
+      enum:
+      - agent
+      - customer
+      - rep
+      type: string
+    StageCounts:
+      type: object
+      description: A number of leads for each stage, by its fixed key.
+      properties:
+        new:
+          type: integer
+        contacted:
+          type: integer
+        qualified:
+          type: integer
+        meeting_booked:
+          type: integer
+        won:
+          type: integer
+        lost:
+          type: integer
+      required:
+      - contacted
+      - lost
+      - meeting_booked
+      - new
+      - qualified
+      - won
     StageEnum:
       enum:
       - new
@@ -4085,7 +6514,7 @@ components:
         in the schema.
       properties:
         type:
-          $ref: '#/components/schemas/TestEventTypeEnum'
+          $ref: '#/components/schemas/MarkerTypeEnum'
         questionId:
           type: string
           format: uuid
@@ -4114,16 +6543,6 @@ components:
           description: For call_ended.
       required:
       - type
-    TestEventTypeEnum:
-      enum:
-      - answer_saved
-      - knowledge_cited
-      - transfer_requested
-      - meeting_booked
-      - callback_scheduled
-      - opted_out
-      - call_ended
-      type: string
     TestMessageRequest:
       type: object
       description: Declared and validated in snake_case; camelCase on the wire and
@@ -4156,6 +6575,170 @@ components:
       - missedCount
       - questionCount
       - score
+    TimelineCall:
+      type: object
+      description: Of a call that the member may not open, only the time and outcome
+        are given.
+      properties:
+        canOpen:
+          type: boolean
+          readOnly: true
+        direction:
+          $ref: '#/components/schemas/DirectionEnum'
+        status:
+          $ref: '#/components/schemas/CallStatusEnum'
+        outcome:
+          oneOf:
+          - $ref: '#/components/schemas/CallOutcomeEnum'
+          - $ref: '#/components/schemas/BlankEnum'
+        isLive:
+          type: boolean
+        agentName:
+          type: string
+          nullable: true
+          readOnly: true
+        durationSec:
+          type: integer
+          nullable: true
+          readOnly: true
+      required:
+      - agentName
+      - canOpen
+      - direction
+      - durationSec
+      - isLive
+      - outcome
+      - status
+    TimelineEntry:
+      type: object
+      description: Declared and validated in snake_case; camelCase on the wire and
+        in the schema.
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: For a call or meeting, its ID.
+        kind:
+          $ref: '#/components/schemas/TimelineEntryKindEnum'
+        at:
+          type: string
+          format: date-time
+        actor:
+          allOf:
+          - $ref: '#/components/schemas/MemberSummary'
+          nullable: true
+        oldValues:
+          type: object
+          additionalProperties:
+            type: string
+        newValues:
+          type: object
+          additionalProperties:
+            type: string
+        consent:
+          allOf:
+          - $ref: '#/components/schemas/Consent'
+          nullable: true
+        call:
+          allOf:
+          - $ref: '#/components/schemas/TimelineCall'
+          nullable: true
+        meeting:
+          allOf:
+          - $ref: '#/components/schemas/TimelineMeeting'
+          nullable: true
+      required:
+      - actor
+      - at
+      - call
+      - consent
+      - id
+      - kind
+      - meeting
+      - newValues
+      - oldValues
+    TimelineEntryKindEnum:
+      enum:
+      - created
+      - consent_recorded
+      - resubmitted
+      - edited
+      - stage_changed
+      - owner_changed
+      - paused
+      - resumed
+      - consent_withdrawn
+      - call
+      - meeting
+      type: string
+    TimelineMeeting:
+      type: object
+      description: Declared and validated in snake_case; camelCase on the wire and
+        in the schema.
+      properties:
+        startsAt:
+          type: string
+          format: date-time
+        status:
+          $ref: '#/components/schemas/MeetingStatusEnum'
+        rep:
+          $ref: '#/components/schemas/MemberSummary'
+      required:
+      - rep
+      - startsAt
+      - status
+    TranscriptLine:
+      type: object
+      description: Declared and validated in snake_case; camelCase on the wire and
+        in the schema.
+      properties:
+        position:
+          type: integer
+          readOnly: true
+        atSec:
+          type: integer
+          readOnly: true
+        speaker:
+          allOf:
+          - $ref: '#/components/schemas/SpeakerEnum'
+          readOnly: true
+        text:
+          type: string
+          readOnly: true
+      required:
+      - atSec
+      - position
+      - speaker
+      - text
+    TranscriptStatusEnum:
+      enum:
+      - pending
+      - ready
+      - failed
+      type: string
+    Transfer:
+      type: object
+      description: Declared and validated in snake_case; camelCase on the wire and
+        in the schema.
+      properties:
+        rep:
+          $ref: '#/components/schemas/CallParty'
+        status:
+          allOf:
+          - $ref: '#/components/schemas/TransferStatusEnum'
+          readOnly: true
+        reason:
+          type: string
+          readOnly: true
+        acceptedAtSec:
+          type: integer
+          readOnly: true
+          nullable: true
+      required:
+      - acceptedAtSec
+      - reason
+      - rep
+      - status
     TransferRulesRequest:
       type: object
       description: Declared and validated in snake_case; camelCase on the wire and
@@ -4166,6 +6749,13 @@ components:
           maxLength: 2000
       required:
       - transferRules
+    TransferStatusEnum:
+      enum:
+      - ringing
+      - accepted
+      - missed
+      - cancelled
+      type: string
     UnansweredQuestion:
       type: object
       description: Declared and validated in snake_case; camelCase on the wire and

@@ -149,7 +149,7 @@ SPECTACULAR_SETTINGS = {
     "COMPONENT_SPLIT_REQUEST": True,
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
     "ENUM_NAME_OVERRIDES": {
-        "TestEventTypeEnum": "leadline.rehearsals.serializers.EVENT_TYPE_CHOICES",
+        "MarkerTypeEnum": "leadline.rehearsals.serializers.EVENT_TYPE_CHOICES",
         "RoleEnum": "leadline.organisations.models.Role",
         "MemberStatusEnum": "leadline.organisations.models.MemberStatus",
         "KnowledgeFileStatusEnum": "leadline.knowledge.models.KnowledgeFileStatus",
@@ -159,7 +159,6 @@ SPECTACULAR_SETTINGS = {
         "NoticeStateEnum": "leadline.meetings.serializers.NoticeState",
         "CallStatusEnum": "leadline.calls.models.CallStatus",
         "CallOutcomeEnum": "leadline.calls.models.OUTCOME_CHOICES",
-        "MarkerTypeEnum": "leadline.calls.models.MARKER_TYPE_CHOICES",
         "TransferStatusEnum": "leadline.calls.models.TransferStatus",
     },
 }

@@ -30,11 +30,13 @@ class PartialUtterance:
     """The words of an unfinished turn.
 
     `is_paused` is true when the customer has gone quiet, so that `text` is likely to be the whole
-    turn and a reply may be prepared. Only an Utterance commits a turn.
+    turn and a reply may be prepared. Only an Utterance commits a turn; the prepared reply is used
+    if that Utterance has the same `text` and `start_sec`.
     """
 
     text: str
     is_paused: bool = False
+    start_sec: float = 0.0
 
 
 @dataclass(frozen=True)
@@ -52,7 +54,7 @@ class KeyPress:
 
 @dataclass(frozen=True)
 class Silence:
-    """No words arrived within the silence timeout after the agent finished speaking."""
+    """No words arrived for the last `silence_timeout_sec` since either side spoke. It repeats."""
 
 
 @dataclass(frozen=True)
@@ -92,6 +94,7 @@ class CallConnection(Protocol):
         *,
         voice: str,
         expected_reply: str,
+        silence_timeout_sec: float = 7,
         interruptible: bool = True,
     ) -> PlayedSpeech:
         """Play `sentences` and return when they end, are interrupted, or the call ends.

@@ -1,0 +1,60 @@
+"""Finds the calls that a gateway should dial, and ends those whose gateway has gone."""
+
+from collections.abc import Collection
+from datetime import timedelta
+from uuid import UUID
+
+from django.db import transaction
+from django.db.models import Q
+from django.utils import timezone
+
+from leadline.calls.lifecycle import (
+    INTERRUPTED_ENDING,
+    LEASE_DURATION,
+    cancel_queued_call,
+    finish_call,
+)
+from leadline.calls.locking import lock_call
+from leadline.calls.models import Call, CallStatus
+
+# Nobody expects a "Call now" to ring later than this.
+MANUAL_QUEUE_TIMEOUT = timedelta(minutes=5)
+
+
+def poll_calls(call_ids: Collection[UUID], *, queued_limit: int) -> tuple[list[UUID], set[UUID]]:
+    """Return the next queued calls, and those of `call_ids` that nobody has ended or deleted."""
+    live_ids = Call.objects.filter(ended_at=None).values_list("id", flat=True)
+    queued_ids = live_ids.filter(status=CallStatus.QUEUED).order_by("-is_urgent", "created_at")
+    return list(queued_ids[:queued_limit]), set(live_ids.filter(id__in=call_ids))
+
+
+def renew_leases(call_ids: Collection[UUID], *, gateway_id: str) -> None:
+    """Skip a locked call, whose lease is long enough to last until the next renewal."""
+    calls = Call.objects.filter(id__in=call_ids, gateway_id=gateway_id, ended_at=None)
+    with transaction.atomic():
+        unlocked_ids = calls.select_for_update(no_key=True, skip_locked=True).values("id")
+        calls.filter(id__in=unlocked_ids).update(lease_expires_at=timezone.now() + LEASE_DURATION)
+
+
+def list_gateway_call_ids(gateway_id: str) -> set[UUID]:
+    calls = Call.objects.filter(gateway_id=gateway_id, ended_at=None)
+    return set(calls.values_list("id", flat=True))
+
+
+def expire_abandoned_calls(*, grace_period: timedelta = timedelta(0)) -> None:
+    """End the calls whose lease ran out over `grace_period` ago. They are never dialled again."""
+    now = timezone.now()
+    is_stale = Q(
+        status=CallStatus.QUEUED, is_manual=True, created_at__lt=now - MANUAL_QUEUE_TIMEOUT
+    )
+    is_abandoned = Q(lease_expires_at__lt=now - grace_period)
+    expired_calls = Call.objects.filter(is_stale | is_abandoned, ended_at=None)
+    for call_id in expired_calls.values_list("id", flat=True):
+        with transaction.atomic():
+            call = lock_call(call_id)
+            if call is None or not expired_calls.filter(id=call_id).exists():
+                continue
+            if call.status == CallStatus.QUEUED:
+                cancel_queued_call(call)
+            else:
+                finish_call(call_id, INTERRUPTED_ENDING)

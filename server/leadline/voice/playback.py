@@ -1,0 +1,65 @@
+"""Plays the agent's sentences in order, and records what the customer actually heard."""
+
+import asyncio
+
+from leadline.calls.models import Speaker
+from leadline.conversation.state import Expectation, Topic
+from leadline.providers.telephony import CallConnection
+from leadline.voice.live_transcript import LiveTranscript
+
+# A goodbye or "I'll connect you now" is followed by an action that speaking up cannot stop.
+UNINTERRUPTIBLE_TOPICS = (Topic.ENDED, Topic.PENDING)
+
+
+class Playback:
+    def __init__(self, connection: CallConnection, transcript: LiveTranscript, voice: str) -> None:
+        self._connection = connection
+        self._transcript = transcript
+        self._voice = voice
+        self._sentences: list[str] = []
+        self._expectation: Expectation | None = None
+        self._turn_index = 0
+        self._has_sentences = asyncio.Event()
+        self._is_idle = asyncio.Event()
+        self._is_idle.set()
+
+    def start_turn(self) -> None:
+        """Separate the next reply from the last, so that interrupting that one spares this one."""
+        self._turn_index += 1
+
+    def queue_sentence(self, sentence: str, expectation: Expectation) -> None:
+        self._sentences.append(sentence)
+        self._expectation = expectation
+        self._has_sentences.set()
+        self._is_idle.clear()
+
+    async def wait_until_idle(self) -> None:
+        await self._is_idle.wait()
+
+    async def play_sentences(self) -> None:
+        """Run until cancelled."""
+        while True:
+            await self._has_sentences.wait()
+            self._has_sentences.clear()
+            sentences, self._sentences = self._sentences, []
+            assert self._expectation is not None
+            await self._play_line(sentences, self._expectation)
+            if not self._sentences:
+                self._is_idle.set()
+
+    async def _play_line(self, sentences: list[str], expectation: Expectation) -> None:
+        turn_index = self._turn_index
+        self._transcript.publish_partial(Speaker.AGENT, " ".join(sentences))
+        speech = await self._connection.speak_text(
+            sentences,
+            voice=self._voice,
+            expected_reply=expectation.kind,
+            silence_timeout_sec=expectation.silence_timeout_seconds,
+            interruptible=expectation.topic not in UNINTERRUPTIBLE_TOPICS,
+        )
+        self._transcript.add_line(
+            Speaker.AGENT, speech.text, start_sec=speech.start_sec, latency_ms=speech.latency_ms
+        )
+        if speech.was_interrupted and turn_index == self._turn_index:
+            self._sentences.clear()
+            self._has_sentences.clear()
