@@ -1,5 +1,5 @@
 import { useContext } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useForegroundColor, useTheme } from '../../theme/ThemeProvider';
 import { getHitSlop, radii, spacing } from '../../tokens/geometry';
@@ -9,6 +9,8 @@ import { Typography } from '../structure/Typography';
 import { IsInButtonRowContext } from './ButtonRow';
 
 const HEIGHTS = { large: 52, small: 44 };
+/** In a narrower window, the buttons of a ButtonRow drop their icons to stay side by side. */
+const MIN_PAIRED_ICON_WINDOW_WIDTH = 390;
 
 function getAppearance({ variant, tone, disabled }, { colors, tones }) {
   if (disabled) {
@@ -51,6 +53,8 @@ export function Button({
   const isLarge = size === 'large';
   // Two labels with icons fit side by side on a phone only at a smaller size.
   const isCondensed = useContext(IsInButtonRowContext) && Boolean(icon);
+  const isNarrowWindow = useWindowDimensions().width < MIN_PAIRED_ICON_WINDOW_WIDTH;
+  const hasIcon = Boolean(icon) && !(isCondensed && isNarrowWindow);
   const iconSize = isLarge && !isCondensed ? 20 : 18;
 
   return (
@@ -70,7 +74,7 @@ export function Button({
       {...pressableProps}
     >
       <View style={[styles.content, isLoading && styles.hidden]}>
-        {icon && <Icon name={icon} size={iconSize} {...foreground} />}
+        {hasIcon && <Icon name={icon} size={iconSize} {...foreground} />}
         <Typography
           variant="titleSmallBold"
           align="center"

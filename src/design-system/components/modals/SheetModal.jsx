@@ -1,5 +1,6 @@
 import { BottomSheetBackdrop, BottomSheetModal } from '@gorhom/bottom-sheet';
-import { useEffect, useRef } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, useRef } from 'react';
 import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,12 +11,13 @@ import { Typography } from '../structure/Typography';
 
 /**
  * A bottom sheet that is presented while it is mounted; the library animates it out on unmount.
- * It calls `onClose` for a drag, a backdrop press or Android back. Without `snapPoints`, it takes
- * the height of its scrollable child.
+ * It calls `onClose` for a drag, a backdrop press, Android back or its screen losing focus.
+ * Without `snapPoints`, it takes the height of its scrollable child.
  */
 export function SheetModal({ onClose, snapPoints, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const navigation = useContext(NavigationContext);
   const modalRef = useRef(null);
   const isMountedRef = useRef(false);
 
@@ -29,6 +31,9 @@ export function SheetModal({ onClose, snapPoints, children }) {
   }, []);
 
   useAndroidBack(onClose);
+
+  // The sheet renders above the navigator, so it would cover a screen opened by a notification.
+  useEffect(() => navigation?.addListener('blur', () => onClose()), [navigation, onClose]);
 
   // `onDismiss` also fires after an unmount, when the caller may already have reopened the sheet.
   function handleDismiss() {

@@ -1,6 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 
+import { ROUTES } from '../../../navigation/routes';
+import { renderScreen } from '../../../../test/renderScreen';
 import { renderComponent } from '../../../../test/renderComponent';
 import { Button } from '../actions/Button';
 import { BottomSheet } from './BottomSheet';
@@ -25,6 +27,13 @@ describe('BottomSheet', () => {
   test('renders nothing while closed', () => {
     renderComponent(<BottomSheet isOpen={false} title="Reschedule" />);
     expect(screen.queryByText('Reschedule')).toBeNull();
+  });
+
+  test('closes when another screen covers its own', () => {
+    const onClose = jest.fn();
+    const { navigation } = renderScreen(() => <BottomSheet isOpen onClose={onClose} />);
+    act(() => navigation.navigate(ROUTES.INCOMING_TRANSFER));
+    expect(onClose).toHaveBeenCalledTimes(1);
   });
 
   test('consumes Android back and closes', () => {
