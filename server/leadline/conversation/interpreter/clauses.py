@@ -23,7 +23,8 @@ _EMBEDDING_WORD = re.compile(
 _MARKER = r"(?:and|but|so|also|well|oh|um+|uh+|hey|by the way|though|actually|first|then)"
 _LEADING_WORDS = rf"(?:(?:{_MARKER}|okay|yes|yeah|no|hi|hello|sorry|please|great|wait|now) )*"
 _QUESTION = re.compile(
-    rf"^{_LEADING_WORDS}(?:{_WH_WORD}\b(?! not$)|any\b(?!.*\b(?:is|works)\b)"
+    rf"^{_LEADING_WORDS}(?:{_WH_WORD}\b(?! (?:not$|(?:i|we|the|my|our|it|they)\b))"
+    r"|any\b(?! ?time| day|.*\b(?:is|works)\b)"
     rf"|{_AUXILIARY} (?:not )?(?:you|i|we|it|that|this|there|the|your|they|my|a)\b"
     r"|(?:is|are|does|can) (?!not\b)\w+ \w+)"
     r"|\b(?:tell me (?:about|more|how|what|if|whether)|(?:like|want|wanted|need) to (?:know|ask)"

@@ -62,7 +62,8 @@ _NO_PHRASE = re.compile(
 )
 _YES_PHRASE = re.compile(
     rf"\b(?:{_YES_WORD}|sure|^okay|^all right|^fine|^right$|^great|^perfect|^good$|^true|^please$"
-    r"|^y$|^speaking|^probably|go ahead|go for it|please do|let us do|book it|i agree|works$"
+    r"|^y$|^speaking|^probably|^i (?:guess|suppose)$|^go on|(?:ugh|fine) okay|go ahead|go for it"
+    r"|please do|let us do|book it|i agree|works$"
     r"|(?:that|it|this) (?:\w+ )?works?|works for|sounds (?:\w+ )?(?:good|great|fine|right|perfect)"
     r"|(?:is|be) (?:right|true|fine|okay|good|great|perfect|me|him|her)|this is (?:he|she)"
     r"|(?:think|guess|believe|suppose) so|love (?:to|that)|like that$|you got it|by all means"
@@ -82,7 +83,8 @@ _ORDINAL_CHOICES = [
 ]
 _NOT_A_CHOICE = re.compile(
     r"(?:\bon|day) the (?:first|second|third|\d\w\w)\b(?! one)"
-    r"|\b(?:neither|none|first thing|(?:any|some)thing (?:earlier|sooner)|(?:of|in) [a-z]+(?:ber|ary)"
+    r"|\b(?:neither|none|first thing|(?:any|some)thing (?:earlier|sooner)|(?:of"
+    r"|in) [a-z]+(?:ber|ary)"
     r"|(?:first|second|third|last) (?:week|of (?!th))|(?:twenty|thirty) \w+|not .*(?:either|both))"
 )
 

@@ -3,12 +3,15 @@
 from dataclasses import dataclass
 from enum import StrEnum
 
+from .anchors import discount_unsupported_intents
 from .lexicon import correct_spelling
 from .model import load_model
 from .normalization import normalize_text
 from .opt_out import has_opt_out_phrase, is_temporary_restriction, remove_negated_requests
 
 CERTAINTY_THRESHOLD = 0.6
+# Intents that end the call and block the number need more confidence.
+FINAL_INTENT_THRESHOLD = 0.8
 
 
 class Intent(StrEnum):
@@ -25,6 +28,9 @@ class Intent(StrEnum):
     BOOK_MEETING = "book_meeting"
     PRODUCT_QUESTION = "product_question"
     OTHER = "other"
+
+
+_FINAL_INTENTS = (Intent.OPT_OUT, Intent.WRONG_NUMBER)
 
 
 @dataclass(frozen=True)
@@ -47,9 +53,12 @@ def classify_intent(text: str) -> IntentPrediction:
     if has_opt_out_phrase(normalized):
         intent = Intent.CALLBACK_REQUEST if is_temporary else Intent.OPT_OUT
         return IntentPrediction(intent, 1.0, is_certain=True)
-    probabilities = model.predict_probabilities(normalized)
+    probabilities = discount_unsupported_intents(
+        model.predict_probabilities(normalized), normalized
+    )
     if is_temporary or remove_negated_requests(normalized) != normalized:
         del probabilities[Intent.OPT_OUT]
     label = max(probabilities, key=probabilities.__getitem__)
     confidence = probabilities[label]
-    return IntentPrediction(Intent(label), confidence, confidence >= CERTAINTY_THRESHOLD)
+    threshold = FINAL_INTENT_THRESHOLD if label in _FINAL_INTENTS else CERTAINTY_THRESHOLD
+    return IntentPrediction(Intent(label), confidence, confidence >= threshold)

@@ -1,4 +1,4 @@
-"""English word frequencies, stems and spelling correction."""
+"""English dictionary, stems and spelling correction."""
 
 from collections.abc import Sequence
 from functools import cache
@@ -22,18 +22,18 @@ def is_english_word(word: str) -> bool:
     return word in _load_dictionary()
 
 
-def get_word_frequency(word: str) -> float:
-    """Return the share of running English text that is lower-case `word`; 0 if unknown."""
-    return _load_dictionary().word_usage_frequency(word)
-
-
 def correct_spelling(word: str, vocabulary: Sequence[str]) -> str:
     """Return the nearest word of `vocabulary` if `word` is a misspelling of it, else `word`."""
     if len(word) < _MIN_CORRECTED_LENGTH or not word.isalpha() or is_english_word(word):
         return word
+    return find_similar_word(word, vocabulary) or word
+
+
+def find_similar_word(word: str, vocabulary: Sequence[str]) -> str | None:
+    """Return the word of `vocabulary` within one edit of `word`, or two if `word` is long."""
     max_distance = 2 if len(word) >= _MIN_LENGTH_FOR_TWO_EDITS else 1
     nearest = process.extractOne(word, vocabulary, scorer=OSA.distance, score_cutoff=max_distance)
-    return nearest[0] if nearest else word
+    return nearest[0] if nearest else None
 
 
 def stem_words(words: list[str]) -> list[str]:

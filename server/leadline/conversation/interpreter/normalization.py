@@ -41,14 +41,16 @@ _RECOGNISER_TAG = re.compile(r"\[[a-z ]+\]|<[a-z]+>")
 
 def fold_text(text: str) -> str:
     """Return `text` in lower case without accents or typographic punctuation."""
+    if text.isascii():
+        return text.lower()
     decomposed = unicodedata.normalize("NFKD", text).lower()
     folded = re.sub(r"[\u0300-\u036f]", "", decomposed)
-    return re.sub(r"[\u2010-\u2015]", "-", re.sub(r"[\u2018\u2019`]", "'", folded))
+    return re.sub(r"[\u2010-\u2015]", "-", re.sub(r"[\u2018\u2019]", "'", folded))
 
 
 def expand_words(text: str) -> list[str]:
     """Return the lower-case words of `text`, with contractions and shorthand expanded."""
-    return [part for word in _WORD.findall(fold_text(text)) for part in _expand_word(word)]
+    return " ".join(map(_expand_word, _WORD.findall(fold_text(text)))).split()
 
 
 @lru_cache(maxsize=256)
@@ -60,9 +62,11 @@ def normalize_text(text: str) -> str:
     return re.sub(r"\b(i|you|the|a|to|we|is|do|can|what|my|and)(?: \1\b)+", r"\1", " ".join(words))
 
 
-@lru_cache(maxsize=4096)
-def _expand_word(word: str) -> tuple[str, ...]:
+@lru_cache(maxsize=32768)
+def _expand_word(word: str) -> str:
     expanded = _EXPANSIONS.get(word, word)
+    if "'" not in expanded and not expanded.endswith("nt"):
+        return expanded
     for pattern, replacement in _SUFFIXES:
         expanded = pattern.sub(replacement, expanded)
-    return tuple(expanded.split())
+    return expanded

@@ -8,20 +8,27 @@ def _skip(max_word_count: int) -> str:
     return rf"(?: (?!(?:but|because|if|why|when|and)\b)\S+){{0,{max_word_count}}}?"
 
 
-_CONTACT = r"(?:call|phone|ring|contact|text|dial|message|bother|disturb|solicit|reach out to)"
+_CONTACT = (
+    r"(?:call|phone|ring|contact|text|dial|message|bother|disturb|solicit"
+    r"|reach out|follow up|get in touch)"
+)
 _CONTACTING = (
     r"(?:calling|phoning|ringing|contacting|texting|dial+ing|messaging|bothering|harassing"
     r"|pestering|bugging|hassling|spamming|hounding|badgering|nagging|annoying|soliciting"
     r"|disturbing|chasing|robocalling|reaching out|following up|blowing up|trying to reach)"
 )
 _CONTACTED = r"(?:called|phoned|rung|contacted|texted|bothered|disturbed|solicited|harassed)"
-_CALLS = r"(?:calls|robo ?calls|calling|contact|communications?|texts|messages|outreach|follow ups)"
+_CALLS = (
+    r"(?:calls|robo ?calls|calling|contact|communications?|texts|messages"
+    r"|outreach|follow ups|correspondence)"
+)
 _SELF = (
     r"(?:me|us|(?:my|our|this) (?:\w+ )?"
     r"(?:number|name|details|info|information|data|contact|record|file|phone|cell|line))"
 )
 _LIST = (
-    r"(?:lists?|databases?|systems?|records|files|books|dial+er|crm|campaign|contacts|rolodex"
+    r"(?:lists?|databases?|systems?|records|files|books|dial+er|crm|campaigns?|sheet"
+    r"|contacts|rolodex"
     r"|rotation|queue|registry|marketing|calls)"
 )
 _PERMANENTLY = r"(?:again|any ?more|ever|any longer|in (?:the )?future|from now on|at all)"
@@ -35,33 +42,44 @@ _REQUEST = re.compile(
     "|".join(
         rf"\b(?:{pattern})\b"
         for pattern in [
+            rf"(?<!\bwe want to )(?<!\bi want to )(?<!\bthey )(?<!\bwe )"
             rf"(?:stop|quit|cease|refrain from|discontinue|(?:do not|no need to) (?:bother|keep))"
             rf"(?: with| all| the| this| your| \w+ing)* {_CONTACTING}",
             rf"(?:stop|end|cease|halt|cancel|discontinue|enough|quit)"
             rf"(?: with| of| all| any| the| these| those| your| future| further| phone| sales"
             rf"| already| making| automated| marketing)* {_CALLS}",
             rf"{_NO_SUBJECT}(?:do not|never)(?: you| ever| dare| even| try to| try and)* {_CONTACT}"
-            rf"(?! (?:it|that|him|her|them|my (?:wife|husband|boss)|with|about)\b)",
+            rf"(?! (?:it|that|him|her|them|my (?:wife|husband|boss)|with (?!me|us))\b)",
+            rf"{_NO_SUBJECT}(?:do not|never)(?: ever)? (?:{_CONTACT}|try){_skip(2)} {_PERMANENTLY}",
+            r"last (?:time )?(?:that )?(?:(?:i|we) (?:\w+ )?(?:hear|heard) from you"
+            r"|you (?:call|ring))",
+            r"nothing (?:more|further|else) to do with (?:you|your|this)",
             rf"(?:you|to|that you|nobody|no one)(?: \w+)? (?:not|never) (?:to |ever )?{_CONTACT}"
             rf"{_skip(3)} {_PERMANENTLY}",
-            rf"(?:told|asked|asking|telling|tell) \w+(?: \w+){{0,3}} (?:not to|to not) {_CONTACT}",
+            rf"(?:told|asked|asking|telling|tell) (?!me|us)\w+(?: \w+){{0,3}} (?:not to|to not)"
+            rf" {_CONTACT}",
             rf"(?:nobody|no one){_skip(4)} {_CONTACT}s?{_skip(3)} {_PERMANENTLY}",
             rf"(?:not|never|no longer)(?: ever| really)? (?:want|wish|need|consent){_skip(5)}"
             rf" (?:{_CONTACTED}|{_CONTACTING} (?:me|us|this|here|my)|{_CONTACT} (?:me|us)"
             rf"|hear(?:ing)? from (?:you|your|this)|(?:these|your|more|further|receive|any) "
             rf"(?:\w+ )?{_CALLS}|another (?:phone )?call|on (?:\w+ ){{1,2}}list)",
             rf"(?:rather|prefer)(?: that| if| it)?(?: you| to)?(?: did| do| would)? (?:not|never)"
-            rf"(?: to)? (?:{_CONTACT}|be {_CONTACTED}|hear from|(?:get|receive){_skip(2)} {_CALLS})",
-            rf"no (?:more|further|future) (?:\w+ )?{_CALLS}",
+            rf"(?: to)? (?:{_CONTACT}|be {_CONTACTED}|hear from|(?:get"
+            rf"|receive){_skip(2)} {_CALLS})",
+            rf"no (?:more|further|future) (?:\w+ )?{_CALLS}|no calls (?:please|thanks)",
+            r"not want to (?:get|receive) (?:these|this|them|any) (?:any ?)?more",
             rf"(?:take|get|cross|strike|scratch|want|like|keep|leave) {_SELF}(?: \w+){{0,3}}"
             rf" (?:off|out of|from){_skip(4)} {_LIST}",
             rf"take {_SELF} off(?! speaker| hold| the grid| of hold)",
-            rf"(?:remove|delete|erase|purge|wipe|scrub|blacklist|block|lose|forget) {_SELF}",
+            rf"{_NO_SUBJECT}(?:remove|delete|erase|purge|wipe|scrub|blacklist|block|lose|forget|bin"
+            r"|scrap|toss|ditch|discard|shred|unlist|delist|deregister|get rid of"
+            rf"|throw away) {_SELF}",
             rf"(?:be|{_SELF}) (?:removed|deleted|erased|taken off|left alone)(?:$| from| please|"
             rf"{_skip(3)} {_LIST})",
             rf"off (?:of )?(?:your|this|that){_skip(2)} (?:lists?|database|dial+er)",
             r"(?:no call|no contact|suppression) (?:list|regist\w+)|dnc|d n c|unsubscribe[d]?",
-            r"opt(?:ing)? (?:me |us )?out(?! of (?!(?:all|any|th\w+|your|future|further|being"
+            r"opt(?:ing)? (?:me |us )?out(?! of (?!(?:all|any|this|these|the \w*\s?(?:call"
+            r"|list)s?|your|future|further|being"
             r"|calls|receiving|getting|everything|marketing)\b))",
             r"leave (?:me|us|my family) (?:\w+ \w+ )?(?:alone|be|in peace)",
             r"(?:withdraw|revok|rescind|retract)\w*(?: \w+){0,2} (?:consent|permission)",
@@ -71,7 +89,8 @@ _REQUEST = re.compile(
             r"(?: be)? (?:report|sue|suing|block|file|complain|call (?:the|my))\w*",
         ]
     )
-    + r"|^(?:please |just |no )*stop(?: stop| it| please| now)*$"
+    + r"|(?:^|\b(?:please|just|said|god|sake|no) )stop(?: stop| it| please| now| already)*$"
+    + r"|\bcall(?:s|ed|ing)\b.*\b(?:it|this|them|that) (?:\w+ )?(?:to|must) (?:stop|end)\b"
 )
 _NEGATED_REQUEST = re.compile(
     r"\b(?:do not|not (?:\w+ you|want(?: you)?|trying|need|have) to|no need to|not saying|never)"
@@ -80,15 +99,18 @@ _NEGATED_REQUEST = re.compile(
     r"|\b(?:do not|never) (?:call|contact) (?:me |us )?(?:sir|ma'am|mister|mr|mrs|miss|by|that)\b"
 )
 _TEMPORARY_RESTRICTION = re.compile(
-    r"\b(?:before|after|until|till|during|between|today|tonight|tomorrow|later|right now|for now"
+    r"\b(?:before|after|until|till|during|between|today|tonight|tomorrow|later|now"
     r"|this (?:week|morning|afternoon|early|late)|so (?:early|late)|on (?:the )?\w+(?:days?|ends?)"
     r"|in the (?:morning|afternoon|evening)s?|next (?:week|month))\b"
 )
 _CALL_INVITATION = re.compile(
-    r"\b(?<!not )(?<!never )(?<!to )(?:call|try|ring|phone|reach)(?: me| us)?(?: back| again)?"
+    r"\b(?<!not )(?<!never )(?<!ever )(?<!to )(?:call|try|ring|phone|reach)(?: me| us"
+    r"| my \w+)?(?: back| again)?"
     r" (?:after|later|tomorrow|tonight|next|in|on|at|around|this (?:evening|afternoon))\b"
     r"|\b(?:not|never) (?:call|ring|phone|contact)(?: me| us)?(?: back| again)?"
     r" (?:before|after|until|till|today|right now|now$)"
+    r"|\b(?:afternoon|evening|morning|weekend|tomorrow|later)s? (?:is|are|would be|works?)"
+    r"(?: fine| better| okay| good| best|$)"
 )
 _PERMANENT_MARKER = re.compile(
     rf"\b(?:ever|never|any ?more|any other|any time|at all|{_LIST}|remove|unsubscribe|opt|alone)\b"

@@ -57,16 +57,19 @@ _REWRITES = [
             r"\g<1>1 ",
         ),
         (r"^(?:none|nothing)\b(?! of)", "0"),
+        (r"\b(1[1-9]) 50\b", r"\g<1>50"),
+        # An estimate without "to": "fifteen twenty years".
+        (r"\b([1-9][05]) ([1-9][05])(?= [a-z])", r"\1 to \2"),
         # Colloquial hundreds: "two fifty" is 250.
         (r"(?<![\d.,] )(?<![\d.])\b([1-9]) ([1-9]\d)\b(?! \d{1,2}\b| year| f[oe])", r"\1\2"),
-        (r"\b(1[1-9]) 50\b", r"\g<1>50"),
     ]
 ]
 
 
 def _build_amount_pattern(name: str) -> str:
     return (
-        rf"(?P<{name}_currency>[$€£])? ?(?P<{name}>\d{{1,15}}(?:\.\d+)?)(?!\d|st\b|nd\b|rd\b|th\b|:)"
+        rf"(?P<{name}_currency>[$€£])? ?(?P<{name}>\d{{1,15}}(?:\.\d+)?)(?!\d|st\b|nd\b"
+        r"|rd\b|th\b|:)"
         rf"(?:(?: |(?=[a-z]))(?P<{name}_scale>{_SCALE})\b)?"
         rf"(?:[ -]?(?P<{name}_unit>{_UNIT})(?![a-z]))?"
     )

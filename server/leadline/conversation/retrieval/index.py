@@ -20,12 +20,12 @@ from .questions import PRICE_EVIDENCE, PRICE_TERM, Question, get_term_weight, pa
 from .sentences import MAX_ANSWER_LENGTH, split_sentences
 from .terms import extract_terms, extract_words, get_related_terms, get_term
 
-MIN_COVERAGE = 0.62
+# An answer needs this sum of question coverage and weighted subject precision.
+MIN_CONFIDENCE = 0.8
+_PRECISION_WEIGHT = 0.45
 _CANDIDATE_COUNT = 12
 _RELATED_TERM_CREDIT = 0.85
-# A topic that no document mentions is stronger evidence against an answer than a missed one.
-_UNKNOWN_TERM_FACTOR = 1.4
-_PRICE = re.compile(PRICE_EVIDENCE, re.IGNORECASE)
+_PRICE = re.compile(PRICE_EVIDENCE)
 _ANAPHORA = re.compile(r"(?:It|Its|This|That|They|These|Those|Otherwise|However|But)\b")
 
 
@@ -40,7 +40,7 @@ class KnowledgeAnswer:
 @dataclass(frozen=True)
 class _Candidate:
     answer: KnowledgeAnswer
-    coverage: float
+    confidence: float
     score: float
 
 
@@ -80,17 +80,14 @@ class KnowledgeIndex:
             candidate
             for number in self._select_passages(weights)
             for candidate in self._score_sentences(number, parsed, weights)
-            if candidate.coverage >= MIN_COVERAGE
+            if candidate.confidence >= MIN_CONFIDENCE
         ]
         return max(candidates, key=lambda item: item.score).answer if candidates else None
 
     def _weigh_term(self, term: str) -> float:
         """Discount a term that most passages contain, such as the name of the business."""
-        if term not in self._postings:
-            is_related = any(other in self._postings for other in get_related_terms(term))
-            return 1.0 if is_related else _UNKNOWN_TERM_FACTOR
-        share = len(self._postings[term]) / (len(self._passages) + 2)
-        return (1 - share) ** 1.5
+        share = len(self._postings.get(term, ())) / (len(self._passages) + 3)
+        return (1 - share) ** 3
 
     def _select_passages(self, weights: dict[str, float]) -> list[int]:
         scores = -self._length_penalties
@@ -129,18 +126,20 @@ class KnowledgeIndex:
             direct_coverage = _compute_coverage(weights, stated | context)
             coverage = (direct_coverage + _compute_coverage(weights, stated | context | topic)) / 2
             label = heading_terms if heading.endswith("?") else [*heading_terms, *terms[:4]]
+            precision = self._compute_precision(label, weights)
             score = (
                 coverage
-                + 0.3 * self._compute_precision(label, weights)
+                + 0.3 * precision
+                + 0.3 * _compute_coverage(dict.fromkeys(weights, 1.0), subject)
                 + 0.1 * _compute_coverage(weights, set(terms))
                 + 0.1 * _compute_adjacency(question, [*heading_terms, "", *terms])
                 + 0.05 * bool(question.evidence and question.evidence.search(sentences[index]))
-                + 0.1 * ((PRICE_TERM in weights) == bool(_PRICE.search(sentences[index])))
-                - 0.04 * math.sqrt(index)
+                + 0.1 * ((PRICE_TERM in weights) == bool(_find_implied_terms(sentences[index])))
+                - 0.07 * math.sqrt(index)
             )
             needs_heading = direct_coverage > _compute_coverage(weights, stated) + 0.2
             answer = KnowledgeAnswer(_format_answer(heading, text, needs_heading), source)
-            yield _Candidate(answer, coverage, score)
+            yield _Candidate(answer, coverage + _PRECISION_WEIGHT * precision, score)
 
     def _compute_precision(self, label: list[str], weights: dict[str, float]) -> float:
         """Return how much of a passage's subject was asked: "bike parking" is half of "parking"."""
@@ -154,7 +153,7 @@ def _extract_heading_words(heading: str) -> list[str]:
 
 
 def _find_implied_terms(text: str) -> set[str]:
-    return {PRICE_TERM} if _PRICE.search(text) else set()
+    return {PRICE_TERM} if _PRICE.search(text.lower()) else set()
 
 
 def _match_term(term: str, terms: set[str]) -> float:

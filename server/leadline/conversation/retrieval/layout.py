@@ -15,11 +15,15 @@ class BlockKind(Enum):
 
 @dataclass(frozen=True)
 class Block:
-    """`level` is the Markdown level of a heading, or None where the text does not mark it."""
+    """`level` is the Markdown level of a heading, or None where the text does not mark it.
+
+    `row_label` is the header of a table row's first column.
+    """
 
     kind: BlockKind
     text: str
     level: int | None = None
+    row_label: str = ""
 
 
 _BULLET = re.compile(r"(?:[-*–]\s+|[•◦▪●·\uf0b7]\s*|--\s+|\d{1,2}[.)]\s+)")
@@ -40,7 +44,8 @@ def parse_blocks(text: str) -> list[Block]:
     lines = [line for line in lines if not _NOISE_LINE.fullmatch(line)]
     blocks = []
     for is_table, group in groupby(lines, key=lambda line: len(_split_cells(line)) > 1):
-        blocks += _parse_table(list(group)) if is_table else _parse_lines(list(group))
+        parse = _parse_table if is_table else _parse_lines
+        blocks += parse(list(group))
     return blocks
 
 
@@ -71,7 +76,8 @@ def _parse_table(lines: list[str]) -> list[Block]:
         names = [""] * (len(row) - len(header)) + header
         names = names if len(names) == len(row) else [""] * len(row)
         cells = [f"{name} {cell}".strip() for name, cell in zip(names, row, strict=True) if cell]
-        blocks.append(Block(BlockKind.ITEM, f"{row[0]}: {', '.join(cells[bool(row[0]) :])}"))
+        text = f"{row[0]}: {', '.join(cells[bool(row[0]) :])}"
+        blocks.append(Block(BlockKind.ITEM, text, row_label=names[0]))
     return blocks
 
 

@@ -24,12 +24,13 @@ class Passage(TypedDict):
 def split_passages(text: str) -> list[Passage]:
     """Return the passages of a document's extracted `text`; they are JSON-serializable."""
     builder = _PassageBuilder()
-    for kind, group in groupby(parse_blocks(text), key=lambda block: block.kind):
+    groups = groupby(parse_blocks(text), key=lambda block: (block.kind, block.row_label))
+    for (kind, row_label), group in groups:
         blocks = list(group)
         if kind is BlockKind.HEADING:
             builder.add_headings(blocks)
         elif kind is BlockKind.ITEM:
-            builder.add_items([block.text for block in blocks])
+            builder.add_items([block.text for block in blocks], row_label)
         else:
             for block in blocks:
                 builder.add_paragraph(block.text)
@@ -59,7 +60,10 @@ class _PassageBuilder:
                 self._headings[level] = block.text
 
     def add_paragraph(self, text: str) -> None:
-        for is_lead_in, group in groupby(split_sentences(text), key=_is_lead_in):
+        parts = split_sentences(text)
+        for is_lead_in, group in groupby(
+            parts, key=lambda part: part.endswith("?") or (part is parts[-1] and part.endswith(":"))
+        ):
             sentences = list(group)
             if is_lead_in:
                 self.flush_lead_in()
@@ -67,7 +71,7 @@ class _PassageBuilder:
             else:
                 self._add_passages(join_within_length(sentences, _MAX_PASSAGE_LENGTH))
 
-    def add_items(self, items: list[str]) -> None:
+    def add_items(self, items: list[str], row_label: str = "") -> None:
         """Enumerate short items in one sentence; give longer ones and prices a passage each."""
         has_prices = sum(bool(re.search(r"[$€£]", item)) for item in items) > 1
         is_short = all(len(item) <= _MAX_ENUMERATED_ITEM_LENGTH for item in items)
@@ -80,7 +84,8 @@ class _PassageBuilder:
                 text
                 for item in items
                 for text in join_within_length(split_sentences(item), _MAX_PASSAGE_LENGTH)
-            ]
+            ],
+            row_label,
         )
 
     def flush_lead_in(self) -> None:
@@ -89,12 +94,8 @@ class _PassageBuilder:
         if lead_in.endswith(":"):
             self._add_passages([lead_in])
 
-    def _add_passages(self, texts: list[str]) -> None:
-        lines = [*self._headings.values(), self._lead_in]
+    def _add_passages(self, texts: list[str], row_label: str = "") -> None:
+        lines = [row_label, *self._headings.values(), self._lead_in]
         heading = "\n".join(line[:_MAX_HEADING_LENGTH] for line in lines if line)
         self.passages += [{"heading": heading, "text": text} for text in texts]
         self._lead_in = ""
-
-
-def _is_lead_in(sentence: str) -> bool:
-    return sentence.endswith(("?", ":"))

@@ -4,9 +4,9 @@ import re
 from collections.abc import Container, Sequence
 from dataclasses import dataclass
 
-from ..interpreter.lexicon import correct_spelling, get_word_frequency
+from ..interpreter.lexicon import correct_spelling, find_similar_word, is_english_word
 from ..interpreter.normalization import normalize_text
-from .terms import extract_terms, extract_words, get_term
+from .terms import extract_terms, extract_words, get_related_terms, get_term, is_thesaurus_term
 
 PRICE_TERM = get_term("price")
 
@@ -20,30 +20,31 @@ _QUESTION_START = re.compile(
     r" (?:you|they|i|we|it|there|the|that|this|your))\b"
 )
 # Verbs and nouns that frame a question without naming its topic.
-_GENERIC_TERMS = frozenset(
-    extract_terms(
-        """able accept allow answer appropriate ask assume available awesome big bring build call
-        carry chance check come company cool cover currently exactly expect explain fast find
-        figure fine first friendly get give go good got great guess handle happen help idea include
-        information interested kind know large last learn let level little long look lot make many
-        mean near nearby need nice now offer often ok onsite option people perfect place
-        policy possible product provide put question quick quickly right run say see sell serve
-        service site soon sort sound spot still stuff suitable support sure take tell thing think
-        time today type typical understand use usually want way wonder work advance already always anyway
-        ahead basically best better consider define definition describe detail else exist
-        feature kindly overview platform provider real situation software solution talk tool try"""
-    )
-)
-_GENERIC_WEIGHT = 0.12
-_FRAGMENT_WEIGHT = 0.2
-_COMMON_WORD_WEIGHT = 0.6
-_COMMON_WORD_FREQUENCY = 1.5e-4
+_GENERIC_WORDS = """
+    able accept advance ago ahead allow along already always amount answer anyway appreciate
+    appropriate ask assume available awesome basically believe best better big bit bring build call
+    carry case certain chance check come company consider cool course cover currently define
+    definition describe detail easy edition else enjoy enough every exactly exist expect explain
+    facility fact far fast feature feel figure find fine first friendly get give go goes gone good
+    got grab great guess guest handle happen help idea include information interested issue keep
+    kind kinda kindly know large last later learn least less let level little long look lot made
+    make many mean mention mind near nearby need nice normal now offer often ok onsite option
+    overview people perfect person place platform policy possible pretty probably problem product
+    provide provider put question quick quickly range read real reason remember right run said say
+    see seem sell serve service show simple site software solution soon sorry sort sound spot stand
+    stay still stuff style suitable support suppose sure take talk tell thing think time today took
+    tool try turn type typical understand use usually various visit want way went whatever wish
+    wonder work wrong yep
+""".split()  # noqa: SIM905
+_GENERIC_TERMS = frozenset(get_term(word) for word in _GENERIC_WORDS)
+_GENERIC_WEIGHT = 0.04
+_INCIDENTAL_WEIGHT = 0.45
+_UNKNOWN_TOPIC_WEIGHT = 1.0
+_QUALIFIER_WEIGHT = 1.6
 _MAX_TERM_COUNT = 24
 
 _NUMBER = r"(?:\d|\b(?:one|two|three|four|five|six|seven|eight|nine|ten|twelve|\w+teen|\w+ty)\b)"
-PRICE_EVIDENCE = (
-    r"[$€£]|\d ?(?:dollars|euros|pounds|usd|cents)|\bfree\b|no (?:\w+ )?(?:charge|cost)"
-)
+PRICE_EVIDENCE = r"\$|€|£|dollars|euros|usd\b|free\b(?<![\w-]free)|no (?:\w+ )?(?:charge|cost)"
 # What a question asks for, and what a sentence must contain to answer it.
 _EVIDENCE = [
     (re.compile(question), re.compile(evidence, re.IGNORECASE))
@@ -52,7 +53,7 @@ _EVIDENCE = [
             r"\bhow much\b|\bwhat (?:\w+ ){0,4}(?:price|cost)",
             rf"{_NUMBER}|{PRICE_EVIDENCE}|\b(?:cost|pric|fee|charg|complimentary|included|quote)",
         ),
-        (r"^who\b", r"(?-i: [A-Z][a-z])|\b(?:we|our|by|team|staff|anyone|everyone)\b"),
+        (r"^who\b", r"(?-i:[a-z,] [A-Z][a-z])|\b(?:we|our|by|team|staff|anyone|everyone)\b"),
         (
             r"\bhow (?:long|soon|quickly)\b",
             r"\b(?:second|minute|min|hour|day|night|week|month|year|life|decade|immediate|instant"
@@ -94,12 +95,21 @@ def parse_question(text: str, known_terms: Container[str], vocabulary: Sequence[
     evidence = next((found for asked, found in _EVIDENCE if asked.search(normalized)), None)
     for pattern, word in _IMPLIED_WORDS:
         normalized = pattern.sub(word, normalized)
-    weights = {}
-    for word in _join_split_words(extract_words(normalized)[:_MAX_TERM_COUNT], known_terms):
-        if get_term(word) not in known_terms:
-            word = correct_spelling(word, vocabulary)
-        weights[get_term(word)] = _weigh_word(word, is_known=get_term(word) in known_terms)
-    return Question({term: weight for term, weight in weights.items() if weight}, evidence)
+    words = _join_split_words(extract_words(normalized)[:_MAX_TERM_COUNT], known_terms)
+    repaired = {word: _repair_word(word, known_terms, vocabulary) for word in words}
+    topics = [
+        word
+        for word in words
+        if get_term(repaired[word]) not in _GENERIC_TERMS
+        and _is_known(get_term(repaired[word]), known_terms)
+    ]
+    weights = {
+        get_term(repaired[word]): (
+            1.0 if word in topics else _weigh_other_word(word, topics, normalized)
+        )
+        for word in words
+    }
+    return Question(weights, evidence)
 
 
 def _remove_preamble(normalized: str) -> str:
@@ -108,7 +118,7 @@ def _remove_preamble(normalized: str) -> str:
     start = _QUESTION_START.search(normalized)
     offset = frame.end() if frame else start.start() if start else 0
     remainder = normalized[offset:]
-    is_anaphoric = not frame and re.search(r"\b(?:that|those|them|one)$", remainder)
+    is_anaphoric = not frame and re.search(r"\b(?:that|those|them|one|he|she)\b", remainder)
     if is_anaphoric or _GENERIC_TERMS.issuperset(extract_terms(remainder)):
         return normalized
     return remainder
@@ -128,12 +138,39 @@ def _join_split_words(words: list[str], known_terms: Container[str]) -> list[str
     return joined
 
 
-def _weigh_word(word: str, is_known: bool) -> float:
+def _is_known(term: str, known_terms: Container[str]) -> bool:
+    return any(candidate in known_terms for candidate in (term, *get_related_terms(term)))
+
+
+def _repair_word(word: str, known_terms: Container[str], vocabulary: Sequence[str]) -> str:
+    return word if get_term(word) in known_terms else correct_spelling(word, vocabulary)
+
+
+def _weigh_other_word(word: str, topics: list[str], normalized: str) -> float:
+    """Weigh a word that is generic or that no document contains.
+
+    An unknown word that narrows a known topic ("gold crown", "integrates with Salesforce") means
+    that the documents answer another question. Elsewhere it is usually phrasing or noise.
+    """
     if get_term(word) in _GENERIC_TERMS:
         return _GENERIC_WEIGHT
-    if len(word) <= 2 and not is_known and word.isalpha():
-        return _FRAGMENT_WEIGHT
-    return _COMMON_WORD_WEIGHT if get_word_frequency(word) > _COMMON_WORD_FREQUENCY else 1.0
+    if word.isalpha() and (len(word) <= 2 or (len(word) > 5 and word.endswith("ly"))):
+        return _GENERIC_WEIGHT
+    is_topic = is_thesaurus_term(get_term(word))
+    if not is_topic and len(word) > 4 and find_similar_word(word, _GENERIC_WORDS):
+        return _INCIDENTAL_WEIGHT
+    topic = "|".join(topics)
+    is_qualifier = re.search(
+        rf"\b{word} (?:{topic})\b|\b(?:{topic}) (?:\w+ )?(?:(?:with|for|in|on|to) )?{word}\b"
+        rf"|\b(?:of|for|is|are) (?:an?|the) (?:\w+ )?{word}$",
+        normalized,
+    )
+    is_price_subject = [get_term(topic) for topic in topics] == [PRICE_TERM]
+    if is_qualifier or is_price_subject:
+        return _QUALIFIER_WEIGHT
+    if len(word) == 3 and word.isalpha() and not is_topic and not is_english_word(word):
+        return _GENERIC_WEIGHT
+    return _UNKNOWN_TOPIC_WEIGHT if is_topic else _INCIDENTAL_WEIGHT
 
 
 def get_term_weight(term: str) -> float:

@@ -19,36 +19,42 @@ _STOP_WORDS = frozenset(
     when where whether which while who whom whose why will with within without would yeah yes yet
     you your yours actually maybe like thanks thank hi hello hey guys sir etc""".split()  # noqa: SIM905
 )
-_PHRASES = [
-    (re.compile(rf"\b(?:{pattern})\b"), replacement)
-    for pattern, replacement in [
-        (r"check(?:ing)? in", "checkin"),
-        (r"check(?:ing)? out", "checkout"),
-        (r"wi fi", "wifi"),
-        (r"e mail", "email"),
-        (r"on site", "onsite"),
-        (r"open source", "opensource"),
-        (r"set (?:it )?up", "setup"),
-        (r"(?:take|carry) (?:out|away)", "takeout"),
-        (r"credit cards?|(?<=by )card", "creditcard"),
-        (r"american express", "amex"),
-        (r"air condition\w*", "airconditioning"),
-        (r"dress code", "dresscode"),
-        (r"money back", "refund"),
-        (r"down payment|money down", "deposit"),
-        (r"payment plans?|pay (?:it off|over time)", "finance"),
-        (r"interest rates?|apr", "interestrate"),
-        (r"try (?:\w+ )?(?:out|first|before|for free)", "trial"),
-        (r"park\w* (?:(?:my|our|the|a) )?(?:car|vehicle)s?", "parking"),
-        (r"permitted", "allowed"),
-        (r"power (?:outage|cut)s?|blackouts?", "outage"),
-        (r"send it back", "return"),
-        (r"works? with", "compatible"),
-        (r"made (?:of|from)", "material"),
-        (r"(?:24|twenty four) (?:7|seven)", "24 hours"),
-    ]
-]
-_ANY_PHRASE = re.compile("|".join(pattern.pattern for pattern, _ in _PHRASES))
+# Phrases whose words mean something else apart, keyed by the one word that replaces them.
+_PHRASES = {
+    "airconditioning": "air conditioning|air conditioned|air conditioner|air condition|air con",
+    "amex": "american express",
+    "cancel": "change my mind|change your mind",
+    "checkin": "check in|checking in",
+    "checkout": "check out|checking out",
+    "compatible": "work with|works with",
+    "creditcard": "credit card|credit cards|by card",
+    "deposit": "down payment|money down",
+    "discount": "money off",
+    "dresscode": "dress code",
+    "email": "e mail",
+    "finance": "payment plan|payment plans|pay over time|pay it off",
+    "hours": "24 7|twenty four seven",
+    "interestrate": "interest rate|interest rates|apr",
+    "material": "made of|made from",
+    "onsite": "on site",
+    "opensource": "open source",
+    "outage": "power outage|power outages|power cut|blackout",
+    "parking": "park my car|park the car|park a car|park our car|park car",
+    "allowed": "permitted",
+    "reception": "front desk",
+    "refund": "money back",
+    "return": "send it back",
+    "roomservice": "room service",
+    "setup": "set up|set it up",
+    "takeout": "take out|take away|carry out",
+    "trial": "try it out|try it first|try it before|try before|try it for free",
+    "visa": "visa card",
+    "wifi": "wi fi",
+}
+_WORDS_BY_PHRASE = {
+    phrase: word for word, phrases in _PHRASES.items() for phrase in phrases.split("|")
+}
+_PHRASE = re.compile(rf" ({'|'.join(_WORDS_BY_PHRASE)})(?= )")
 
 
 def _read_thesaurus() -> tuple[dict[str, str], dict[str, set[str]]]:
@@ -70,10 +76,8 @@ _CANONICAL_STEMS, _RELATED_TERMS = _read_thesaurus()
 
 def extract_words(text: str) -> list[str]:
     """Return the content words of `text`, with known phrases joined into one word."""
-    joined = " ".join(expand_words(text))
-    if _ANY_PHRASE.search(joined):
-        for pattern, replacement in _PHRASES:
-            joined = pattern.sub(replacement, joined)
+    padded = f" {' '.join(expand_words(text))} "
+    joined = _PHRASE.sub(lambda phrase: f" {_WORDS_BY_PHRASE[phrase[1]]}", padded)
     return [word.removesuffix("'s") for word in joined.split() if word not in _STOP_WORDS]
 
 
@@ -87,6 +91,11 @@ def get_term(word: str) -> str:
 def get_related_terms(term: str) -> set[str]:
     """Return the terms that are more general or more specific than `term`."""
     return _RELATED_TERMS.get(term, set())
+
+
+def is_thesaurus_term(term: str) -> bool:
+    """Return whether `term` is a topic that the thesaurus lists."""
+    return term in _CANONICAL_STEMS or term in _RELATED_TERMS
 
 
 def extract_terms(text: str) -> list[str]:

@@ -18,7 +18,7 @@ def train_model() -> None:
     texts, intents = zip(*examples, strict=True)
     vectorizer = DictVectorizer()
     matrix = vectorizer.fit_transform(extract_features(text) for text in texts)
-    classifier = LogisticRegression(C=INVERSE_REGULARIZATION, class_weight="balanced", max_iter=500)
+    classifier = LogisticRegression(C=INVERSE_REGULARIZATION, max_iter=500)
     classifier.fit(matrix, intents)
     is_kept = np.abs(classifier.coef_).max(axis=0) >= MIN_WEIGHT
     np.savez_compressed(
