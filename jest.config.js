@@ -25,5 +25,10 @@ module.exports = {
     '\\.jsx$': 'babel-jest',
     '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
   },
+  moduleNameMapper: {
+    // Metro uses this source; the CommonJS build's gesture callbacks are not worklets.
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
   testTimeout: 60_000,
 };

@@ -1,14 +1,10 @@
 import { createRoot } from 'react-dom/client';
-import { TextInput } from 'react-native';
 import { App } from '../src/app/App';
 import { Desk } from './components/Desk';
 import { loadFonts } from './fonts';
 import { browserServices } from './services';
 
 const MIN_DESK_WIDTH = 760;
-
-// The bottom sheet's text input calls this function, which react-native-web has under its old name.
-TextInput.State.currentlyFocusedInput = () => TextInput.State.currentlyFocusedField();
 
 // A wide window shows the app in a phone-sized frame, beside the demo accounts.
 const hasDesk = window.self === window.top && window.innerWidth >= MIN_DESK_WIDTH;

@@ -8,10 +8,12 @@ body,
   width: 100%;
 }
 
-/* A phone draws neither of these. */
+/* A phone has no scrollbars, font hinting or focus outlines. */
 * {
   scrollbar-width: none;
+  text-rendering: geometricPrecision;
 }
+
 input,
 textarea {
   outline: none;

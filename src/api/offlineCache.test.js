@@ -12,6 +12,9 @@ import {
 } from './offlineCache';
 import { TAGS } from './tags';
 
+// The store's persistence timer would outlive the tests.
+jest.useFakeTimers();
+
 const HANA = { id: '1', name: 'Hana Sato' };
 
 const invalidateLeads = (store) => store.dispatch(probeApi.util.invalidateTags([TAGS.LEAD]));

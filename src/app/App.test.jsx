@@ -2,6 +2,9 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { createAccount, createFakeServices, mockServer, replyNever, TOKEN } from '../../test';
 import { App } from './App';
 
+// The store's persistence timer would outlive the tests.
+jest.useFakeTimers();
+
 const ACCOUNT_WITHOUT_MEMBERSHIP = createAccount({ memberships: [] });
 
 function renderApp(token) {

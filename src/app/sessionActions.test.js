@@ -12,6 +12,9 @@ import { appearanceChanged, selectAppearance } from './preferencesSlice';
 import { loadAccount, restoreSession, signIn, signOut, switchOrganisation } from './sessionActions';
 import { selectOrganisationId, selectToken } from './sessionSlice';
 
+// The store's persistence timer would outlive the tests.
+jest.useFakeTimers();
+
 const HANA = { id: '1', name: 'Hana Sato' };
 const SESSION_DATA_PATTERN = /Hana|Brightfield|maya@|test-token|test-intake-secret/;
 
@@ -41,7 +44,7 @@ async function startLateRequest(store) {
     resolveReply(reply);
     await request;
     // The request's promise settles on sign-out, before the response has been handled.
-    await new Promise(setImmediate);
+    await jest.advanceTimersByTimeAsync(0);
   };
 }
 
