@@ -21,8 +21,6 @@ export const ROUTES = {
   INCOMING_TRANSFER: 'IncomingTransfer', // callId, title?, body?
 
   MEETING_DETAIL: 'MeetingDetail', // meetingId
-  RESCHEDULE_MEETING: 'RescheduleMeeting', // meetingId
-  BOOK_MEETING: 'BookMeeting', // leadId
 
   AGENTS: 'Agents',
   NEW_AGENT: 'NewAgent',
@@ -38,6 +36,7 @@ export const ROUTES = {
   TEAM: 'Team',
   INVITE_MEMBER: 'InviteMember',
   MEMBER_DETAIL: 'MemberDetail', // memberId
+  MEMBER_AVAILABILITY: 'MemberAvailability', // memberId
 
   SETTINGS: 'Settings',
   PROFILE: 'Profile',
@@ -75,8 +74,6 @@ export const STACK_ROUTES = {
   },
 
   [ROUTES.MEETING_DETAIL]: { path: 'meetings/:meetingId' },
-  [ROUTES.RESCHEDULE_MEETING]: { path: 'meetings/:meetingId/reschedule' },
-  [ROUTES.BOOK_MEETING]: { path: 'leads/:leadId/book' },
 
   [ROUTES.AGENTS]: { path: 'agents', access: ADMINISTRATORS },
   [ROUTES.NEW_AGENT]: { path: 'agents/new', access: ADMINISTRATORS },
@@ -92,6 +89,7 @@ export const STACK_ROUTES = {
   [ROUTES.TEAM]: { path: 'team', access: MANAGERS },
   [ROUTES.INVITE_MEMBER]: { path: 'team/invite', access: ADMINISTRATORS },
   [ROUTES.MEMBER_DETAIL]: { path: 'team/:memberId', access: MANAGERS },
+  [ROUTES.MEMBER_AVAILABILITY]: { path: 'team/:memberId/availability', access: ADMINISTRATORS },
 
   [ROUTES.SETTINGS]: { path: 'settings' },
   [ROUTES.PROFILE]: { path: 'settings/profile' },

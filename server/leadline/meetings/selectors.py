@@ -1,5 +1,6 @@
 from collections import Counter
 from datetime import date, datetime, timedelta
+from typing import Final, Literal
 from uuid import UUID
 
 from django.db.models import Count, Q, QuerySet
@@ -11,6 +12,8 @@ from leadline.core.schedules import convert_to_utc
 from leadline.meetings.models import MEETING_DURATION, Meeting, MeetingStatus
 from leadline.organisations.models import Member, MemberStatus
 from leadline.organisations.selectors import list_active_members
+
+TODAY: Final = "today"
 
 
 def list_meetings(member: Member) -> QuerySet[Meeting]:
@@ -89,7 +92,7 @@ def filter_upcoming(meetings: QuerySet[Meeting]) -> QuerySet[Meeting]:
 def filter_meetings(
     member: Member,
     *,
-    from_date: date | None = None,
+    from_date: date | Literal["today"] | None = None,
     to_date: date | None = None,
     booked_after: datetime | None = None,
     needs_rep: bool = False,
@@ -101,6 +104,8 @@ def filter_meetings(
     else:
         meetings = list_meetings(member).order_by("starts_at")
     zone = member.organisation.zone
+    if from_date == TODAY:
+        from_date = timezone.localdate(timezone=zone)
     if from_date:
         meetings = meetings.filter(starts_at__gte=convert_to_utc(from_date, "00:00", zone))
     if to_date:

@@ -4,12 +4,14 @@ from typing import Any
 from django.db.models import TextChoices
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
+from rest_framework.fields import empty
 
+from leadline.calls.selectors import list_lead_answers
 from leadline.core.serializers import CamelCaseSerializer, RefusalSerializer
 from leadline.leads.models import Stage
 from leadline.leads.selectors import list_leads
 from leadline.meetings.models import Meeting, MeetingCreator, MeetingStatus
-from leadline.meetings.selectors import can_change_meeting
+from leadline.meetings.selectors import TODAY, can_change_meeting
 from leadline.notifications.models import Channel, FailureReason, MessageStatus, OutboxMessage
 from leadline.organisations.serializers import MemberSummarySerializer
 
@@ -25,6 +27,14 @@ def validate_date(day: date) -> None:
 
 class CalendarDateField(serializers.DateField):
     default_validators = [validate_date]
+
+
+@extend_schema_field({"type": "string", "pattern": r"^(today|\d{4}-\d{2}-\d{2})$"})
+class FirstDayField(CalendarDateField):
+    """Also accepts "today", for a client that caches the agenda under one address."""
+
+    def run_validation(self, data: Any = empty) -> Any:
+        return data if data == TODAY else super().run_validation(data)
 
 
 class StartTimeField(serializers.DateTimeField):
@@ -100,7 +110,7 @@ class MeetingDetailSerializer(MeetingSerializer):
 
     @extend_schema_field(MeetingAnswerSerializer(many=True))
     def get_answers(self, meeting: Meeting) -> Any:
-        return MeetingAnswerSerializer(meeting.lead.answers.all(), many=True).data
+        return MeetingAnswerSerializer(list_lead_answers(meeting.lead), many=True).data
 
     def get_can_change(self, meeting: Meeting) -> bool:
         return can_change_meeting(self.context["member"], meeting)
@@ -113,7 +123,7 @@ class MeetingQuerySerializer(CamelCaseSerializer):
     rep_id = serializers.UUIDField(required=False)
     lead_id = serializers.UUIDField(required=False)
     status = serializers.ChoiceField(MeetingStatus.choices, required=False)
-    from_date = CalendarDateField(required=False, help_text="In the organisation's zone.")
+    from_date = FirstDayField(required=False, help_text="A date in the organisation's zone.")
     to_date = CalendarDateField(required=False, help_text="Inclusive.")
     booked_after = serializers.DateTimeField(
         required=False, help_text="Lists the bookings made since then, newest first."

@@ -48,6 +48,13 @@ def test_dates_follow_the_zone_of_the_organisation(manager, rep):
     assert list_ids(manager, fromDate="2027-01-13", toDate="2027-01-13") == [str(late_meeting.id)]
 
 
+def test_today_is_the_current_day_of_the_organisation(clock, manager, rep, meeting):
+    MeetingFactory(rep=rep, starts_at=parse_local_time("16:00", "2027-01-12"))
+    clock.move_to(parse_local_time("23:00").timestamp())
+
+    assert list_ids(manager, fromDate="today") == [str(meeting.id)]
+
+
 def test_bookings_are_selected_by_the_time_of_booking(manager, other_rep, meeting):
     MeetingFactory(rep=other_rep, created_at=timezone.now() - timedelta(seconds=1))
 

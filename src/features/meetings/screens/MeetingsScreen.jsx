@@ -1,5 +1,137 @@
+import { useCallback, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useRole, useTimeZone } from '../../../app/sessionHooks';
 import { Screen } from '../../../components';
+import { ChipRow, EmptyView, FilterChip, spacing, ToolbarButton } from '../../../design-system';
+import { useNow } from '../../../hooks';
+import { useOpenTab } from '../../../navigation/hooks';
+import { ROLES, ROUTES } from '../../../navigation/routes';
+import { formatDate, getDayKey } from '../../../utils/dates';
+import { getTimeZoneName } from '../../../utils/timeZones';
+import { useListTeamQuery } from '../../team/api';
+import { MemberPicker } from '../../team/components/MemberPicker';
+import { buildAgendaItems, buildBookingItems, formatDayKey } from '../agenda';
+import { useListMeetingPagesInfiniteQuery } from '../api';
+import { AgendaList } from '../components/AgendaList';
+import { UnassignedMeetingsAlert } from '../components/UnassignedMeetingsAlert';
+import { WeekNavigator } from '../components/WeekNavigator';
+import { CLOCK_INTERVAL_MS } from '../presentation';
 
-export function MeetingsScreen() {
-  return <Screen variant="large" title="Meetings" />;
+const NO_FILTERS = { repId: undefined, bookedAfter: undefined, needsRep: undefined };
+
+export function MeetingsScreen({ navigation, route }) {
+  const { repId, bookedAfter, needsRep } = route.params ?? {};
+  const timeZone = useTimeZone();
+  const now = useNow(CLOCK_INTERVAL_MS);
+  const openTab = useOpenTab();
+  const isManager = useRole() !== ROLES.REP;
+  const [chosenDayKey, setChosenDayKey] = useState();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { data: team } = useListTeamQuery(undefined, { skip: !isManager });
+
+  const todayKey = getDayKey(now, timeZone);
+  const selectedKey = chosenDayKey ?? todayKey;
+  const isAgenda = !bookedAfter && !needsRep;
+  // "today" keeps one cache entry from day to day, so the agenda opens offline the next morning.
+  const fromDate = selectedKey === todayKey ? 'today' : selectedKey;
+  const query = useListMeetingPagesInfiniteQuery(
+    isAgenda ? { repId, fromDate } : { repId, bookedAfter, needsRep },
+  );
+
+  const { hasNextPage } = query;
+  const firstDayKey = isAgenda && query.currentData ? selectedKey : undefined;
+  const buildItems = useCallback(
+    (meetings) =>
+      bookedAfter
+        ? buildBookingItems(meetings, { timeZone, now })
+        : buildAgendaItems(meetings, { firstDayKey, hasNextPage, timeZone, now }),
+    [bookedAfter, firstDayKey, hasNextPage, now, timeZone],
+  );
+
+  const filterLabels = Object.entries({
+    bookedAfter: bookedAfter && `Booked since ${formatDate(bookedAfter, timeZone, now)}`,
+    needsRep: needsRep && 'Needs a representative',
+    repId: repId && (team?.find((member) => member.id === repId)?.name ?? 'One representative'),
+  }).filter(([, label]) => label);
+
+  const filterButton = isManager && (
+    <ToolbarButton
+      icon="tune-variant"
+      label="Filter by representative"
+      badgeCount={repId ? 1 : 0}
+      onPress={() => setIsPickerOpen(true)}
+    />
+  );
+
+  return (
+    <Screen
+      variant="large"
+      title="Meetings"
+      subtitle={`${formatDayKey(selectedKey, 'MMMM yyyy')} · ${getTimeZoneName(timeZone)}`}
+      actions={filterButton}
+      query={query}
+    >
+      {filterLabels.length > 0 && (
+        <View style={styles.filters}>
+          <ChipRow>
+            {filterLabels.map(([name, label]) => (
+              <FilterChip
+                key={name}
+                label={label}
+                isSelected
+                onRemove={() => navigation.setParams({ [name]: undefined })}
+              />
+            ))}
+          </ChipRow>
+        </View>
+      )}
+      {isAgenda && isManager && (
+        <UnassignedMeetingsAlert
+          onPress={() => navigation.setParams({ ...NO_FILTERS, needsRep: 'true' })}
+        />
+      )}
+      {isAgenda && (
+        <WeekNavigator
+          selectedKey={selectedKey}
+          todayKey={todayKey}
+          repId={repId}
+          onSelect={(dayKey) => setChosenDayKey(dayKey === todayKey ? undefined : dayKey)}
+        />
+      )}
+      <AgendaList
+        key={JSON.stringify([fromDate, repId, bookedAfter, needsRep])}
+        query={query}
+        buildItems={buildItems}
+        isFiltered={filterLabels.length > 0}
+        onClearFilters={() => navigation.setParams(NO_FILTERS)}
+        emptyView={
+          <EmptyView
+            icon="calendar-blank-outline"
+            title="No meetings booked"
+            message={
+              chosenDayKey
+                ? `Nothing is booked from ${formatDayKey(chosenDayKey, 'MMMM d')} on.`
+                : 'Your agent books meetings during calls. You can also book one from a lead.'
+            }
+            actionLabel="Open leads"
+            onAction={() => openTab(ROUTES.LEADS)}
+          />
+        }
+      />
+      {isPickerOpen && (
+        <MemberPicker
+          isOpen
+          title="Show meetings with"
+          noneLabel="Everyone"
+          value={repId}
+          onSelect={(member) => navigation.setParams({ repId: member?.id })}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  filters: { paddingBottom: spacing[8] },
+});
