@@ -2533,8 +2533,8 @@ paths:
         name: fromDate
         schema:
           type: string
-          format: date
-        description: In the organisation's zone.
+          pattern: ^(today|\d{4}-\d{2}-\d{2})$
+        description: A date in the organisation's zone.
       - in: query
         name: leadId
         schema:
@@ -4283,6 +4283,27 @@ components:
     BlankEnum:
       enum:
       - ''
+    BlockerCodeEnum:
+      enum:
+      - test_lead
+      - superseded
+      - do_not_call
+      - no_consent
+      - call_in_progress
+      - no_agent
+      - agent_inactive
+      - no_phone_number
+      - stage_closed
+      - paused
+      - attempts_exhausted
+      - not_scheduled
+      - no_common_hours
+      - outside_calling_window
+      - outside_business_hours
+      - number_limit
+      - concurrency_limit
+      - daily_limit
+      type: string
     BookingRefusal:
       type: object
       description: '`error` is a stable code and `message` is a sentence for the user.'
@@ -4473,7 +4494,7 @@ components:
         in the schema.
       properties:
         code:
-          $ref: '#/components/schemas/CodeEnum'
+          $ref: '#/components/schemas/BlockerCodeEnum'
         message:
           type: string
       required:
@@ -4781,27 +4802,6 @@ components:
       - hasActiveAgent
       - hasFormLead
       - hasPhoneNumber
-    CodeEnum:
-      enum:
-      - test_lead
-      - superseded
-      - do_not_call
-      - no_consent
-      - call_in_progress
-      - no_agent
-      - agent_inactive
-      - no_phone_number
-      - stage_closed
-      - paused
-      - attempts_exhausted
-      - not_scheduled
-      - no_common_hours
-      - outside_calling_window
-      - outside_business_hours
-      - number_limit
-      - concurrency_limit
-      - daily_limit
-      type: string
     Consent:
       type: object
       description: Declared and validated in snake_case; camelCase on the wire and
@@ -4955,7 +4955,7 @@ components:
         phone:
           type: string
         reason:
-          $ref: '#/components/schemas/ReasonEnum'
+          $ref: '#/components/schemas/DoNotCallReasonEnum'
         addedBy:
           allOf:
           - $ref: '#/components/schemas/MemberSummary'
@@ -4981,6 +4981,13 @@ components:
           maxLength: 500
       required:
       - consentWording
+    DoNotCallReasonEnum:
+      enum:
+      - opted_out
+      - wrong_number
+      - manual
+      - import
+      type: string
     FailureReasonEnum:
       enum:
       - rejected
@@ -6287,13 +6294,6 @@ components:
       - today
       - 7d
       - 30d
-      type: string
-    ReasonEnum:
-      enum:
-      - opted_out
-      - wrong_number
-      - manual
-      - import
       type: string
     RecordingStatusEnum:
       enum:

@@ -155,6 +155,8 @@ SPECTACULAR_SETTINGS = {
         "KnowledgeFileStatusEnum": "leadline.knowledge.models.KnowledgeFileStatus",
         "StageEnum": "leadline.leads.models.Stage",
         "LeadSourceEnum": "leadline.leads.models.LeadSource",
+        "DoNotCallReasonEnum": "leadline.leads.models.DoNotCallReason",
+        "BlockerCodeEnum": "leadline.calls.eligibility.BlockerCode",
         "MeetingStatusEnum": "leadline.meetings.models.MeetingStatus",
         "NoticeStateEnum": "leadline.meetings.serializers.NoticeState",
         "CallStatusEnum": "leadline.calls.models.CallStatus",

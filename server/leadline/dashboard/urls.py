@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from leadline.dashboard import views
+
+urlpatterns = [path("dashboard", views.DashboardView.as_view())]

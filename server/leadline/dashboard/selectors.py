@@ -1,0 +1,73 @@
+from dataclasses import dataclass
+from uuid import UUID
+
+from leadline.agents.selectors import list_agents
+from leadline.calls.filters import filter_calls
+from leadline.calls.models import Call, CallStatus
+from leadline.core.date_ranges import get_period, get_previous_period
+from leadline.dashboard.counters import Counters, DailyCalls, calculate_counters, list_daily_calls
+from leadline.dashboard.team_activity import MemberActivity, list_team_activity
+from leadline.leads.filters import count_leads_by_stage, filter_leads
+from leadline.leads.models import LeadSource
+from leadline.meetings.models import Meeting
+from leadline.meetings.selectors import list_upcoming_meetings
+from leadline.organisations.models import Member, Role
+
+NEXT_MEETING_COUNT = 3
+
+
+@dataclass(frozen=True)
+class Checklist:
+    """`agent_id` is the agent whose set-up is the most complete."""
+
+    agent_id: UUID | None
+    has_active_agent: bool
+    has_phone_number: bool
+    has_form_lead: bool
+
+
+@dataclass(frozen=True)
+class Dashboard:
+    range: str
+    counters: Counters
+    previous_counters: Counters
+    calls_per_day: list[DailyCalls]
+    funnel: dict[str, int]
+    live_call_count: int
+    latest_live_call: Call | None
+    next_meetings: list[Meeting]
+    team_activity: list[MemberActivity] | None
+    checklist: Checklist | None
+
+
+def get_dashboard(member: Member, date_range: str) -> Dashboard:
+    """Return the whole team's figures or, for a representative, their own."""
+    zone = member.organisation.zone
+    period = get_period(date_range, zone)
+    live_calls = filter_calls(member, live=True).exclude(status=CallStatus.QUEUED)
+    return Dashboard(
+        range=date_range,
+        counters=calculate_counters(member, period),
+        previous_counters=calculate_counters(member, get_previous_period(date_range, zone)),
+        calls_per_day=list_daily_calls(member, date_range),
+        funnel=count_leads_by_stage(filter_leads(member, range=date_range)),
+        live_call_count=live_calls.count(),
+        latest_live_call=live_calls.select_related("lead", "agent").order_by("-started_at").first(),
+        next_meetings=list(list_upcoming_meetings(member)[:NEXT_MEETING_COUNT]),
+        team_activity=None if member.is_rep else list_team_activity(member, period),
+        checklist=get_checklist(member) if member.role == Role.ADMIN else None,
+    )
+
+
+def get_checklist(member: Member) -> Checklist:
+    agent = max(
+        list_agents(member.organisation_id),
+        key=lambda candidate: (candidate.active, candidate.phone_number_id is not None),
+        default=None,
+    )
+    return Checklist(
+        agent_id=agent.id if agent else None,
+        has_active_agent=bool(agent and agent.active),
+        has_phone_number=bool(agent and agent.phone_number_id),
+        has_form_lead=filter_leads(member, source=LeadSource.WEB_FORM).exists(),
+    )
