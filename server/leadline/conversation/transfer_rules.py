@@ -32,6 +32,8 @@ TOPIC_RULE = re.compile(
 COMPLEX_TOPIC = re.compile(
     r"\b(?:not|unless|except|but|only|if|when|over|under|than|twice|is|are|has|have)\b|\d"
 )
+ANY_MENTION = re.compile(r"\b(?:mentions?|says?|brings? up|talks? about)\b")
+DECLINING = re.compile(r"\b(?:(?:not|never) (?:need|want|interested|care|looking)|no need)")
 MAX_TOPIC_WORDS = 4
 
 
@@ -50,6 +52,7 @@ class TransferRule:
     kind: RuleKind
     description: str
     topics: tuple[str, ...] = ()
+    is_any_mention: bool = False
 
 
 @lru_cache(maxsize=256)
@@ -62,15 +65,15 @@ def has_qualification_rule(text: str) -> bool:
     return any(rule.kind == RuleKind.WHEN_QUALIFIED for rule in parse_transfer_rules(text))
 
 
-def find_raised_topic(rules_text: str, clause: str) -> str | None:
-    """Return the first rule topic that `clause` raises. "I don't need financing" raises none."""
-    topics = [topic for rule in parse_transfer_rules(rules_text) for topic in rule.topics]
-    if not topics:
-        return None
-    is_declining = re.search(
-        r"\b(?:(?:not|never) (?:need|want|interested|care|looking)|no need)", normalize_text(clause)
-    )
-    if is_declining and not is_question(clause):
+def find_raised_topic(rules_text: str, clause: str, *, is_request: bool) -> str | None:
+    """Return the first rule topic that `clause` raises. "I don't need financing" raises none.
+
+    Args:
+        is_request: `clause` is a question or states a need, which an "asks about" rule requires.
+    """
+    rules = parse_transfer_rules(rules_text)
+    topics = [topic for rule in rules if is_request or rule.is_any_mention for topic in rule.topics]
+    if not topics or (DECLINING.search(normalize_text(clause)) and not is_question(clause)):
         return None
     terms = set(extract_terms(clause))
     return next((topic for topic in topics if set(extract_terms(topic)) <= terms), None)
@@ -86,8 +89,10 @@ def _parse_rule(line: str) -> TransferRule:
         return TransferRule(line, RuleKind.ON_REQUEST, description)
     if (match := TOPIC_RULE.fullmatch(text)) and (topics := _split_topics(match["topics"])):
         quoted = " or ".join(f"“{topic}”" for topic in topics)
-        description = f"Transfers when the customer brings up {quoted}."
-        return TransferRule(line, RuleKind.TOPIC, description, topics)
+        is_any_mention = bool(ANY_MENTION.search(text))
+        verb = "mentions" if is_any_mention else "asks about"
+        description = f"Transfers when the customer {verb} {quoted}."
+        return TransferRule(line, RuleKind.TOPIC, description, topics, is_any_mention)
     description = (
         "Needs a language model. Without one, write “when qualified” or “asks about financing”."
     )

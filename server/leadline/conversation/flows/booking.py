@@ -53,8 +53,9 @@ def handle_booking_reply(reply: Reply, understanding: Understanding) -> bool:
         or (understanding.is_unknown and not understanding.is_hold_request)
         or understanding.is_refusal
     )
-    if topic == Topic.SLOT_CONFIRMATION and (is_restated or (is_accepted and not time)):
-        if understanding.yes_no is False or understanding.questions:
+    if topic == Topic.SLOT_CONFIRMATION and is_accepted and (is_restated or not time):
+        if understanding.questions:
+            # "Yes, but is it free?" is not yet an agreement.
             return False
         requests.request_booking(reply)
     elif time.slot:

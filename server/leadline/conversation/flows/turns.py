@@ -173,7 +173,7 @@ def _follow_command(reply: Reply, understanding: Understanding) -> bool:
     elif not is_booking and state.meeting_at and understanding.time:
         booking.start_booking(reply, understanding.time)
     elif not is_booking and command == Intent.BOOK_MEETING:
-        reply.acknowledge(Phrase.COMPLY)
+        reply.acknowledge(Phrase.OFFER_MOVE if state.meeting_at else Phrase.COMPLY)
         booking.start_booking(reply, understanding.time)
     else:
         return False

@@ -30,7 +30,7 @@ SEGMENT_BOUNDARY = re.compile(
     re.IGNORECASE,
 )
 LEADING_FILLER = re.compile(
-    r"^(?:(?:um+|uh+|oh|well|so|and|but|okay|hmm+|actually|sorry|yeah|hi|hello|hey)\b[\s,.]*)+",
+    r"^(?:(?:um+|uh+|oh|well|so|and|but|okay|hmm+|actually|sorry|hi|hello|hey)\b[\s,.]*)+",
     re.IGNORECASE,
 )
 NEGATION = re.compile(r"\b(?:not|no|never|without)\b")
@@ -245,6 +245,9 @@ def _read_restatement(question: Question, text: str, minimum_share: float) -> bo
     normalized = normalize_text(text)
     key_terms = _get_key_terms(question)
     shared_terms = key_terms & set(extract_terms(text))
+    possession = re.fullmatch(r"do you (?:\w+ )?have .*?(\w+)", normalize_text(question.text))
+    if possession and re.search(rf"\b(?:have|got) (?:\w+ )?{possession[1]}\b", normalized):
+        minimum_share = 0
     if not shared_terms or len(shared_terms) < minimum_share * len(key_terms):
         return None
     if not FIRST_PERSON.search(normalized) or HYPOTHETICAL.search(normalized):

@@ -129,6 +129,10 @@ def _classify_in_context(
         return Intent.NOT_INTERESTED
     if state.topic == Topic.OPENING and cues.LEAD_ABSENT.search(normalized):
         return intent if intent == Intent.WRONG_NUMBER else Intent.CALLBACK_REQUEST
+    if cues.QUESTION_RECALL.search(normalized):
+        return Intent.REPEAT_REQUEST
+    if cues.CALL_ME.search(normalized) and state.topic not in (Topic.NAME, Topic.PHONE_NUMBER):
+        return Intent.CALLBACK_REQUEST
     if not prediction.is_certain:
         return Intent.OTHER
     if intent == Intent.WRONG_NUMBER and configuration.is_inbound:
@@ -144,6 +148,8 @@ def _classify_in_context(
     if intent not in EXPLICIT_WORDS or state.topic in OPEN_TOPICS:
         return intent
     if intent == Intent.NOT_INTERESTED and _is_asking_about_interest(configuration, state):
+        return Intent.OTHER
+    if intent == Intent.NOT_INTERESTED and cues.EXPLICIT_MEETING.search(normalized):
         return Intent.OTHER
     if intent == Intent.CALLBACK_REQUEST and state.topic in BOOKING_TOPICS:
         return intent if re.search(r"\b(?:call|ring|driving)\b", normalized) else Intent.OTHER

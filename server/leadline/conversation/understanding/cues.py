@@ -9,7 +9,7 @@ ASIDES = (
         Phrase.IDENTIFY,
         r"\bwho (?:is (?:this|that|calling|speaking)|are you|am i (?:speaking|talking))"
         r"|\bwhat (?:is|was) your name|\b(?:what|which) company (?:is this|are you|did you)"
-        r"|\bwhere are you calling from",
+        r"|\bwhere are you calling from|\bwho did you say",
     ),
     (
         Phrase.EXPLAIN_CALL,
@@ -46,7 +46,8 @@ ASIDE_PATTERNS = tuple((phrase, re.compile(pattern)) for phrase, pattern in ASID
 SALUTATION = re.compile(r"(?:(?:hi|hello|hey|good (?:morning|afternoon|evening))(?: there)? ?)+")
 # These two apply to the original text, to keep its spelling.
 SELF_INTRODUCTION = re.compile(
-    r"^(?:this is|my name(?: is|'s))(?: (?!(?:i|we|and|calling|about)\b)[\w-]+){1,3}[,.]?",
+    r"^(?:ye\w+\W+)?"
+    r"(?:(?:this is|my name(?: is|'s))(?: (?!(?:i|we|and|calling|about)\b)[\w-]+){1,3}[,.]?)?",
     re.IGNORECASE,
 )
 MEETING_PRONOUN = re.compile(r"\bis (?:it|that) free\b", re.IGNORECASE)
@@ -77,6 +78,8 @@ MEETING_CANCELLATION = re.compile(
     r"|appointment))\b"
 )
 POLITE_REJECTION = re.compile(r"(?:no )?(?:no|i am (?:good|all set)|we are good) thank(?:s| you)")
+CALL_ME = re.compile(r"^(?:(?:no|please|just|can you|could you) )*(?:call|ring|phone) (?:me|us)\b")
+QUESTION_RECALL = re.compile(r"\bwhat (?:was|is) (?:the|your) (?:\w+ )?question")
 LEAD_ABSENT = re.compile(
     r"\b(?:he|she) is (?:not (?:home|in|available|around)|at work|out|busy|away|asleep|sleeping)\b"
 )

@@ -14,6 +14,9 @@ MONEY_QUESTION = re.compile(
 AGE_QUESTION = re.compile(r"\bhow (?:old|long|soon)\b|\b(?:age|years?|months?|weeks?|days?)\b")
 UPPER_BOUND = re.compile(r"(?<!not )(?<!no )\b(?:under|below|(?:less|fewer) than)\b")
 LOWER_BOUND = re.compile(r"(?<!not )(?<!no )\b(?:over|above|more than)\b")
+NOT_A_COUNT = re.compile(
+    r"(?:n't|not) (?:have|got) one\b|\b(?:new|old|that|this) one\b|\d+ ?[ap]m\b", re.IGNORECASE
+)
 WORDED_COUNTS = (
     (re.compile(r"^(?:\w+ ){0,2}(?:none|nothing|nobody|no one)\b|\bnot have any\b"), 0),
     (re.compile(r"\bbrand new\b"), 0),
@@ -41,7 +44,7 @@ def has_matching_unit(question: Question, quantity: Quantity) -> bool:
 def read_number_answer(question: Question, text: str) -> str | None:
     """Return the value that `text` gives for `question`, or None if it gives no such number."""
     normalized = normalize_text(text)
-    quantity = parse_quantity(text)
+    quantity = parse_quantity(NOT_A_COUNT.sub("", text))
     if quantity is None:
         counts = (count for pattern, count in WORDED_COUNTS if pattern.search(normalized))
         count = next(counts, None)

@@ -21,7 +21,8 @@ SEGMENT_BOUNDARY = re.compile(
 )
 UNSUITABLE = re.compile(
     r"\b(?:not(?! (?:until|till|before|after|mind|sure|know))|busy(?! (?:until|till))|away|except"
-    r"|no good|is out|(?<!not )bad|too (?:early|late|soon)|i (?:am at )?work|out of town|anything but)\b"
+    r"|no good|is out|(?<!not )bad|too (?:early|late|soon)|i (?:am at )?work|out of town"
+    r"|anything but)\b"
 )
 # The date parser ignores a time that is ruled out, so these words are removed first.
 NEGATING_WORDS = re.compile(
@@ -52,6 +53,9 @@ def read_time_reply(text: str, local_now: datetime, booking: Booking | None) -> 
     suitable_text = " ".join(segment for segment in segments if segment not in unsuitable)
     ruled_out = (NEGATING_WORDS.sub("", segment) for segment in unsuitable)
     exclusions = tuple(filter(None, (parse_time_expression(part, local_now) for part in ruled_out)))
+    # Said on a Tuesday, "not Tuesday" is parsed as next week's, and also rules out today.
+    if TimeExpression(local_now.date() + timedelta(days=7)) in exclusions:
+        exclusions += (TimeExpression(local_now.date()),)
     if local_slots and OTHER_DAY.search(normalized):
         return TimeReply(exclusions=tuple(TimeExpression(slot.date()) for slot in local_slots))
 
@@ -73,7 +77,7 @@ def read_time_reply(text: str, local_now: datetime, booking: Booking | None) -> 
         preference = replace(preference, time=local_slots[0].time())
     matches = [slot for slot in local_slots if preference.contains(slot)]
     is_browsing = re.search(r"\b(?:any|some)thing\b|\bwhat else\b|\blater\b", normalized)
-    if len(matches) == 1 and not is_browsing:
+    if len(matches) == 1 and not (is_browsing or preference.end_date):
         return TimeReply(slot=slots[local_slots.index(matches[0])])
     is_one_day = len({slot.date() for slot in local_slots}) == 1
     if preference.date is None and is_one_day and not any(part.date for part in exclusions):

@@ -181,8 +181,9 @@ def _find_transfer_reason(
     if state.meeting_at is None and cues.EXISTING_MEETING.search(normalized):
         return "Asked about an existing meeting"
     for clause in clauses.questions + clauses.statements:
-        if topic := find_raised_topic(configuration.transfer_rules, clause):
-            return f"Brought up {topic}"
+        is_request = clause in clauses.questions or bool(cues.NEED.search(normalize_text(clause)))
+        if topic := find_raised_topic(configuration.transfer_rules, clause, is_request=is_request):
+            return f"{'Asked about' if is_request else 'Mentioned'} {topic}"
     return ""
 
 
