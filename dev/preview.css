@@ -37,7 +37,7 @@ textarea {
 
 .desk iframe {
   border: 0;
-  border-radius: 40px;
+  border-radius: 20px;
   box-shadow: 0 0 0 8px #14111d;
   height: min(844px, 100vh - 32px);
   width: 390px;

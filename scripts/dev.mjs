@@ -24,7 +24,6 @@ const { result } = concurrently(
   {
     cwd: ROOT_DIRECTORY,
     killOthersOn: ['failure'],
-    killTimeout: 10_000,
     padPrefix: true,
     prefixColors: ['auto'],
   },

@@ -1,6 +1,5 @@
 import { useEffect, useState } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { NavigationRoot } from '../navigation/NavigationRoot';
 import { AppProviders } from './AppProviders';
 import { networkChanged } from './connectivitySlice';
 import { ErrorBoundary } from './ErrorBoundary';
@@ -35,9 +34,7 @@ export function App({ services }) {
       <AppProviders services={services} store={store}>
         {isRestored && (
           <ErrorBoundary>
-            <SessionGate>
-              <NavigationRoot />
-            </SessionGate>
+            <SessionGate />
           </ErrorBoundary>
         )}
       </AppProviders>

@@ -7,6 +7,9 @@ import { useTheme } from '../design-system';
 import { linking } from './linking';
 import { NotificationRouter } from './NotificationRouter';
 import { RootNavigator } from './RootNavigator';
+import { ROUTES } from './routes';
+
+const DASHBOARD_STATE = { routes: [{ name: ROUTES.TABS }] };
 
 function useNavigationTheme() {
   const { colors, isDark } = useTheme();
@@ -19,13 +22,19 @@ function useNavigationTheme() {
   }, [colors, isDark]);
 }
 
-export function NavigationRoot() {
+/** @param {{ ignoresLaunchLink: boolean }} props */
+export function NavigationRoot({ ignoresLaunchLink }) {
   const theme = useNavigationTheme();
   const organisationId = useSelector(selectOrganisationId);
   const [isReady, setIsReady] = useState(false);
 
   return (
-    <NavigationContainer linking={linking} theme={theme} onReady={() => setIsReady(true)}>
+    <NavigationContainer
+      initialState={ignoresLaunchLink ? DASHBOARD_STATE : undefined}
+      linking={linking}
+      theme={theme}
+      onReady={() => setIsReady(true)}
+    >
       <BottomSheetModalProvider>
         <RootNavigator />
       </BottomSheetModalProvider>
