@@ -1,0 +1,1 @@
+"""Speech rendered ahead of time with flite, so that simulated calls need no synthesiser."""
