@@ -7,6 +7,7 @@ from django.db.models import Count, Q, QuerySet
 from django.db.models.functions import TruncDate
 from django.utils import timezone
 
+from leadline.core.date_ranges import get_period
 from leadline.core.errors import ForbiddenError, NotFoundError
 from leadline.core.schedules import convert_to_utc
 from leadline.meetings.models import MEETING_DURATION, Meeting, MeetingStatus
@@ -59,12 +60,9 @@ def get_bookable_rep(member: Member, rep_id: UUID | None) -> Member | None:
     return rep
 
 
-def list_bookings(
-    member: Member, start: datetime, end: datetime | None = None
-) -> QuerySet[Meeting]:
+def list_bookings(member: Member, start: datetime, end: datetime) -> QuerySet[Meeting]:
     """Return the meetings that were booked from `start` and before `end`, in any status."""
-    bookings = list_meetings(member).filter(created_at__gte=start)
-    return bookings.filter(created_at__lt=end) if end else bookings
+    return list_meetings(member).filter(created_at__gte=start, created_at__lt=end)
 
 
 def list_upcoming_meetings(member: Member) -> QuerySet[Meeting]:
@@ -94,16 +92,17 @@ def filter_meetings(
     *,
     from_date: date | Literal["today"] | None = None,
     to_date: date | None = None,
-    booked_after: datetime | None = None,
+    date_range: str | None = None,
     needs_rep: bool = False,
     **field_values: UUID | str,
 ) -> QuerySet[Meeting]:
     """Both dates are inclusive and in the organisation's zone."""
-    if booked_after:
-        meetings = list_bookings(member, booked_after).order_by("-created_at")
+    zone = member.organisation.zone
+    if date_range:
+        period = get_period(date_range, zone)
+        meetings = list_bookings(member, period.start, period.end).order_by("-created_at")
     else:
         meetings = list_meetings(member).order_by("starts_at")
-    zone = member.organisation.zone
     if from_date == TODAY:
         from_date = timezone.localdate(timezone=zone)
     if from_date:

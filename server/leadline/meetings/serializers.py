@@ -7,6 +7,7 @@ from rest_framework import serializers
 from rest_framework.fields import empty
 
 from leadline.calls.selectors import list_lead_answers
+from leadline.core.date_ranges import DateRange
 from leadline.core.serializers import CamelCaseSerializer, RefusalSerializer
 from leadline.leads.models import Stage
 from leadline.leads.selectors import list_leads
@@ -125,8 +126,11 @@ class MeetingQuerySerializer(CamelCaseSerializer):
     status = serializers.ChoiceField(MeetingStatus.choices, required=False)
     from_date = FirstDayField(required=False, help_text="A date in the organisation's zone.")
     to_date = CalendarDateField(required=False, help_text="Inclusive.")
-    booked_after = serializers.DateTimeField(
-        required=False, help_text="Lists the bookings made since then, newest first."
+    range = serializers.ChoiceField(
+        DateRange.choices,
+        required=False,
+        source="date_range",
+        help_text="Lists the bookings made within it, newest first.",
     )
     needs_rep = serializers.BooleanField(required=False)
 

@@ -1,7 +1,5 @@
-from datetime import timedelta
 
 import pytest
-from django.utils import timezone
 
 from leadline.meetings.models import MeetingStatus
 from leadline.meetings.selectors import list_member_ids_in_meeting
@@ -56,9 +54,9 @@ def test_today_is_the_current_day_of_the_organisation(clock, manager, rep, meeti
 
 
 def test_bookings_are_selected_by_the_time_of_booking(manager, other_rep, meeting):
-    MeetingFactory(rep=other_rep, created_at=timezone.now() - timedelta(seconds=1))
+    MeetingFactory(rep=other_rep, created_at=parse_local_time("23:59", "2027-01-11"))
 
-    assert list_ids(manager, bookedAfter=timezone.now().isoformat()) == [str(meeting.id)]
+    assert list_ids(manager, range="today") == [str(meeting.id)]
 
 
 @pytest.mark.parametrize("meeting_count", [1, 10])
