@@ -2518,12 +2518,6 @@ paths:
           type: string
           format: uuid
         description: Selects the membership. Optional for a user who has one.
-      - in: query
-        name: bookedAfter
-        schema:
-          type: string
-          format: date-time
-        description: Lists the bookings made since then, newest first.
       - name: cursor
         in: query
         required: false
@@ -2551,6 +2545,16 @@ paths:
         name: needsRep
         schema:
           type: boolean
+      - in: query
+        name: range
+        schema:
+          enum:
+          - today
+          - 7d
+          - 30d
+          type: string
+          minLength: 1
+        description: Lists the bookings made within it, newest first.
       - in: query
         name: repId
         schema:
