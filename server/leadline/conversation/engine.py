@@ -29,6 +29,7 @@ from leadline.conversation.state import (
 from leadline.conversation.understanding.types import Understanding
 
 MAX_SILENCE_COUNT = 2
+INTERRUPTIONS = (events.DurationLimitReached, events.SpeechFailed)
 KEY_MEANINGS = {
     "1": Understanding(text="Yes", yes_no=True),
     "2": Understanding(text="No", yes_no=False),
@@ -44,8 +45,8 @@ def run_step(
 ) -> Step:
     """Return the engine's response to `event`, without side effects.
 
-    While a request is pending only its result is accepted. An input that does not apply in
-    `state` gives a step that changes nothing.
+    While a request is pending only its result or one of INTERRUPTIONS is accepted. An input that
+    does not apply in `state` gives a step that changes nothing.
     """
     reply = Reply(configuration, state, now)
     if state.topic == Topic.ENDED:
@@ -53,7 +54,7 @@ def run_step(
     elif isinstance(event, events.ActionResult):
         if state.topic == Topic.PENDING:
             _handle_result(reply, event)
-    elif state.topic != Topic.PENDING:
+    elif state.topic != Topic.PENDING or isinstance(event, INTERRUPTIONS):
         _handle_line_input(reply, event)
     return reply.build_step()
 

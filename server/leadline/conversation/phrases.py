@@ -26,6 +26,7 @@ class Phrase(Enum):
         "Do you have a minute now?",
         "Is it okay if we carry on?",
     )
+    CHECK_WILLINGNESS = ("Before I go on, are you happy to continue?",)
     ASK_HOW_TO_HELP = ("How can I help?", "What can I do for you?", "What would you like to know?")
     ASK_MORE_QUESTIONS = (
         "Is there anything else you'd like to know?",
@@ -46,7 +47,8 @@ class Phrase(Enum):
     NOT_UNDERSTOOD = ("Sorry, I didn't catch that.", "Sorry, I missed that.", "I didn't follow.")
     REPEAT = ("Of course.", "Sure, here it is again.", "Once more.")
     HOLD = ("Take your time.", "No rush.", "I'll wait.")
-    SILENCE = ("Are you still there?", "Can you still hear me?")
+    # Not "Are you still there?": a "yes" to that would be taken as the answer to the prompt.
+    SILENCE = ("I didn't hear a reply.", "Sorry, nothing came through.")
     LONG_SILENCE = ("I can't hear anything on my end.",)
     KEYPAD_HELP = ("You can press 1 for yes, 2 for no, 0 for a person, or 9 to stop our calls.",)
 
@@ -75,7 +77,10 @@ class Phrase(Enum):
         "Could you say the full number, or type it on your keypad?",
     )
     EXPLAIN_PHONE = ("Your number is hidden, and I need one for that.",)
-    ASK_PHONE_TO_BLOCK = ("Your number is hidden. Which number should we stop calling?",)
+    ASK_PHONE_TO_BLOCK = (
+        "Your number is hidden. Which number should we stop calling?",
+        "I need the number in order to block it. What is it?",
+    )
     ASK_REMAINING_DIGITS = ("Go on.", "And the rest?")
     CONFIRM_PHONE = ("I have {digits}. Is that right?", "That's {digits}. Correct?")
     NO_PHONE = ("I can't arrange that without a number, but you're welcome to call us again.",)
@@ -108,6 +113,7 @@ class Phrase(Enum):
         "It's a 30-minute meeting with someone from our team, to go over what you need.",
         "You'd have half an hour with one of our team.",
     )
+    EXPLAIN_TIME_ZONE = ("I give all times in {zone}.",)
     EXPLAIN_RECORDING = ("Yes, it's recorded. I can turn that off if you like.",)
     EXPLAIN_SENDING = ("I can't send anything myself, but I've noted that for the team.",)
     CONFIRM_PRESENCE = ("Yes, I'm here.", "I can hear you.")

@@ -68,6 +68,8 @@ def ask_again(reply: Reply) -> None:
         slot_offers.resume_booking(reply)
     elif state.topic == Topic.PHONE_CONFIRMATION:
         reply.say(Phrase.CONFIRM_PHONE, digits=format_phone_digits(state.dictated_digits))
+    elif state.topic == Topic.PHONE_NUMBER and state.phone_purpose == PhonePurpose.OPT_OUT:
+        reply.say(Phrase.ASK_PHONE_TO_BLOCK)
     elif state.topic == Topic.HELP and reply.has_said(Phrase.ASK_MORE_QUESTIONS):
         reply.say(Phrase.ASK_MORE_QUESTIONS)
     else:

@@ -57,6 +57,15 @@ def handle_phone_number_reply(reply: Reply, understanding: Understanding) -> boo
     return True
 
 
+def handle_opt_out(reply: Reply, understanding: Understanding) -> None:
+    """Opt out, unless a withheld caller is repeating the request when asked for the number."""
+    state = reply.state
+    if state.topic != Topic.PHONE_NUMBER or state.phone_purpose != PhonePurpose.OPT_OUT:
+        requests.opt_out(reply)
+    elif not handle_phone_number_reply(reply, understanding):
+        agenda.ask_again(reply)
+
+
 def handle_phone_key(reply: Reply, key: str) -> None:
     """Collect a typed number. It is read back on "#", or as soon as it is complete."""
     digits = reply.state.dictated_digits + (key if key.isdigit() else "")
@@ -83,7 +92,8 @@ def handle_phone_confirmation_reply(reply: Reply, understanding: Understanding) 
         _continue_without_number(reply)
     else:
         reply.update(dictated_digits="")
-        reply.ask(Topic.PHONE_NUMBER, Phrase.ASK_PHONE)
+        reply.set_topic(Topic.PHONE_NUMBER)
+        agenda.ask_again(reply)
     return True
 
 

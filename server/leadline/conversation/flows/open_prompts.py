@@ -12,6 +12,7 @@ from leadline.conversation.understanding.types import Understanding
 
 MIN_REMARK_WORDS = 4
 THANKS = re.compile(r"\b(?:thanks?|cheers|good|set|nothing)\b", re.IGNORECASE)
+CLOSING_THANKS = re.compile(r"(?:\w+,? )?thank", re.IGNORECASE)
 INVERTED_OPENING = re.compile(r"\b(?:bad time|busy|do you mind|interrupting)\b", re.IGNORECASE)
 
 
@@ -21,9 +22,8 @@ def is_remark(understanding: Understanding) -> bool:
 
 
 def handle_opening_reply(reply: Reply, understanding: Understanding) -> bool:
-    opening_question = (
-        "" if reply.state.repeat_count else build_opening(reply.configuration).question
-    )
+    is_reworded = reply.state.repeat_count or reply.has_said(Phrase.CHECK_WILLINGNESS)
+    opening_question = "" if is_reworded else build_opening(reply.configuration).question
     is_willing = understanding.yes_no
     if is_willing is not None and INVERTED_OPENING.search(opening_question):
         is_willing = not is_willing or "go ahead" in understanding.text.lower()
@@ -70,7 +70,7 @@ def handle_anything_else_reply(reply: Reply, understanding: Understanding) -> bo
         agenda.ask_next(reply)
     elif understanding.yes_no is False or understanding.is_unknown or reply.state.repeat_count > 2:
         reply.say_goodbye()
-    elif is_remark(understanding):
+    elif is_remark(understanding) and not CLOSING_THANKS.match(understanding.text):
         _note_remark(reply, understanding)
         agenda.ask_again(reply)
     elif re.match(r"ye|i do\b|there is\b", understanding.text.lower()) and reply.use_retry():

@@ -23,7 +23,7 @@ from leadline.conversation.flows import (
 from leadline.conversation.interpreter import Greeting, Intent
 from leadline.conversation.phrases import Phrase
 from leadline.conversation.reply import MAX_NOTE_LENGTH, Reply
-from leadline.conversation.spoken_forms import format_date_time
+from leadline.conversation.spoken_forms import format_date_time, format_zone
 from leadline.conversation.state import (
     BOOKING_TOPICS,
     NoteKind,
@@ -63,12 +63,14 @@ def respond_to_turn(reply: Reply, understanding: Understanding) -> None:
     if understanding.is_recording_objection:
         _discard_recording(reply)
     if understanding.command == Intent.OPT_OUT:
-        requests.opt_out(reply)
+        caller_details.handle_opt_out(reply, understanding)
     elif previous.topic in (Topic.CONNECTING, Topic.SCREENING):
         agenda.open_call(reply)
     elif understanding.is_possible_opt_out and previous.topic != Topic.OPT_OUT_CONFIRMATION:
         reply.ask(Topic.OPT_OUT_CONFIRMATION, Phrase.CONFIRM_OPT_OUT)
-    elif understanding.command == Intent.REPEAT_REQUEST and not understanding.answers:
+    elif understanding.command == Intent.REPEAT_REQUEST and not (
+        understanding.answers or understanding.asides or understanding.questions
+    ):
         _repeat(reply, previous.repeatable_sentences)
     else:
         _record_details(reply, understanding)
@@ -130,9 +132,8 @@ def _record_details(reply: Reply, understanding: Understanding) -> None:
 def _answer_questions(reply: Reply, understanding: Understanding) -> None:
     meeting_at, zone = reply.state.meeting_at, reply.configuration.zone
     for aside in understanding.asides:
-        reply.make_repeatable(
-            reply.say(aside, time=format_date_time(meeting_at, zone) if meeting_at else "")
-        )
+        time = format_date_time(meeting_at, zone) if meeting_at else ""
+        reply.make_repeatable(reply.say(aside, time=time, zone=format_zone(reply.now, zone)))
         if aside == Phrase.EXPLAIN_SENDING:
             reply.add_note(NoteKind.NEED, "Asked for information in writing")
     for question in understanding.questions:
@@ -231,9 +232,12 @@ def _return_to_prompt(reply: Reply, understanding: Understanding, unclear_count:
 
 
 def _clarify(reply: Reply, understanding: Understanding) -> None:
+    question = get_current_question(reply.configuration, reply.state)
     if understanding.is_salutation:
         agenda.ask_again(reply)
-    elif question := get_current_question(reply.configuration, reply.state):
+    elif question and understanding.is_reluctant and not reply.has_said(Phrase.CHECK_WILLINGNESS):
+        reply.ask(Topic.OPENING, Phrase.CHECK_WILLINGNESS)
+    elif question:
         questionnaire.clarify_question(reply, question, understanding)
     else:
         is_remark = open_prompts.is_remark(understanding)

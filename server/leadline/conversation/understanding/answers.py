@@ -113,6 +113,8 @@ def extract_answers(
 
 def read_answer(question: Question, text: str) -> str | None:
     """Return the value of `text` as a direct reply to `question`, or None if it is unclear."""
+    if is_refusal(text) and parse_quantity(text) is None:
+        return None
     if question.answer_type == AnswerType.NUMBER:
         return read_number_answer(question, text)
     if question.answer_type == AnswerType.TEXT:
@@ -122,7 +124,7 @@ def read_answer(question: Question, text: str) -> str | None:
     polarity = _read_paraphrase(question, text)
     if polarity is None:
         polarity = compare_with_threshold(question, text)
-    if polarity is None:
+    if polarity is None and not _negates_other_subject(question, text):
         polarity = parse_yes_no(text)
     if polarity is None:
         polarity = _read_restatement(question, text, minimum_share=0.3)
@@ -259,6 +261,16 @@ def _read_restatement(question: Question, text: str, minimum_share: float) -> bo
     if verb and not set(extract_terms(verb[1])) <= shared_terms:
         return None
     return not NEGATION.search(normalized)
+
+
+def _negates_other_subject(question: Question, text: str) -> bool:
+    """Return whether `text` is like "I'm not the right person" after "Do you own your home?"."""
+    return (
+        question.text.lower().startswith("do ")
+        and bool(re.match(r"(?:i am|we are) not \w+ \w+", normalize_text(text)))
+        and not re.search(r"\bowner", text)
+        and _get_key_terms(question).isdisjoint(extract_terms(text))
+    )
 
 
 def _is_timeline_answer(question: Question, segment: str) -> bool:

@@ -15,18 +15,11 @@ from leadline.conversation.state import (
     get_current_question,
 )
 from leadline.conversation.understanding import cues
+from leadline.conversation.understanding.answers import read_answer
+from leadline.conversation.understanding.intents import classify_in_context
 from leadline.conversation.understanding.times import read_time_reply
 from leadline.conversation.understanding.types import COMMAND_INTENTS
 
-EXPLICIT_WORDS = {
-    Intent.NOT_INTERESTED: cues.EXPLICIT_REJECTION,
-    Intent.CALLBACK_REQUEST: cues.EXPLICIT_CALLBACK,
-    Intent.GOODBYE: cues.EXPLICIT_GOODBYE,
-    Intent.BOOK_MEETING: cues.EXPLICIT_MEETING,
-    Intent.REQUEST_HUMAN: cues.EXPLICIT_PERSON,
-}
-# Topics whose prompt is open enough for any wording of an intent to count.
-OPEN_TOPICS = frozenset({Topic.OPENING, Topic.HELP, Topic.ANYTHING_ELSE, Topic.CALLBACK_TIME})
 TIME_TOPICS = BOOKING_TOPICS | {Topic.CALLBACK_TIME, Topic.CALLBACK_OFFER}
 QUESTION_WORD = re.compile(r"\b(?:what|how|when|where|which|who|why|do you|can|is it|are)\b")
 TIME_CLAUSE = re.compile(r"when(?:ever)? (?:i|we|you|it|the|my|our)\b")
@@ -54,7 +47,7 @@ def sort_clauses(
     local_now = now.astimezone(configuration.zone)
     for clause in texts:
         normalized = normalize_text(clause)
-        intent = _classify_in_context(configuration, state, clause)
+        intent = classify_in_context(configuration, state, clause)
         asides = _list_asides(configuration, state, normalized, intent)
         is_about_time = _is_time_expected(state, text) and bool(
             read_time_reply(clause, local_now, state.booking)
@@ -73,7 +66,7 @@ def sort_clauses(
                 clauses.meeting_requests.append(clause)
             if intent == Intent.BOOK_MEETING and state.topic in BOOKING_TOPICS:
                 clauses.statements.append(clause)
-        elif not is_about_time and _is_product_question(state, clause, intent):
+        elif not is_about_time and _is_product_question(configuration, state, clause, intent):
             clauses.questions.append(clause)
         else:
             clauses.statements.append(clause)
@@ -81,8 +74,13 @@ def sort_clauses(
         if state.topic != Topic.HELP and (reply := LEADING_REPLY.match(clause)):
             clauses.statements.append(reply[1])
 
-    if not commands and len(texts) > 1 and not (clauses.questions or clauses.asides):
-        commands.add(_classify_in_context(configuration, state, text))
+    if not commands and len(texts) > 1 and not clauses.is_meeting_cancellation:
+        # A request can be spread over clauses: "It's no use. Can somebody else help?"
+        intent = classify_in_context(configuration, state, text)
+        if intent in (Intent.REQUEST_HUMAN, Intent.CALLBACK_REQUEST, Intent.WRONG_NUMBER):
+            clauses.questions, clauses.statements = [], []
+        if not (clauses.questions or clauses.asides):
+            commands.add(intent)
     clauses.command = next((intent for intent in COMMAND_INTENTS if intent in commands), None)
     is_time_command = clauses.command in (Intent.CALLBACK_REQUEST, Intent.BOOK_MEETING)
     if is_time_command or _is_time_expected(state, text) or state.topic == Topic.OPENING:
@@ -119,61 +117,25 @@ def _is_checking_business(
     return match is not None and match[1] in names and state.turn_count < 2
 
 
-def _classify_in_context(
-    configuration: CallConfiguration, state: ConversationState, text: str
-) -> Intent:
-    """Return the intent of `text`, or OTHER where it is uncertain or better read as a reply."""
-    prediction = interpreter.classify_intent(text)
-    intent, normalized = prediction.intent, normalize_text(text)
-    if state.topic == Topic.OPENING and cues.POLITE_REJECTION.fullmatch(normalized):
-        return Intent.NOT_INTERESTED
-    if state.topic == Topic.OPENING and cues.LEAD_ABSENT.search(normalized):
-        return intent if intent == Intent.WRONG_NUMBER else Intent.CALLBACK_REQUEST
-    if cues.QUESTION_RECALL.search(normalized):
-        return Intent.REPEAT_REQUEST
-    if cues.CALL_ME.search(normalized) and state.topic not in (Topic.NAME, Topic.PHONE_NUMBER):
-        return Intent.CALLBACK_REQUEST
-    if not prediction.is_certain:
-        return Intent.OTHER
-    if intent == Intent.WRONG_NUMBER and configuration.is_inbound:
-        return Intent.GOODBYE if state.topic == Topic.HELP else Intent.OTHER
-    if intent == Intent.WRONG_NUMBER and state.answers and "wrong number" not in normalized:
-        return Intent.OTHER
-    if intent == Intent.REQUEST_HUMAN and cues.THIRD_PARTY.search(normalized):
-        return Intent.OTHER
-    if intent == Intent.BOOK_MEETING and re.search(r"\b(?:not|no|cancel)\b", normalized):
-        return Intent.OTHER
-    if intent == Intent.GOODBYE and state.topic == Topic.OPENING:
-        return intent if cues.EXPLICIT_GOODBYE.search(normalized) else Intent.OTHER
-    if intent not in EXPLICIT_WORDS or state.topic in OPEN_TOPICS:
-        return intent
-    if intent == Intent.NOT_INTERESTED and _is_asking_about_interest(configuration, state):
-        return Intent.OTHER
-    if intent == Intent.NOT_INTERESTED and cues.EXPLICIT_MEETING.search(normalized):
-        return Intent.OTHER
-    if intent == Intent.CALLBACK_REQUEST and state.topic in BOOKING_TOPICS:
-        return intent if re.search(r"\b(?:call|ring|driving)\b", normalized) else Intent.OTHER
-    return intent if EXPLICIT_WORDS[intent].search(normalized) else Intent.OTHER
-
-
-def _is_asking_about_interest(configuration: CallConfiguration, state: ConversationState) -> bool:
-    question = get_current_question(configuration, state)
-    return (
-        question is not None
-        and question.answer_type == AnswerType.YES_NO
-        and bool(re.search(r"\b(?:interested|want|like)\b", question.text.lower()))
-        and bool(state.answers)
-    )
-
-
-def _is_product_question(state: ConversationState, clause: str, intent: Intent) -> bool:
+def _is_product_question(
+    configuration: CallConfiguration, state: ConversationState, clause: str, intent: Intent
+) -> bool:
     """Return whether `clause` asks for information. "About 200?" is a hesitant answer."""
     normalized = normalize_text(clause)
     if TIME_CLAUSE.match(normalized):
         return False
     if not interpreter.is_question(clause):
-        is_open = state.topic in (Topic.HELP, Topic.ANYTHING_ELSE)
-        return is_open and intent == Intent.PRODUCT_QUESTION and not cues.NEED.search(normalized)
+        # Typed or clipped speech: "Cost of a system".
+        question = get_current_question(configuration, state)
+        could_be_reply = (
+            state.topic == Topic.NAME
+            or (question is not None and question.answer_type == AnswerType.TEXT)
+            or (question is not None and read_answer(question, clause) is not None)
+            or cues.NEED.search(normalized)
+            or cues.OBJECTION.search(normalized)
+            or re.search(r"\b(?:i|we|my|our)\b", normalized)
+        )
+        return intent == Intent.PRODUCT_QUESTION and not could_be_reply
     if interpreter.is_question(normalized) or QUESTION_WORD.match(normalized):
         return not interpreter.is_refusal(clause)
     is_answer_expected = state.topic in (Topic.QUESTION, Topic.NAME, Topic.PHONE_NUMBER)

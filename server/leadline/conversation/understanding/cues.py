@@ -15,7 +15,9 @@ ASIDES = (
         Phrase.EXPLAIN_CALL,
         r"\bwhy (?:are|did) you call|\bwhat is (?:this|it)(?: call)?(?: all)? (?:about|regarding)"
         r"|\b(?:how|where) did you get (?:my|this)|\bwhat do you want$|\bis this a (?:scam|sales)"
-        r"|\bwhat are you (?:calling|selling)",
+        r"|\bwhat are you (?:calling|selling)"
+        r"|\b(?:never|not|not remember) "
+        r"(?:ask\w* for (?:this|a call)|(?:fill|sign)\w* (?:up|in|out))",
     ),
     (
         Phrase.EXPLAIN_MEETING,
@@ -38,6 +40,7 @@ ASIDES = (
         r"\b(?:send|email|text|mail) me (?:\w+ ){0,3}(?:info\w*|details|email|brochure|something)"
         r"|\bjust (?:email|text) me",
     ),
+    (Phrase.EXPLAIN_TIME_ZONE, r"\btime ?zone\b|\bis that (?:my|your|\w+ern|pacific) time"),
     (Phrase.CONFIRM_PRESENCE, r"\bcan you hear me|\b(?:are you|anyone|anybody) (?:still )?there"),
     (Phrase.SMALL_TALK, r"\bhow are you(?: doing)?(?: today)?$|\bhow is it going|\band you$"),
 )
@@ -77,12 +80,6 @@ MEETING_CANCELLATION = re.compile(
     r"^(?!.*\b(?:if|how|not|later|policy)\b).*\bcancel (?:it|that|(?:the|my) (?:meeting|booking"
     r"|appointment))\b"
 )
-POLITE_REJECTION = re.compile(r"(?:no )?(?:no|i am (?:good|all set)|we are good) thank(?:s| you)")
-CALL_ME = re.compile(r"^(?:(?:no|please|just|can you|could you) )*(?:call|ring|phone) (?:me|us)\b")
-QUESTION_RECALL = re.compile(r"\bwhat (?:was|is) (?:the|your) (?:\w+ )?question")
-LEAD_ABSENT = re.compile(
-    r"\b(?:he|she) is (?:not (?:home|in|available|around)|at work|out|busy|away|asleep|sleeping)\b"
-)
 EXISTING_MEETING = re.compile(
     r"\b(?:cancel|reschedule|move|change|confirm) (?:my|our) (?:\w+ )?"
     r"(?:meeting|appointment|booking|demo)|\b(?:when|what time) is my (?:meeting|appointment)"
@@ -91,24 +88,3 @@ MEETING_RECALL = re.compile(
     r"\b(?:when|what time|what day) (?:is|was) (?:that|it|the meeting|my \w+)(?: again)?$"
 )
 MEETING_CHANGE = re.compile(r"\b(?:move|change|reschedule|make (?:it|that)|instead|actually)\b")
-
-# In the middle of a questionnaire or a booking, an intent needs one of its own words: "We already
-# have a supplier" and "Next month" are answers there, not a rejection and a callback request.
-EXPLICIT_REJECTION = re.compile(
-    r"\b(?:interest\w*|not (?:want|need) (?:this|it|any)|changed my mind|waste|no longer)\b"
-)
-EXPLICIT_CALLBACK = re.compile(
-    r"\b(?:call|ring|phone|try (?:me|again)|driving|(?:bad|good) time|right now|at the moment"
-    r"|in a meeting|middle of|talk (?:later|now)|get back)\b"
-)
-EXPLICIT_GOODBYE = re.compile(
-    r"\b(?:\w*bye|(?:have|got|need) to (?:go|run)|hang(?:ing)? up|all (?:i|we) (?:need|want)ed)\b"
-)
-EXPLICIT_MEETING = re.compile(
-    r"\b(?:book|schedule|meeting|meet|appointment|demo|consultation|set up|come (?:in|out))\b"
-)
-EXPLICIT_PERSON = re.compile(
-    r"\b(?:speak|talk|transfer|connect|put me|get me|give me|human|operator|representative"
-    r"|real person|agent)\b"
-)
-THIRD_PARTY = re.compile(r"\b(?:to|with) my (?:wife|husband|partner|spouse|boss|team|manager)\b")

@@ -29,10 +29,13 @@ NEGATING_WORDS = re.compile(
     r"\b(?:\w+n['’]?t|not|cannot|no|busy|except|but|bad|out|too|work|instead of)\b", re.IGNORECASE
 )
 NAMED_DAY = re.compile(r"day\b|\btomorrow\b|\bweek\b|\d(?:st|nd|rd|th)\b")
-FLEXIBLE = re.compile(
+ANY_TIME = re.compile(
     r"\b(?:any ?time|whenever|any day|flexible|earliest|soonest|as soon as|first available"
-    r"|what (?:\w+ ){0,2}(?:do you have|have you got|(?:is|are) (?:available|free|open))"
-    r"|(?:any|some)thing else|other (?:times?|options?|slots?))\b"
+    r"|right (?:now|away))\b"
+)
+OTHER_OPTIONS = re.compile(
+    r"\bwhat (?:\w+ ){0,2}(?:do you have|have you got|(?:is|are) (?:available|free|open))"
+    r"|\b(?:any|some)thing else|\bother (?:times?|options?|slots?)\b"
 )
 OTHER_DAY = re.compile(r"\b(?:another|different|other) day\b|\blater (?:in the|this) week\b")
 LATER = re.compile(r"\blater\b(?! one)|\btoo (?:early|soon)\b")
@@ -71,7 +74,11 @@ def read_time_reply(text: str, local_now: datetime, booking: Booking | None) -> 
     if preference is None and local_slots and (shifted := _read_shift(normalized, local_slots)):
         return TimeReply(preference=shifted)
     if preference is None:
-        return TimeReply(exclusions=exclusions, is_flexible=bool(FLEXIBLE.search(normalized)))
+        suitable = normalize_text(suitable_text)
+        if slots and not exclusions and ANY_TIME.search(suitable):
+            return TimeReply(slot=slots[0])
+        is_flexible = bool(ANY_TIME.search(suitable) or OTHER_OPTIONS.search(suitable))
+        return TimeReply(exclusions=exclusions, is_flexible=is_flexible)
 
     if local_slots and SAME_TIME.search(normalized):
         preference = replace(preference, time=local_slots[0].time())

@@ -51,6 +51,7 @@ class Understanding:
         command: One of COMMAND_INTENTS, or None.
         asides: Replies to questions about the call itself, such as "Who is this?".
         transfer_reason: Set when the utterance meets a transfer rule.
+        is_reluctant: Resembles a wish to end the call, without being a clear one.
         is_cancellation: Withdraws from the booking in progress: "Never mind".
         is_meeting_cancellation: Asks to cancel the meeting booked in this call.
         is_certain: False if nothing that the engine can act on was recognised.
@@ -70,6 +71,7 @@ class Understanding:
     objection: str = ""
     transfer_reason: str = ""
     is_possible_opt_out: bool = False
+    is_reluctant: bool = False
     is_salutation: bool = False
     is_refusal: bool = False
     is_unknown: bool = False

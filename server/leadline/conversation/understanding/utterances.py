@@ -54,7 +54,12 @@ def understand_utterance(
         is_recording_objection=interpreter.is_recording_objection(text),
     )
     if prediction.intent == Intent.OPT_OUT and prediction.is_certain:
-        return replace(understanding, command=Intent.OPT_OUT, greeting=Greeting.HUMAN)
+        return replace(
+            understanding,
+            command=Intent.OPT_OUT,
+            greeting=Greeting.HUMAN,
+            digits=_read_digits(state, text),
+        )
     if understanding.greeting != Greeting.HUMAN:
         return understanding
     if has_payment_details(text):
@@ -80,6 +85,8 @@ def understand_utterance(
         transfer_reason=_find_transfer_reason(configuration, state, clauses, normalized),
         is_possible_opt_out=prediction.intent == Intent.OPT_OUT
         and not understanding.is_recording_objection,
+        is_reluctant=prediction.intent in (Intent.CALLBACK_REQUEST, Intent.NOT_INTERESTED)
+        and len(normalized.split()) >= MIN_REASON_WORDS,
         is_salutation=bool(cues.SALUTATION.fullmatch(normalized)),
         is_refusal=interpreter.is_refusal(text),
         is_unknown=interpreter.is_dont_know(statement),
@@ -134,7 +141,7 @@ def _find_answers(
 
 def _find_reason_for_call(clauses: Clauses) -> str:
     """Return the caller's first full statement, without a leading "This is Maria"."""
-    for statement in clauses.meeting_requests + clauses.statements:
+    for statement in clauses.statements + clauses.meeting_requests:
         reason = clean_statement(cues.SELF_INTRODUCTION.sub("", clean_statement(statement)))
         if len(reason.split()) >= MIN_REASON_WORDS:
             return reason
@@ -191,7 +198,7 @@ def _is_actionable(state: ConversationState, understanding: Understanding) -> bo
     is_yes_no_usable = understanding.yes_no is not None and state.topic != Topic.QUESTION
     return any(
         (
-            state.topic in (Topic.CONNECTING, Topic.SCREENING, Topic.ENDED),
+            state.topic in (Topic.CONNECTING, Topic.SCREENING, Topic.PENDING, Topic.ENDED),
             state.topic == Topic.HELP and understanding.need,
             is_yes_no_usable,
             understanding.command,

@@ -21,6 +21,7 @@ def list_offered_slots(call):
         ("The first", "Tue 12 11:00"),
         ("The second one", "Wed 13 13:00"),
         ("Tomorrow works", "Wed 13 13:00"),
+        ("Any time is fine", "Tue 12 11:00"),
         ("Eleven", "Tue 12 11:00"),
         ("Could we do Friday at half past two?", "Fri 15 14:30"),
     ],

@@ -97,3 +97,9 @@ async def test_withheld_caller_opts_out_with_dictated_number():
     call = await run_withheld_call(DENTAL, "Stop calling me", "415 555 0123", "Yes")
 
     assert call.executor.actions[0] == AddToDoNotCallList(phone=PHONE)
+
+
+async def test_withheld_caller_who_repeats_opt_out_is_not_asked_forever():
+    call = await run_withheld_call(DENTAL, *["Stop calling me"] * 4)
+
+    assert call.dialogue.is_ended

@@ -115,7 +115,9 @@ async def test_number_answers_threshold_question():
     assert call.answers == {"bill": "No"}
 
 
-@pytest.mark.parametrize("reply", ["Okay", "My wife handles that", "I'm not sure"])
+@pytest.mark.parametrize(
+    "reply", ["Okay", "My wife handles that", "I'm not sure", "I'm not the right person"]
+)
 async def test_unclear_reply_is_not_an_answer(reply):
     call = await run_call(SOLAR, "Yes", reply)
 
@@ -139,6 +141,12 @@ async def test_refused_required_question_blocks_qualification():
     call = await run_call(SOLAR, "Yes", "Yes", "I'd rather not say", "Skip", "10", "Soon")
 
     assert not call.qualification.is_qualified
+
+
+async def test_none_of_your_business_is_not_zero():
+    call = await run_call(SOLAR, "Yes", "Yes", "That's none of your business")
+
+    assert "bill" not in call.answers
 
 
 async def test_missed_accepted_answer_gets_no_meeting_offer():
@@ -180,7 +188,7 @@ async def test_hold_request_extends_silence_timeout():
 async def test_silence_repeats_question():
     call = await run_call(SOLAR, "Yes", "Yes", SilenceElapsed())
 
-    assert call.last_reply == f"Are you still there? {BILL_QUESTION}"
+    assert call.last_reply == f"I didn't hear a reply. {BILL_QUESTION}"
 
 
 async def test_empty_transcript_changes_nothing():
