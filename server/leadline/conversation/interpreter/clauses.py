@@ -34,6 +34,10 @@ _SENTENCE_BOUNDARY = re.compile(
     r"(?<=[.?!;])(?<!\b[ap]\.m\.)(?<!\b[DM]r\.)(?<!\bMrs\.)(?<!\b(?:St|Ms)\.)(?<!\.\.)\s+|\n+"
 )
 _QUESTION_BOUNDARY = re.compile(rf"(\S+)\s+(?=(?:{_MARKER},? )*{_QUESTION_START})", re.IGNORECASE)
+_SUBJECT = re.compile(
+    r"(?:(?:well|oh|so|right now|usually) )?(?:my|our|the|an?|he|she|someone|somebody|nobody)"
+    r"(?: (?!is\b|are\b|hundred|thousand)\w+){0,4}"
+)
 _ONLY_MARKERS = re.compile(rf"(?:(?:{_MARKER}|hi|hello|sorry|like)\b ?)*")
 
 
@@ -72,6 +76,7 @@ def _is_complete_clause(head: str, remainder: str) -> bool:
     if head.rstrip().endswith(",") or re.search(r"\b(?:it is|is me|thank you)$", normalized_head):
         return True
     # "my budget is that high" has the word order of a question but is a statement.
-    if re.match(r"is th(?:at|is)\b", remainder) and re.match(r"(?:my|our|the) ", normalized_head):
+    is_predicate = re.match(r"is th(?:at|is)\b|does (?:it|that|this|the)\b", remainder)
+    if is_predicate and _SUBJECT.fullmatch(normalized_head):
         return False
     return not _EMBEDDING_WORD.fullmatch(normalized_head.split()[-1])

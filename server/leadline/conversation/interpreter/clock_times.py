@@ -31,7 +31,7 @@ _REWRITES = [
         (r"(?<![:\d])([01]?\d|2[0-3])[ .]([0-5]\d)(?![\d:]|\w\w\b(?<![ap]m)| min| past)", r"\1:\2"),
         (r"\bthe (\d\d?):31\b", r"\1:30"),  # "the two thirty one"
         (r"\b(\d\d?)([0-5]\d)(?= ?[ap]m\b| hours)", r"\1:\2"),
-        (r"\b(at|around) (1?\d)([03]0|[14]5)\b", r"\1 \2:\3"),
+        (r"\b(at|around) (1?\d)([03]0|[14]5)\b(?! \d| \w+ (?:street|avenue|road))", r"\1 \2:\3"),
         (r"(?<![:\d])(\d\d?) oclock\b", r"\1:00"),
         (r"\b(\d\d?)(?::00)? and (?:a )?half\b", r"\1:30"),
         (r"\bhalf (?:past |after )?(\d\d?)\b(?::00)?", r"\1:30"),
@@ -49,7 +49,7 @@ _NOT_A_TIME = (
 
 def _build_clock_pattern(name: str) -> str:
     return (
-        rf"(?<![\w:$.])(?P<{name}>[01]?\d|2[0-3])(?::(?P<{name}_minute>[0-5]\d)(?::00)?)?{_NOT_A_TIME}"
+        rf"(?<![\w:$.])(?P<{name}>[01]?\d|2[0-3])(?::(?P<{name}_minute>[0-5]\d)(?::\d\d)?)?{_NOT_A_TIME}"
         rf"(?: ?(?P<{name}_half>[ap])m\b)?"
     )
 
@@ -58,7 +58,7 @@ _CLOCK = _build_clock_pattern("hour")
 _DAYPART = r"(?:morning|afternoon|evening|night|tonight)"
 _RANGE = re.compile(
     rf"(?P<between>between )?{_CLOCK}(?: (?:in the|this) (?P<start_daypart>{_DAYPART}))?"
-    rf"(?: +day +)?(?: ?- ?| ?(?:to|till?|until|through) |(?(between) ?and |(?!)))"
+    rf"(?: +_date_ +)?(?: ?- ?| ?(?:to|till?|until|through) |(?(between) ?and |(?!)))"
     rf"{_build_clock_pattern('end')}"
 )
 _OPEN_RANGE = re.compile(
@@ -69,11 +69,11 @@ _POINTS = [
     re.compile(pattern)
     for pattern in [
         rf"(?=\d\d?(?::\d\d| ?[ap]m\b)){_CLOCK}",
-        rf"{_CLOCK}(?= ?ish\b|-ish| sharp| +(?:in the |this |at |on |day )* *{_DAYPART})",
+        rf"{_CLOCK}(?= ?ish\b|-ish| sharp| +(?:in the |this |at |on |_date_ )* *{_DAYPART})",
         rf"\b(?:at|around|about|say|for|{_DAYPART}|do|try|make it|maybe|until) +{_CLOCK}",
-        rf"\bday +{_CLOCK}",
+        rf"\b_date_ +{_CLOCK}",
         rf"(?<!the )(?<!that )(?<!this )(?<![a-z]er )(?<![\dael]st )(?<!2nd )(?<!3rd ){_CLOCK}"
-        r"(?= +(?:on +)?day\b| (?:works|is (?:fine|good|better)|would|sounds))",
+        r"(?= +(?:on +)?_date_| (?:works|is (?:fine|good|better)|would|sounds))",
         rf"^(?:(?:yes|yeah|no|okay|ok|then|the(?! 1\b)) )*{_CLOCK}(?: please| then| 1)?$",
     ]
 ]

@@ -130,7 +130,9 @@ def parse_yes_no(text: str) -> bool | None:
 
 
 def _parse_polarity(segment: str) -> bool | None:
-    if re.match(rf"(?:{_YES_WORD}|okay) (?:{_NO_WORD}|not)\b", segment):
+    if re.match(
+        rf"(?:{_YES_WORD}|okay) (?:no|nope|nah|not)\b|(?:absolutely|definitely) never", segment
+    ):
         return False
     if re.match(rf"(?:no )?(?:{_YES_WORD})\b(?! (?:i|we) (?:do|am|are) not)", segment):
         return True

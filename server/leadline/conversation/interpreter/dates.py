@@ -174,6 +174,6 @@ def extract_date(text: str, today: dt.date) -> tuple[DateRange | None, str]:
     """
     for pattern, resolve in _COMPILED_RULES:
         if match := pattern.search(text):
-            # "day" marks the position, since a number beside a date is a time.
-            return resolve(match, today), f"{text[: match.start()]} day {text[match.end() :]}"
+            # "_date_" marks the position, since a number beside a date is a time.
+            return resolve(match, today), f"{text[: match.start()]} _date_ {text[match.end() :]}"
     return None, text

@@ -21,7 +21,9 @@ def convert_numerals(text: str) -> str:
     """Return folded `text` with digits for number words: "twenty first" becomes "21st"."""
     folded = " ".join(_FILLER.sub(" ", fold_text(text[:MAX_UTTERANCE_LENGTH])).split())
     folded = re.sub(r"\bo[ '\"]?clock\b", "oclock", folded)
-    folded = re.sub(r"\b(one|two|three|four|five|six|seven|eight|nine|ten)ish", r"\1 ish", folded)
+    folded = re.sub(
+        r"(one|two|three|four|five|six|seven|eight|nine|ten|ty|hundred)-?ish\b", r"\1 ish", folded
+    )
     folded = re.sub(r"\b(?:hundreds|thousands|millions)\b", "many", folded)
     folded = re.sub(r"(?<!half )(?<!of )\ba (?=hundred|thousand|million)", "one ", folded)
     pieces = _NUMBER_BOUNDARY.split(folded)

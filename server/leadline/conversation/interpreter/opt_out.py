@@ -19,7 +19,7 @@ _CONTACTING = (
 )
 _CONTACTED = r"(?:called|phoned|rung|contacted|texted|bothered|disturbed|solicited|harassed)"
 _CALLS = (
-    r"(?:calls|robo ?calls|calling|contact|communications?|texts|messages"
+    r"(?:calls|robo ?calls?|calling|contact|communications?|texts|messages"
     r"|outreach|follow ups|correspondence)"
 )
 _SELF = (
@@ -53,6 +53,9 @@ _REQUEST = re.compile(
             rf"{_NO_SUBJECT}(?:do not|never)(?: ever)? (?:{_CONTACT}|try){_skip(2)} {_PERMANENTLY}",
             r"last (?:time )?(?:that )?(?:(?:i|we) (?:\w+ )?(?:hear|heard) from you"
             r"|you (?:call|ring))",
+            rf"no (?:need|reason|point)(?: for you)? (?:to {_CONTACT}|(?:in )?{_CONTACTING})"
+            rf"(?: me| us)? (?:back|{_PERMANENTLY})",
+            rf"(?:if|like|want) (?:the|these|your) {_CALLS} (?:\w+ )?(?:stopped|ended|ceased)",
             r"nothing (?:more|further|else) to do with (?:you|your|this)",
             rf"(?:you|to|that you|nobody|no one)(?: \w+)? (?:not|never) (?:to |ever )?{_CONTACT}"
             rf"{_skip(3)} {_PERMANENTLY}",
@@ -66,9 +69,10 @@ _REQUEST = re.compile(
             rf"(?:rather|prefer)(?: that| if| it)?(?: you| to)?(?: did| do| would)? (?:not|never)"
             rf"(?: to)? (?:{_CONTACT}|be {_CONTACTED}|hear from|(?:get"
             rf"|receive){_skip(2)} {_CALLS})",
+            rf"not (?:to )?be {_CONTACTED}(?:$| {_PERMANENTLY})",
             rf"no (?:more|further|future) (?:\w+ )?{_CALLS}|no calls (?:please|thanks)",
             r"not want to (?:get|receive) (?:these|this|them|any) (?:any ?)?more",
-            rf"(?:take|get|cross|strike|scratch|want|like|keep|leave) {_SELF}(?: \w+){{0,3}}"
+            rf"(?:take|get|pull|cross|strike|scratch|want|like|keep|leave) {_SELF}(?: \w+){{0,3}}"
             rf" (?:off|out of|from){_skip(4)} {_LIST}",
             rf"take {_SELF} off(?! speaker| hold| the grid| of hold)",
             rf"{_NO_SUBJECT}(?:remove|delete|erase|purge|wipe|scrub|blacklist|block|lose|forget|bin"
@@ -93,6 +97,8 @@ _REQUEST = re.compile(
     + r"|\bcall(?:s|ed|ing)\b.*\b(?:it|this|them|that) (?:\w+ )?(?:to|must) (?:stop|end)\b"
 )
 _NEGATED_REQUEST = re.compile(
+    r"\b(?:i|we|they|he|she) (?:never|do not|does not|did not) (?:call|phone|ring|get calls)\w*\b"
+    r"(?!.*\b(?:again|any ?more))|"
     r"\b(?:do not|not (?:\w+ you|want(?: you)?|trying|need|have) to|no need to|not saying|never)"
     r" (?:stop(?: \w+ing)?|unsubscribe|opt (?:me )?out|be (?:removed|taken off)"
     r"|(?:take|remove|delete|lose|forget) (?:me|us|my \w+)(?: off)?)\b(?: \w+ list)?"

@@ -45,6 +45,7 @@ _REWRITES = [
     for pattern, replacement in [
         (r"(?<=\d),(?=\d{3}\b)", ""),
         (r"\b(?:this|that|the|which|no|(?:the|an?) (?!least)\w+) 1(?!\d|\.\d)", ""),
+        (r"(?:not|n't) (?:have|got|own|need|want) 1(?!\d|\.\d)", ""),
         (r"\b(\d+) and a half\b", r"\1.5"),
         (r"\b(?:an?|1) (year|month|week|hour|day) and a half\b", r"1.5 \1"),
         (r"\bhalf (?:of )?an? (?=\d|dozen|year|hour|acre|mile)", "0.5 "),

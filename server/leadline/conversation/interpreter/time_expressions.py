@@ -70,6 +70,10 @@ _REWRITES = [
             r"|(?:is|are)(?: not|n'?t| no| bad| too| out))\b",
             "",
         ),
+        (
+            rf"\b((?:chang|mov|switch|push|reschedul)\w*(?: \w+){{0,3}}) from {_EXCLUDED} to\b",
+            r"\1 for",
+        ),
         (r"[,;!?()]|\.(?!\d)", " "),
         (r"\s+", " "),
     ]

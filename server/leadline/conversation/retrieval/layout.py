@@ -46,7 +46,7 @@ def parse_blocks(text: str) -> list[Block]:
     for is_table, group in groupby(lines, key=lambda line: len(_split_cells(line)) > 1):
         parse = _parse_table if is_table else _parse_lines
         blocks += parse(list(group))
-    return blocks
+    return _demote_unmarked_lists(blocks)
 
 
 def _clean_line(line: str) -> str:
@@ -82,11 +82,7 @@ def _parse_table(lines: list[str]) -> list[Block]:
 
 
 def _parse_lines(lines: list[str]) -> list[Block]:
-    blocks = []
-    for is_blank, group in groupby(_unwrap_lines(lines), key=lambda line: not line):
-        if not is_blank:
-            blocks += _demote_unmarked_lists([_classify_line(line) for line in group])
-    return blocks
+    return [_classify_line(line) for line in _unwrap_lines(lines) if line]
 
 
 def _unwrap_lines(lines: list[str]) -> list[str]:
@@ -128,13 +124,18 @@ def _classify_line(line: str) -> Block:
 
 
 def _demote_unmarked_lists(blocks: list[Block]) -> list[Block]:
-    """Read a long run of heading-like lines as one heading and a list without bullets."""
-    result = []
+    """Read a run of heading-like lines as a list whose bullets the extraction lost."""
+    result: list[Block] = []
     for is_heading, group in groupby(
         blocks, key=lambda block: block.kind is BlockKind.HEADING and block.level is None
     ):
         run = list(group)
-        if is_heading and len(run) >= _MIN_UNMARKED_LIST_LENGTH:
-            run[1:] = [Block(BlockKind.ITEM, block.text) for block in run[1:]]
+        is_introduced = bool(result) and result[-1].text.endswith((":", "?"))
+        is_final = len(result) + len(run) == len(blocks)
+        if is_heading and (is_introduced or is_final or len(run) >= _MIN_UNMARKED_LIST_LENGTH):
+            # The first line may head the list, and the last may head what follows it.
+            start = 0 if is_introduced or len(run) == 1 else 1
+            end = len(run) if is_final or len(run) == 1 else len(run) - 1
+            run[start:end] = [Block(BlockKind.ITEM, block.text) for block in run[start:end]]
         result += run
     return result

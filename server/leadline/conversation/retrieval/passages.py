@@ -47,9 +47,6 @@ class _PassageBuilder:
 
     def add_headings(self, blocks: list[Block]) -> None:
         for index, block in enumerate(blocks):
-            if self._lead_in and block.level is None:
-                self.add_items([block.text])
-                continue
             self.flush_lead_in()
             # An unmarked heading that another follows directly encloses it.
             level = block.level or _UNMARKED_LEVEL + (index == len(blocks) - 1)

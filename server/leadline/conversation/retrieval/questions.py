@@ -13,7 +13,7 @@ PRICE_TERM = get_term("price")
 _FRAME = re.compile(
     r"^.*\b(?:(?:know|check|see|ask|tell me|wonder|wondering|curious|out|confirm)(?: for me)? if"
     r"|whether|(?:tell me|know|information|info|details|question|ask|learn|hear)(?: more)? about"
-    r"|tell me(?= \w+ \w)|(?:you|to) know(?= wh| how)|meaning of)\b"
+    r"|(?:deal|story) with|tell me(?= \w+ \w)|(?:you|to) know(?= wh| how)|meaning of)\b"
 )
 _QUESTION_START = re.compile(
     r"\b(?:what|how|when|where|which|who|why|(?:do|does|can|could|is|are|will|would)"
@@ -21,20 +21,25 @@ _QUESTION_START = re.compile(
 )
 # Verbs and nouns that frame a question without naming its topic.
 _GENERIC_WORDS = """
-    able accept advance ago ahead allow along already always amount answer anyway appreciate
-    appropriate ask assume available awesome basically believe best better big bit bring build call
-    carry case certain chance check come company consider cool course cover currently define
-    definition describe detail easy edition else enjoy enough every exactly exist expect explain
-    facility fact far fast feature feel figure find fine first friendly get give go goes gone good
-    got grab great guess guest handle happen help idea include information interested issue keep
-    kind kinda kindly know large last later learn least less let level little long look lot made
-    make many mean mention mind near nearby need nice normal now offer often ok onsite option
-    overview people perfect person place platform policy possible pretty probably problem product
-    provide provider put question quick quickly range read real reason remember right run said say
-    see seem sell serve service show simple site software solution soon sorry sort sound spot stand
-    stay still stuff style suitable support suppose sure take talk tell thing think time today took
-    tool try turn type typical understand use usually various visit want way went whatever wish
-    wonder work wrong yep
+    able accept advance advantage advise ago ahead allow along already always amenity amount answer
+    anyway appear appreciate appropriate approximately arrange ask assume available aware awesome
+    believe benefit best better big bit brief bring build call capable carry case certain chance
+    check choice choose clarify come company concept concern confuse consider contain cool course
+    cover curious currently decent define definition describe detail difficult double earliest easy
+    edition elaborate else enjoy enough enquire especially every exactly example exist expect
+    explain explanation facility fact familiar far fast feature feel figure find fine first friendly
+    function general get give glad go goes gone good got grab great guess guest handle happen happy
+    hear heard help hope idea important include information inquire instance interested involve
+    issue keen keep kind kinda kindly know large last later latest learn least less let level list
+    little long look lot made make many mean meaning meant mention method mind near nearby need nice
+    normal now number obtain offer often ok onsite option overall overview particular people perfect
+    person place platform point policy possible prefer pretty probably problem product provide
+    provider purpose put question quick quickly range read real reason receive refer regard relate
+    remember request respect right roughly rule run said say search see seek seem sell serve service
+    share show simple site software solution soon sorry sort sound space specific spot stand status
+    stay still stuff style suitable summary support suppose sure take talk teach tell thing think
+    time today took tool topic total true truly try turn type typical understand unsure use useful
+    usually utilize various verify visit want way went whatever wish wonder work wrong yep
 """.split()  # noqa: SIM905
 _GENERIC_TERMS = frozenset(get_term(word) for word in _GENERIC_WORDS)
 _GENERIC_WEIGHT = 0.04

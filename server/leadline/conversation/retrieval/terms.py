@@ -17,7 +17,10 @@ _STOP_WORDS = frozenset(
     should so some somebody someone something such than that the their them then there these they
     this those though through to too uh um umm under until up upon us very was we well were what
     when where whether which while who whom whose why will with within without would yeah yes yet
-    you your yours actually maybe like thanks thank hi hello hey guys sir etc""".split()  # noqa: SIM905
+    you your yours actually maybe like thanks thank hi hello hey guys sir etc
+    across against almost among anyhow anywhere basically behind beside besides between bout every
+    everything however instead itself otherwise perhaps since somehow sometimes somewhere
+    themselves toward towards unless via whenever wherever yourself""".split()  # noqa: SIM905
 )
 # Phrases whose words mean something else apart, keyed by the one word that replaces them.
 _PHRASES = {

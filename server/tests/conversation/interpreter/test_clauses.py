@@ -21,6 +21,7 @@ def test_splits_where_question_starts(text, expected):
     [
         "i don't know how much it is",
         "how much does it cost",
+        "a person in HR does it by hand",
         "Dr. Lee at 3 p.m. tomorrow for $1.50",
     ],
 )

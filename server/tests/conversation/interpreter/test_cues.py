@@ -13,7 +13,18 @@ from leadline.conversation.interpreter import (
 
 
 @pytest.mark.parametrize(
-    "text", ["Yes.", "uh-huh", "I do", "we sure do", "no problem", "why not", "ugh ok", "I guess"]
+    "text",
+    [
+        "Yes.",
+        "uh-huh",
+        "I do",
+        "we sure do",
+        "no problem",
+        "why not",
+        "ugh ok",
+        "I guess",
+        "yep, never been",
+    ],
 )
 def test_parses_yes(text):
     assert parse_yes_no(text) is True

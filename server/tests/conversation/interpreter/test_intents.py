@@ -64,7 +64,7 @@ def test_opt_out_wins_over_other_intents(text):
     "text",
     [
         "please don't take me off the list",
-        "my last contractor never called me back",
+        "they never phone ahead of a delivery",
         "take me off speaker",
         "can I opt out of the maintenance plan",
         "can my customers unsubscribe from texts",

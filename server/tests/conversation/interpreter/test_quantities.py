@@ -11,6 +11,7 @@ from leadline.conversation.interpreter import Quantity, parse_quantities, parse_
         ("twenty five hundred", 2500),
         ("1,200.50", 1200.5),
         ("50k", 50_000),
+        ("fifty-ish", 50),
         ("two and a half thousand", 2500),
         ("half a million", 500_000),
         ("a couple hundred", 200),
@@ -46,6 +47,6 @@ def test_correction_replaces_value(text):
     assert parse_quantity(text).value == 200
 
 
-@pytest.mark.parametrize("text", ["the blue one", "on the 3rd", "quite a lot"])
+@pytest.mark.parametrize("text", ["the blue one", "on the 3rd", "I do not have one yet"])
 def test_pronoun_or_ordinal_is_not_quantity(text):
     assert parse_quantity(text) is None

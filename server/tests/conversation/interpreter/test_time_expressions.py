@@ -109,3 +109,12 @@ def test_date_without_year_is_never_past(words):
     expression = parse_text(" ".join(words)) or TimeExpression()
 
     assert expression.date is None or expression.date >= MONDAY_MORNING.date()
+
+
+@pytest.mark.parametrize("text", ["at nine tonight", "8 o'clock, I mean 9 this evening"])
+def test_bare_hour_before_day_is_time(text):
+    assert parse_text(text) == TimeExpression(date=date(2027, 1, 11), time=time(21))
+
+
+def test_change_request_gives_new_time():
+    assert parse_text("move it from 3 pm to 4 pm") == TimeExpression(time=time(16))

@@ -45,3 +45,9 @@ def test_drops_page_numbers_and_link_targets():
 
 def test_blank_document_has_no_passages():
     assert split_passages(" \n\n") == []
+
+
+def test_list_without_bullets_ends_before_next_heading():
+    document = "We serve these cities:\n\nDenver\n\nBoulder\n\nWarranty\n\nIt lasts ten years."
+
+    assert get_texts(document) == ["Denver, Boulder", "It lasts ten years."]

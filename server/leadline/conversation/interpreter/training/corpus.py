@@ -23,7 +23,7 @@ _POLAR_OPENERS = ["yes", "yeah", "okay", "no", "sure", "great", "no thanks", "al
 _CLOSERS = ["please", "thanks", "thank you", "now", "then", "though", "if possible"]
 _REQUEST_INTENTS = (
     "request_human", "opt_out", "not_interested", "callback_request", "wrong_number",
-    "book_meeting",
+    "book_meeting", "ask_if_bot",
 )  # fmt: skip
 
 
@@ -67,11 +67,11 @@ def _add_context(example: Example, examples: list[Example], generator: random.Ra
     draw = generator.random()
     if draw < 0.3:
         return f"{generator.choice(_OPENERS)} {text}", intent
-    if draw < 0.5 or intent in (*_POLAR_INTENTS, "other"):
+    if draw < 0.5 or intent in (*_POLAR_INTENTS, "other") or " " not in text.strip():
         return f"{text} {generator.choice(_CLOSERS[:5])}", intent
     if draw < 0.75 or intent not in _REQUEST_INTENTS:
         return f"{generator.choice(_POLAR_OPENERS)} {text}", intent
     context, context_intent = generator.choice(examples)
     if intent == "opt_out" or context_intent in (*_POLAR_INTENTS, "other"):
-        return f"{context} {text}", intent
+        return " ".join(generator.sample([context, text], 2)), intent
     return f"{text} {generator.choice(_CLOSERS)}", intent
