@@ -9,6 +9,7 @@ from channels.layers import get_channel_layer
 from hypothesis import settings as hypothesis_settings
 from rest_framework.test import APIClient
 
+from config import celery_app
 from leadline.notifications import events
 from leadline.organisations.models import Role
 from tests.factories.agents import AgentFactory
@@ -20,6 +21,12 @@ hypothesis_settings.load_profile("seeded")
 
 # Tuesday, 10:00 in New York: inside business hours and the calling window.
 BUSINESS_MORNING = datetime(2027, 1, 12, 15, 0, tzinfo=UTC)
+
+
+@pytest.fixture(scope="session", autouse=True)
+def register_tasks():
+    """A task that is enqueued by name runs eagerly only if it is registered."""
+    celery_app.autodiscover_tasks(force=True)
 
 
 @pytest.fixture(autouse=True)

@@ -1,5 +1,7 @@
 from django.db import transaction
 
+from dev.demo.history import HistoryGenerator
+from dev.demo.knowledge_files import create_demo_knowledge
 from dev.demo.organisation import (
     DEMO_ORGANISATION_ID,
     create_demo_agent,
@@ -13,4 +15,6 @@ def seed_demo() -> None:
     """Create the demo organisation unless it exists."""
     if Organisation.objects.filter(id=DEMO_ORGANISATION_ID).exists():
         return
-    create_demo_agent(create_demo_organisation())
+    agent = create_demo_agent(create_demo_organisation())
+    create_demo_knowledge(agent)
+    HistoryGenerator(agent).create_history()
