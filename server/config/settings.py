@@ -214,6 +214,11 @@ ALLOWED_CALL_REGIONS = env.list("ALLOWED_CALL_REGIONS", default=[])
 SIP_DIAL_PREFIX = env.str("SIP_DIAL_PREFIX", default="+")
 RING_TIMEOUT_SEC = env.int("RING_TIMEOUT_SEC", default=30)
 
+# A ws:// URL selects the vosk protocol, and an http:// URL /v1/audio/transcriptions.
+RECOGNITION_URL = env.str("RECOGNITION_URL", default="")
+RECOGNITION_MODEL = env.str("RECOGNITION_MODEL", default="")
+RECOGNITION_API_KEY = env.str("RECOGNITION_API_KEY", default="")
+
 # Without SYNTHESIS_URL, flite speaks.
 SYNTHESIS_URL = env.str("SYNTHESIS_URL", default="")
 SYNTHESIS_MODEL = env.str("SYNTHESIS_MODEL", default="")
