@@ -30,7 +30,10 @@ def build_highlights(configuration: CallConfiguration, state: ConversationState)
         if value := values.get(question.id):
             is_miss = question.qualifying and not is_answer_accepted(question, value)
             suffix = f" (needed: {question.accepted_answer})" if is_miss else ""
-            highlights.append(f"{question.text} {value}{suffix}")
+            label = (
+                question.text if question.text.endswith("?") else question.text.rstrip(".:") + ":"
+            )
+            highlights.append(f"{label} {value}{suffix}")
     for kind in (NoteKind.OBJECTION, NoteKind.ANSWERED_QUESTION, NoteKind.UNANSWERED_QUESTION):
         highlights += _list_notes(state, kind)
     return [*highlights, describe_next_step(configuration, state)]

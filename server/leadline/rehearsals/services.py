@@ -7,7 +7,8 @@ from django.utils import timezone
 
 from leadline.agents.models import Agent
 from leadline.conversation.configuration import Direction
-from leadline.conversation.events import CallAnswered, Utterance
+from leadline.conversation.events import CallAnswered, LineEvent, SilenceElapsed, Utterance
+from leadline.conversation.interpreter import normalize_text
 from leadline.conversation.serialization import (
     dump_configuration,
     dump_state,
@@ -15,7 +16,7 @@ from leadline.conversation.serialization import (
     load_state,
 )
 from leadline.conversation.state import ConversationState, Topic
-from leadline.core.errors import ConflictError, InvalidFieldError
+from leadline.core.errors import ConflictError
 from leadline.core.rate_limits import enforce_rate_limit
 from leadline.knowledge.selectors import load_knowledge_index
 from leadline.organisations.models import Member
@@ -52,15 +53,14 @@ def send_message(*, member: Member, rehearsal_id: UUID, message_id: UUID, text: 
             return rehearsal
         if load_state(rehearsal.state).topic == Topic.ENDED:
             raise ConflictError("conversation_ended", "This test has ended. Start a new one.")
-        if not any(character.isalnum() for character in text):
-            raise InvalidFieldError("text", "Type what the customer would say.")
-        _run_turn(rehearsal, member, Utterance(text))
+        # A call ignores a turn without words, such as "um", until its silence timeout.
+        _run_turn(rehearsal, member, Utterance(text) if normalize_text(text) else SilenceElapsed())
         rehearsal.message_id = message_id
         rehearsal.save(update_fields=["state", "message_id", "reply", "markers"])
     return rehearsal
 
 
-def _run_turn(rehearsal: Rehearsal, member: Member, event: CallAnswered | Utterance) -> None:
+def _run_turn(rehearsal: Rehearsal, member: Member, event: LineEvent | Utterance) -> None:
     executor = RehearsalExecutor(member.organisation_id)
     dialogue = Dialogue(
         load_configuration(rehearsal.configuration),

@@ -152,7 +152,13 @@ def test_ended_conversation_refuses_messages(client, conversation_id):
     assert (response.status_code, response.json()["error"]) == (409, "conversation_ended")
 
 
-@pytest.mark.parametrize("text", ["", "?!", "a" * 1001])
+def test_message_without_words_is_treated_as_silence(client, conversation_id):
+    response = send_messages(client, conversation_id, "Hmm...")
+
+    assert response.json()["reply"].startswith("I didn't hear a reply.")
+
+
+@pytest.mark.parametrize("text", ["", "a" * 1001])
 def test_invalid_text_is_refused(client, conversation_id, text):
     state = Rehearsal.objects.get().state
 

@@ -40,8 +40,7 @@ def handle_callback_time_reply(reply: Reply, understanding: Understanding) -> bo
     elif understanding.time or understanding.is_unknown or "later" in text:
         _schedule(reply, None)
     elif understanding.yes_no is False or understanding.is_refusal:
-        reply.say(Phrase.NOT_INTERESTED)
-        reply.end_call(Outcome.NOT_INTERESTED)
+        requests.end_as_not_interested(reply)
     elif reply.state.repeat_count:
         _schedule(reply, None)
     else:

@@ -27,11 +27,15 @@ def handle_opening_reply(reply: Reply, understanding: Understanding) -> bool:
     is_willing = understanding.yes_no
     if is_willing is not None and INVERTED_OPENING.search(opening_question):
         is_willing = not is_willing or "go ahead" in understanding.text.lower()
-    if understanding.answers or understanding.need or opening_question.lower().startswith("how"):
-        is_willing = True
-    if is_willing:
+    if opening_question.lower().startswith("how"):
+        # "How are you?" has no wrong answer, and "Great" would not suit every one.
+        reply.acknowledge(Phrase.ACKNOWLEDGE_REMARK)
+        agenda.ask_next(reply)
+    elif is_willing or understanding.answers or understanding.need:
         reply.acknowledge(Phrase.AGREE)
         agenda.ask_next(reply)
+    elif is_willing is False and "interested" in opening_question:
+        requests.end_as_not_interested(reply)
     elif is_willing is False or understanding.time.preference:
         callback.start_callback(reply, understanding)
     else:

@@ -1,4 +1,4 @@
-"""Starts the operations that several flows share: transfer, callback, booking and opt-out."""
+"""Operations that several flows share: transfer, callback, booking, opt-out and rejection."""
 
 from leadline.conversation.actions import (
     AddToDoNotCallList,
@@ -68,3 +68,8 @@ def record_opt_out(reply: Reply, dictated_phone: str = "") -> None:
     reply.writes.append(AddToDoNotCallList(phone=dictated_phone or reply.state.phone))
     reply.markers.append(Marker(MarkerType.OPTED_OUT))
     reply.update(outcome=Outcome.OPTED_OUT, is_finished=True)
+
+
+def end_as_not_interested(reply: Reply) -> None:
+    reply.say(Phrase.NOT_INTERESTED)
+    reply.end_call(None if reply.state.meeting_at else Outcome.NOT_INTERESTED)

@@ -165,8 +165,7 @@ def _follow_command(reply: Reply, understanding: Understanding) -> bool:
         booking.cancel_meeting(reply)
     elif command == Intent.NOT_INTERESTED and state.topic != Topic.ANYTHING_ELSE:
         reply.add_note(NoteKind.OBJECTION, clean_statement(understanding.text))
-        reply.say(Phrase.NOT_INTERESTED)
-        reply.end_call(None if state.meeting_at else Outcome.NOT_INTERESTED)
+        requests.end_as_not_interested(reply)
     elif command in (Intent.GOODBYE, Intent.NOT_INTERESTED):
         return _close_on_goodbye(reply, understanding)
     elif understanding.transfer_reason and state.transfer_trigger is None:

@@ -1,7 +1,6 @@
 """Finds answers in an utterance: to the current question, to later ones, and corrections."""
 
 import re
-from functools import lru_cache
 
 from leadline.conversation.configuration import AnswerType, CallConfiguration, Question
 from leadline.conversation.interpreter import (
@@ -12,15 +11,18 @@ from leadline.conversation.interpreter import (
     is_refusal,
     normalize_text,
     parse_quantity,
-    parse_yes_no,
 )
-from leadline.conversation.qualification import NO, YES
 from leadline.conversation.retrieval import extract_terms
 from leadline.conversation.state import BOOKING_TOPICS, ConversationState, get_current_question
 from leadline.conversation.understanding.numbers import (
-    compare_with_threshold,
     has_matching_unit,
     read_number_answer,
+)
+from leadline.conversation.understanding.yes_no import (
+    get_key_terms,
+    read_direct_yes_no,
+    read_paraphrase,
+    read_volunteered_yes_no,
 )
 
 MAX_ANSWER_LENGTH = 300
@@ -33,16 +35,11 @@ LEADING_FILLER = re.compile(
     r"^(?:(?:um+|uh+|oh|well|so|and|but|okay|hmm+|actually|sorry|hi|hello|hey)\b[\s,.]*)+",
     re.IGNORECASE,
 )
-NEGATION = re.compile(r"\b(?:not|no|never|without)\b")
-FIRST_PERSON = re.compile(r"^(?:\w+ ){0,3}(?:i|we)\b")
-HYPOTHETICAL = re.compile(r"\b(?:used to|wish|if|hope|hoping|want to|like to|going to|might)\b")
 EXPLICIT_CORRECTION = re.compile(
     r"\b(?:meant|make that|misspoke|mistake|wrong|scratch|wait|i said|no sorry|sorry no)\b"
 )
 BEFORE_REVISION = re.compile(r"^.*\b(?:meant|make that|scratch that|but|more like)\b[\s,]*")
-# These accept a proposal, but after "Do you own your home?" they only mean "I heard you".
-ASSENT = re.compile(r"(?:(?:oh|okay|all right|fine|go on|go ahead|great|good|thanks|i see) ?)+")
-PROPOSAL = re.compile(r"^(?:would|can|could|may|shall|is (?:it|that) (?:ok|all right))", re.I)
+DEFINITION = re.compile(r"\b(?:my|our|the) (?:\w+ ){1,3}(?:is|are)\b|\bhave an? .* of\b", re.I)
 TIMELINE_QUESTION = re.compile(r"^when\b|\bhow soon\b|\btime ?(?:line|frame)\b", re.IGNORECASE)
 TIMELINE_ANSWER = re.compile(
     r"\b(?:start|begin|install|move|buy|switch|launch|done|looking|hoping|planning|like|want)\b.*"
@@ -52,28 +49,6 @@ TIMELINE_ANSWER = re.compile(
 NEED_QUESTION = re.compile(
     r"^(?:what|how|which|why)\b.*\b(?:help|need|looking for|brings|reason|interested in)\b",
     re.IGNORECASE,
-)
-# Wording of a question, then statements that mean yes and no without repeating its terms.
-PARAPHRASES = (
-    (
-        r"\b(?:own|owner|homeowner)\b",
-        r"\b(?:(?:i|we) (?:do )?own|(?:am|are) (?:the |a )?(?:home)?owners?|it is (?:mine|ours))\b",
-        r"\b(?:rent\w*|tenants?|(?:my|our) landlord)\b",
-    ),
-    (
-        r"\bnew (?:patient|customer|client)|\bfirst (?:time|visit)",
-        r"\bfirst (?:time|visit)\b",
-        r"\b(?:existing|returning|been (?:\w+ ){0,2}before)\b",
-    ),
-    (r"\binsur", r"\b(?:am|are) (?:insured|covered)\b", r"\b(?:uninsured|out of pocket)\b"),
-    (
-        r"\bdecision",
-        r"\b(?:i (?:decide|make the|sign off)|(?:is|be) my (?:call|decision)|up to me)\b",
-        r"\b(?:my (?:boss|manager)|the board) (?:is|does|decides|makes)\b",
-    ),
-)
-GENERIC_TERMS = frozenset(
-    extract_terms("roughly approximately currently average typical usually many much like think")
 )
 
 
@@ -119,16 +94,7 @@ def read_answer(question: Question, text: str) -> str | None:
         return read_number_answer(question, text)
     if question.answer_type == AnswerType.TEXT:
         return _read_text_answer(question, text)
-    if ASSENT.fullmatch(normalize_text(text)) and not PROPOSAL.match(question.text):
-        return None
-    polarity = _read_paraphrase(question, text)
-    if polarity is None:
-        polarity = compare_with_threshold(question, text)
-    if polarity is None and not _negates_other_subject(question, text):
-        polarity = parse_yes_no(text)
-    if polarity is None:
-        polarity = _read_restatement(question, text, minimum_share=0.3)
-    return _format_polarity(polarity)
+    return read_direct_yes_no(question, text)
 
 
 def is_need_question(question: Question) -> bool:
@@ -174,13 +140,10 @@ def _match_volunteered_answer(
 
 
 def _score_relevance(question: Question, segment: str) -> int:
-    score = 2 * len(_get_key_terms(question) & set(extract_terms(segment)))
+    score = 2 * len(get_key_terms(question) & set(extract_terms(segment)))
     if question.answer_type == AnswerType.NUMBER and (quantity := parse_quantity(segment)):
         score += has_matching_unit(question, quantity)
-    if (
-        question.answer_type == AnswerType.YES_NO
-        and _read_paraphrase(question, segment) is not None
-    ):
+    if question.answer_type == AnswerType.YES_NO and read_paraphrase(question, segment) is not None:
         score += 2
     if _is_timeline_answer(question, segment):
         score += 2
@@ -191,13 +154,12 @@ def _read_volunteered_answer(question: Question, segment: str) -> str | None:
     if question.answer_type == AnswerType.NUMBER:
         return read_number_answer(question, segment) if parse_quantity(segment) else None
     if question.answer_type == AnswerType.TEXT:
-        shared_terms = _get_key_terms(question) & set(extract_terms(segment))
-        is_match = len(shared_terms) >= 2 or _is_timeline_answer(question, segment)
+        shared_terms = get_key_terms(question) & set(extract_terms(segment))
+        # "Our budget is 20k" names the whole subject of "What is your budget?".
+        is_defined = shared_terms == get_key_terms(question) and DEFINITION.search(segment)
+        is_match = len(shared_terms) >= 2 or is_defined or _is_timeline_answer(question, segment)
         return _read_text_answer(question, segment) if is_match else None
-    polarity = _read_paraphrase(question, segment)
-    if polarity is None:
-        polarity = _read_restatement(question, segment, minimum_share=0.6)
-    return _format_polarity(polarity)
+    return read_volunteered_yes_no(question, segment)
 
 
 def _match_correction(
@@ -211,66 +173,26 @@ def _match_correction(
         return {}
     for position, answer in enumerate(reversed(state.answers[-2:])):
         question = configuration.get_question(answer.question_id)
-        if question is None or (position and question.answer_type != AnswerType.NUMBER):
+        if question is None:
+            continue
+        is_numeric = parse_quantity(answer.value) is not None
+        is_text = question.answer_type == AnswerType.TEXT
+        if position and not is_numeric:
             continue
         # "Actually, no" can equally be the reply to the current prompt.
-        is_ambiguous = question.answer_type != AnswerType.NUMBER or (
-            current is not None and read_answer(current, text) is not None
-        )
-        if current and question.answer_type == AnswerType.YES_NO:
-            is_ambiguous = read_answer(current, text) is not None
+        if current:
+            is_ambiguous = read_answer(current, text) is not None or (is_text and not is_numeric)
+        else:
+            is_ambiguous = not is_numeric
         if is_ambiguous and not is_explicit:
             continue
         revised = BEFORE_REVISION.sub("", text) or text
-        if question.answer_type == AnswerType.TEXT and (revised == text or parse_quantity(text)):
+        has_number = parse_quantity(revised) is not None
+        if is_text and (has_number != is_numeric or (revised == text and not has_number)):
             continue
         if value := read_answer(question, revised):
             return {question.id: value}
     return {}
-
-
-def _read_paraphrase(question: Question, text: str) -> bool | None:
-    wording, normalized = normalize_text(question.text), normalize_text(text)
-    if HYPOTHETICAL.search(normalized) or NEGATION.search(normalized.removeprefix("no ")):
-        return None
-    for subject, affirmation, denial in PARAPHRASES:
-        if re.search(subject, wording) and not re.search(denial, wording):
-            if re.search(affirmation, normalized):
-                return True
-            if re.search(denial, normalized):
-                return False
-    return None
-
-
-def _read_restatement(question: Question, text: str, minimum_share: float) -> bool | None:
-    """Read "We have no insurance" as the answer to "Do you have insurance?"."""
-    normalized = normalize_text(text)
-    key_terms = _get_key_terms(question)
-    shared_terms = key_terms & set(extract_terms(text))
-    possession = re.fullmatch(r"do you (?:\w+ )?have .*?(\w+)", normalize_text(question.text))
-    if possession and re.search(rf"\b(?:have|got) (?:\w+ )?{possession[1]}\b", normalized):
-        minimum_share = 0
-    if not shared_terms or len(shared_terms) < minimum_share * len(key_terms):
-        return None
-    if not FIRST_PERSON.search(normalized) or HYPOTHETICAL.search(normalized):
-        return None
-    if is_dont_know(text) or is_refusal(text) or parse_quantity(question.text):
-        return None
-    # "I live in the home" shares a term with "Do you own your home?" but not its verb.
-    verb = re.match(r"(?:do|did) you (?:\w+ly )?(\w+)", normalize_text(question.text))
-    if verb and not set(extract_terms(verb[1])) <= shared_terms:
-        return None
-    return not NEGATION.search(normalized)
-
-
-def _negates_other_subject(question: Question, text: str) -> bool:
-    """Return whether `text` is like "I'm not the right person" after "Do you own your home?"."""
-    return (
-        question.text.lower().startswith("do ")
-        and bool(re.match(r"(?:i am|we are) not \w+ \w+", normalize_text(text)))
-        and not re.search(r"\bowner", text)
-        and _get_key_terms(question).isdisjoint(extract_terms(text))
-    )
 
 
 def _is_timeline_answer(question: Question, segment: str) -> bool:
@@ -279,12 +201,3 @@ def _is_timeline_answer(question: Question, segment: str) -> bool:
         and bool(TIMELINE_QUESTION.search(question.text))
         and bool(TIMELINE_ANSWER.search(normalize_text(segment)))
     )
-
-
-def _format_polarity(polarity: bool | None) -> str | None:
-    return None if polarity is None else (YES if polarity else NO)
-
-
-@lru_cache(maxsize=1024)
-def _get_key_terms(question: Question) -> frozenset[str]:
-    return frozenset(extract_terms(question.text)) - GENERIC_TERMS

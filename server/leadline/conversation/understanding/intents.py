@@ -15,7 +15,7 @@ from leadline.conversation.state import (
     Topic,
     get_current_question,
 )
-from leadline.conversation.understanding.answers import TIMELINE_QUESTION, read_answer
+from leadline.conversation.understanding.answers import TIMELINE_QUESTION
 
 MAX_SHORT_REPLY_WORDS = 4
 # The prompts of these topics are open enough for any wording of an intent to count.
@@ -98,11 +98,9 @@ def _is_partial_rejection(state: ConversationState, question: Question | None, t
     if question is None:
         return not is_explicit or bool(MEETING.search(text))
     if re.search(r"\b(?:interested|want|like)\b", question.text.lower()):
-        return (
-            read_answer(question, text) is not None
-            and bool(state.answers)
-            and (question.answer_type == AnswerType.YES_NO or not is_explicit)
-        )
+        if question.answer_type != AnswerType.YES_NO:
+            return not is_explicit
+        return bool(state.answers) or not is_explicit or "interested in" in text
     if is_explicit:
         return False
     is_short = len(text.split()) <= MAX_SHORT_REPLY_WORDS and text.startswith("no")

@@ -217,3 +217,19 @@ async def test_duration_limit_ends_call():
     call = await run_call(SOLAR, "Yes", DurationLimitReached())
 
     assert call.dialogue.is_ended
+
+
+async def test_correction_replaces_number_in_text_answer():
+    questions = (Question("budget", "What is your budget?"), Question("city", "Where are you?"))
+
+    call = await run_call(SOLAR, "Yes", "About 20k", "Actually make that 30k", questions=questions)
+
+    assert call.answers == {"budget": "30k"}
+
+
+async def test_no_interest_in_one_product_is_an_answer():
+    question = Question("battery", "Are you interested in a battery?", AnswerType.YES_NO)
+
+    call = await run_call(SOLAR, "Yes", "I'm not interested in that", questions=(question,))
+
+    assert call.answers == {"battery": "No"}
