@@ -1,5 +1,107 @@
-import { Screen } from '../../../components';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useMember, useOrganisation } from '../../../app/sessionHooks';
+import { QueryView, Screen } from '../../../components';
+import {
+  Avatar,
+  PressableScale,
+  ScreenScrollView,
+  SegmentedControl,
+  spacing,
+} from '../../../design-system';
+import { useIsOffline, useNow, useRefreshControl } from '../../../hooks';
+import { ROLES, ROUTES } from '../../../navigation/routes';
+import { useGetDashboardQuery } from '../api';
+import { CounterGrid } from '../components/CounterGrid';
+import { DailyCallsChart } from '../components/DailyCallsChart';
+import { DashboardSkeleton } from '../components/DashboardSkeleton';
+import { FunnelBar } from '../components/FunnelBar';
+import { LiveCallStrip } from '../components/LiveCallStrip';
+import { NextMeetings } from '../components/NextMeetings';
+import { ResponseTimeCard } from '../components/ResponseTimeCard';
+import { SetupChecklist } from '../components/SetupChecklist';
+import { TeamActivity } from '../components/TeamActivity';
+import { getGreeting, isSetupPending } from '../presentation';
 
-export function DashboardScreen() {
-  return <Screen variant="large" title="Dashboard" />;
+const RANGE_OPTIONS = [
+  { value: 'today', label: 'Today' },
+  { value: '7d', label: '7 days' },
+  { value: '30d', label: '30 days' },
+];
+
+export function DashboardScreen({ navigation }) {
+  const member = useMember();
+  const organisation = useOrganisation();
+  const isOffline = useIsOffline();
+  const now = useNow(60_000);
+  const [range, setRange] = useState('7d');
+  const query = useGetDashboardQuery({ range });
+  const refreshControl = useRefreshControl(query);
+  const isRep = member.role === ROLES.REP;
+
+  const profileButton = (
+    <PressableScale aria-label="Settings" onPress={() => navigation.navigate(ROUTES.SETTINGS)}>
+      <Avatar name={member.name} tone="violet" />
+    </PressableScale>
+  );
+
+  const renderFigures = (dashboard) => (
+    <>
+      <CounterGrid dashboard={dashboard} />
+      <DailyCallsChart
+        title={isRep ? 'Transfers per day' : 'Calls per day'}
+        days={dashboard.callsPerDay}
+      />
+      <FunnelBar funnel={dashboard.funnel} />
+      {dashboard.counters.medianTimeToFirstCallSec !== null && (
+        <ResponseTimeCard
+          delaySec={dashboard.counters.medianTimeToFirstCallSec}
+          previousDelaySec={dashboard.previousCounters.medianTimeToFirstCallSec}
+        />
+      )}
+      <NextMeetings meetings={dashboard.nextMeetings} />
+      {dashboard.teamActivity && <TeamActivity activities={dashboard.teamActivity} />}
+    </>
+  );
+
+  // The previous range's figures stay while the next loads, but never stand in for a failed one.
+  const isRangeUnavailable = (dashboard) => dashboard.range !== range && Boolean(query.error);
+
+  const renderDashboard = (dashboard) => (
+    <ScreenScrollView refreshControl={refreshControl} contentContainerStyle={styles.content}>
+      {isSetupPending(dashboard.checklist) && <SetupChecklist checklist={dashboard.checklist} />}
+      {dashboard.latestLiveCall && !isOffline && (
+        <LiveCallStrip call={dashboard.latestLiveCall} callCount={dashboard.liveCallCount} />
+      )}
+      <SegmentedControl
+        accessibilityLabel="Period"
+        options={RANGE_OPTIONS}
+        value={range}
+        onChange={setRange}
+      />
+      {isRangeUnavailable(dashboard) ? <QueryView query={query} /> : renderFigures(dashboard)}
+    </ScreenScrollView>
+  );
+
+  return (
+    <Screen
+      variant="large"
+      title={getGreeting(now, organisation.timezone)}
+      subtitle={`${organisation.name} · ${isRep ? 'Your figures' : 'Whole team'}`}
+      actions={profileButton}
+      query={query}
+    >
+      {query.data && isRangeUnavailable(query.data) ? (
+        renderDashboard(query.data)
+      ) : (
+        <QueryView query={query} fallbackData={query.data} skeleton={<DashboardSkeleton />}>
+          {renderDashboard}
+        </QueryView>
+      )}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: spacing[16] },
+});

@@ -1,0 +1,39 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useRole } from '../../../app/sessionHooks';
+import { spacing, useIsLargeText } from '../../../design-system';
+import { useOpenTab } from '../../../navigation/hooks';
+import { ROLES } from '../../../navigation/routes';
+import { getCounterDefinitions } from '../counters';
+import { MetricTile } from './MetricTile';
+
+const MIN_THREE_COLUMN_WIDTH = 360;
+
+export function CounterGrid({ dashboard: { range, counters, previousCounters } }) {
+  const openTab = useOpenTab();
+  const isRep = useRole() === ROLES.REP;
+  const isLargeText = useIsLargeText();
+  const isNarrow = useWindowDimensions().width < MIN_THREE_COLUMN_WIDTH;
+
+  return (
+    <View style={styles.grid}>
+      {getCounterDefinitions(isRep).map(({ key, tabName, filters, ...tileProps }) => (
+        <View key={key} style={isLargeText || isNarrow ? styles.halfCell : styles.thirdCell}>
+          <MetricTile
+            {...tileProps}
+            value={counters[key]}
+            change={counters[key] - previousCounters[key]}
+            onPress={() => openTab(tabName, { range, ...filters })}
+            style={styles.tile}
+          />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing[8] },
+  thirdCell: { flexGrow: 1, width: '30%' },
+  halfCell: { flexGrow: 1, width: '45%' },
+  tile: { flexGrow: 1 },
+});
