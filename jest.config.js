@@ -22,7 +22,7 @@ module.exports = {
   setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
   transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
   transform: {
-    '\\.jsx$': 'babel-jest',
+    '\\.(jsx|mjs)$': 'babel-jest',
     '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
   },
   moduleNameMapper: {
