@@ -1,12 +1,16 @@
 """Summarises a conversation from what was said, without a language model."""
 
+import re
+
 from leadline.conversation.actions import Outcome
 from leadline.conversation.configuration import CallConfiguration
 from leadline.conversation.qualification import is_answer_accepted
+from leadline.conversation.question_labels import get_question_label
 from leadline.conversation.spoken_forms import format_date_time
 from leadline.conversation.state import ConversationState, NoteKind, get_call_result
 
 MAX_NOTES_PER_KIND = 3
+GENERIC_NEED = re.compile(r"interested in your (?:services?|products?)$")
 NOTE_LABELS = {
     NoteKind.NEED: "Need",
     NoteKind.OBJECTION: "Objection",
@@ -30,10 +34,9 @@ def build_highlights(configuration: CallConfiguration, state: ConversationState)
         if value := values.get(question.id):
             is_miss = question.qualifying and not is_answer_accepted(question, value)
             suffix = f" (needed: {question.accepted_answer})" if is_miss else ""
-            label = (
-                question.text if question.text.endswith("?") else question.text.rstrip(".:") + ":"
-            )
-            highlights.append(f"{label} {value}{suffix}")
+            label = get_question_label(question.text).rstrip(".:")
+            separator = "" if label.endswith("?") else ":"
+            highlights.append(f"{label}{separator} {value}{suffix}")
     for kind in (NoteKind.OBJECTION, NoteKind.ANSWERED_QUESTION, NoteKind.UNANSWERED_QUESTION):
         highlights += _list_notes(state, kind)
     return [*highlights, describe_next_step(configuration, state)]
@@ -59,5 +62,9 @@ def describe_next_step(configuration: CallConfiguration, state: ConversationStat
 
 
 def _list_notes(state: ConversationState, kind: NoteKind) -> list[str]:
-    texts = [note.text for note in state.notes if note.kind == kind]
+    texts = [
+        note.text
+        for note in state.notes
+        if note.kind == kind and not GENERIC_NEED.search(note.text)
+    ]
     return [f"{NOTE_LABELS[kind]}: {text}" for text in texts[:MAX_NOTES_PER_KIND]]

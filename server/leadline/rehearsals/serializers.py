@@ -6,6 +6,7 @@ from leadline.calls.models import Direction
 from leadline.conversation.actions import MarkerType
 from leadline.conversation.configuration import CallConfiguration
 from leadline.conversation.qualification import is_answer_accepted
+from leadline.conversation.question_labels import get_question_label
 from leadline.conversation.serialization import load_configuration, load_state
 from leadline.conversation.state import Topic, get_qualification
 from leadline.conversation.suggestions import suggest_replies
@@ -28,6 +29,9 @@ class TestEventSerializer(CamelCaseSerializer):
     type = serializers.ChoiceField(EVENT_TYPE_CHOICES)
     question_id = serializers.UUIDField(required=False, help_text="For answer_saved.")
     question_text = serializers.CharField(required=False, help_text="For answer_saved.")
+    question_label = serializers.CharField(
+        required=False, help_text="For answer_saved: a short form of the question, if it has one."
+    )
     value = serializers.CharField(required=False, help_text="For answer_saved.")
     is_accepted = serializers.BooleanField(required=False, help_text="For answer_saved.")
     file_name = serializers.CharField(required=False, help_text="For knowledge_cited.")
@@ -94,5 +98,6 @@ def _describe_marker(configuration: CallConfiguration, marker: dict[str, str]) -
     if question := configuration.get_question(marker["question_id"]):
         event["question_id"] = question.id
         event["question_text"] = question.text
+        event["question_label"] = get_question_label(question.text)
         event["is_accepted"] = is_answer_accepted(question, marker["detail"])
     return event

@@ -10,6 +10,7 @@ from leadline.conversation.actions import Action, EndCall, Marker, Query
 from leadline.conversation.configuration import CallConfiguration
 from leadline.conversation.engine import EngineInput, run_step
 from leadline.conversation.events import ActionResult, LineEvent, Utterance
+from leadline.conversation.interpreter import classify_intent
 from leadline.conversation.reply import Step
 from leadline.conversation.retrieval import KnowledgeIndex
 from leadline.conversation.state import (
@@ -87,6 +88,8 @@ class Dialogue:
         self._language_model = language_model
         self._clock = clock
         self._commit_lock = asyncio.Lock()
+        # The first use in a process loads the classifier, which must not delay a reply.
+        classify_intent("hello")
 
     @property
     def expectation(self) -> Expectation:

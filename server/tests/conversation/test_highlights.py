@@ -28,7 +28,7 @@ async def test_answered_and_unanswered_questions_are_told_apart():
 
 
 async def test_missed_answer_shows_what_was_needed():
-    assert "Do you own your home? No (needed: yes)" in await collect_highlights("Yes", "I rent")
+    assert "Owns the home: No (needed: yes)" in await collect_highlights("Yes", "I rent")
 
 
 async def test_next_step_is_last():

@@ -68,6 +68,7 @@ def test_answer_is_reported_with_its_question(client, conversation_id, questions
             "type": "answer_saved",
             "questionId": str(questions[0].id),
             "questionText": "Do you own your home?",
+            "questionLabel": "Owns the home",
             "value": "Yes",
             "isAccepted": True,
         }
