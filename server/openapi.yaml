@@ -6526,6 +6526,10 @@ components:
         questionText:
           type: string
           description: For answer_saved.
+        questionLabel:
+          type: string
+          description: 'For answer_saved: a short form of the question, if it has
+            one.'
         value:
           type: string
           description: For answer_saved.
