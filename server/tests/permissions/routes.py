@@ -1,4 +1,4 @@
-"""Who may call each route, and a valid request for it. "{name}" refers to a record of records.py."""
+"""Who may call each route, and a valid request for it. "{name}" is a record of records.py."""
 
 from dataclasses import dataclass, field
 
@@ -68,7 +68,8 @@ ROUTES = [
     Route("GET /leads/counts", REP, {"ownerId": "{rep_id}"}),
     Route("POST /leads", REP, {"phone": "+12125550199"}),
     Route("GET /leads/{lead_id}", REP),
-    Route("PATCH /leads/{lead_id}", REP, {"name": "Renamed", "ownerId": "{rep_id}"}),
+    Route("PATCH /leads/{lead_id}", REP, {"name": "Renamed"}),
+    Route("PATCH /leads/{lead_id}", MANAGER, {"ownerId": "{rep_id}"}),
     Route("DELETE /leads/{lead_id}", MANAGER),
     Route("POST /leads/{lead_id}/follow-up", REP),
     Route("GET /do-not-call", MANAGER),
