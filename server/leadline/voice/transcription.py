@@ -9,7 +9,6 @@ from typing import IO, Literal
 import numpy as np
 from asgiref.sync import async_to_sync
 
-from leadline.conversation.payment import redact_card_numbers
 from leadline.providers.errors import ProviderError
 from leadline.providers.media import (
     FRAME_DURATION_MS,
@@ -66,7 +65,7 @@ async def transcribe_speech(stream: RecognitionStream, frames: Iterable[bytes]) 
     except TimeoutError:
         raise ProviderError(f"No transcript of a line in {LINE_TIMEOUT_SEC} s") from None
     stream.clear_turn()
-    return redact_card_numbers(text)
+    return text
 
 
 def read_track(audio_file: IO[bytes], track_index: int, start_sec: int) -> Iterator[bytes]:

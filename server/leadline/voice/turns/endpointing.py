@@ -68,9 +68,12 @@ def choose_timeout_ms(text: str, expected_reply: str) -> int:
             return YES_NO_TIMEOUT_MS
     elif PREAMBLE.fullmatch(normalized):
         return UNCERTAIN_TIMEOUT_MS
-    if word_count > MAX_SHORT_ANSWER_WORD_COUNT and not text.endswith("?"):
-        return UNCERTAIN_TIMEOUT_MS
-    return COMPLETE_TIMEOUT_MS
+    is_explanation = (
+        word_count > MAX_SHORT_ANSWER_WORD_COUNT
+        and expected_reply != ReplyKind.PHONE_NUMBER
+        and not text.endswith("?")
+    )
+    return UNCERTAIN_TIMEOUT_MS if is_explanation else COMPLETE_TIMEOUT_MS
 
 
 def is_unfinished(text: str, spoken_words: list[str], expected_reply: str) -> bool:
