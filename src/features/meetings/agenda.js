@@ -1,20 +1,23 @@
 import { addDays } from 'date-fns/addDays';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { startOfWeek } from 'date-fns/startOfWeek';
-import { formatDate, formatDay, formatInZone, getDayKey, parseDayKey } from '../../utils/dates';
+import { formatDate, formatDay, getDayKey, parseDayKey } from '../../utils/dates';
 import { formatCount } from '../../utils/format';
 import { formatCountdown, isUpcoming } from './presentation';
 
-// A day key has no zone, so arithmetic on it uses UTC.
+const DAY_KEY_PATTERN = 'yyyy-MM-dd';
+
+// A day key has no zone, so it is parsed and formatted in the phone's own.
+
+export const formatDayKey = (dayKey, pattern) => format(parseISO(dayKey), pattern);
 
 export const shiftDayKey = (dayKey, dayCount) =>
-  getDayKey(addDays(parseDayKey(dayKey, 'UTC'), dayCount), 'UTC');
-
-export const formatDayKey = (dayKey, pattern) =>
-  formatInZone(parseDayKey(dayKey, 'UTC'), 'UTC', pattern);
+  format(addDays(parseISO(dayKey), dayCount), DAY_KEY_PATTERN);
 
 /** Returns the keys of the seven days, from Monday, of the week that contains `dayKey`. */
 export function listWeekDayKeys(dayKey) {
-  const monday = getDayKey(startOfWeek(parseDayKey(dayKey, 'UTC'), { weekStartsOn: 1 }), 'UTC');
+  const monday = format(startOfWeek(parseISO(dayKey), { weekStartsOn: 1 }), DAY_KEY_PATTERN);
   return Array.from({ length: 7 }, (_, index) => shiftDayKey(monday, index));
 }
 

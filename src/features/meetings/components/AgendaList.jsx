@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useTimeZone } from '../../../app/sessionHooks';
 import { PagedList } from '../../../components';
 import {
+  Card,
   createThemedStyles,
   radii,
   SectionTitle,
@@ -75,9 +76,10 @@ function AgendaSkeleton() {
       {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
         <View key={index} style={styles.skeletonRow}>
           <Skeleton width={44} height={28} />
-          <View style={styles.skeletonCard}>
-            <Skeleton height={68} radius={radii.panel} />
-          </View>
+          <Card style={styles.skeletonCard}>
+            <Skeleton width="55%" />
+            <Skeleton width="75%" height={10} />
+          </Card>
         </View>
       ))}
     </SkeletonGroup>
@@ -97,5 +99,5 @@ const useStyles = createThemedStyles(({ tones }) => ({
   line: { flex: 1, height: 2, backgroundColor: tones.violet.graphic },
   skeleton: { gap: spacing[8], paddingTop: spacing[12] },
   skeletonRow: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingStart: spacing[8] },
-  skeletonCard: { flex: 1 },
+  skeletonCard: { flex: 1, gap: spacing[12] },
 }));

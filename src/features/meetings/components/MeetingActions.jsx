@@ -44,7 +44,6 @@ export function MeetingActions({ meeting }) {
             onPress={() => setOpenSheet('cancel')}
           />
           <Button
-            icon="calendar-sync-outline"
             label="Reschedule"
             disabled={isOffline}
             onPress={() => setOpenSheet('reschedule')}

@@ -6,7 +6,8 @@ import { ChipRow, EmptyView, FilterChip, spacing, ToolbarButton } from '../../..
 import { useNow } from '../../../hooks';
 import { useOpenTab } from '../../../navigation/hooks';
 import { ROLES, ROUTES } from '../../../navigation/routes';
-import { formatDate, getDayKey } from '../../../utils/dates';
+import { DATE_RANGE_LABELS } from '../../../utils/dateRanges';
+import { getDayKey } from '../../../utils/dates';
 import { getTimeZoneName } from '../../../utils/timeZones';
 import { useListTeamQuery } from '../../team/api';
 import { MemberPicker } from '../../team/components/MemberPicker';
@@ -17,10 +18,10 @@ import { UnassignedMeetingsAlert } from '../components/UnassignedMeetingsAlert';
 import { WeekNavigator } from '../components/WeekNavigator';
 import { CLOCK_INTERVAL_MS } from '../presentation';
 
-const NO_FILTERS = { repId: undefined, bookedAfter: undefined, needsRep: undefined };
+const NO_FILTERS = { repId: undefined, range: undefined, needsRep: undefined };
 
 export function MeetingsScreen({ navigation, route }) {
-  const { repId, bookedAfter, needsRep } = route.params ?? {};
+  const { repId, range, needsRep } = route.params ?? {};
   const timeZone = useTimeZone();
   const now = useNow(CLOCK_INTERVAL_MS);
   const openTab = useOpenTab();
@@ -31,25 +32,25 @@ export function MeetingsScreen({ navigation, route }) {
 
   const todayKey = getDayKey(now, timeZone);
   const selectedKey = chosenDayKey ?? todayKey;
-  const isAgenda = !bookedAfter && !needsRep;
+  const isAgenda = !range && !needsRep;
   // "today" keeps one cache entry from day to day, so the agenda opens offline the next morning.
   const fromDate = selectedKey === todayKey ? 'today' : selectedKey;
   const query = useListMeetingPagesInfiniteQuery(
-    isAgenda ? { repId, fromDate } : { repId, bookedAfter, needsRep },
+    isAgenda ? { repId, fromDate } : { repId, range, needsRep },
   );
 
   const { hasNextPage } = query;
   const firstDayKey = isAgenda && query.currentData ? selectedKey : undefined;
   const buildItems = useCallback(
     (meetings) =>
-      bookedAfter
+      range
         ? buildBookingItems(meetings, { timeZone, now })
         : buildAgendaItems(meetings, { firstDayKey, hasNextPage, timeZone, now }),
-    [bookedAfter, firstDayKey, hasNextPage, now, timeZone],
+    [range, firstDayKey, hasNextPage, now, timeZone],
   );
 
   const filterLabels = Object.entries({
-    bookedAfter: bookedAfter && `Booked since ${formatDate(bookedAfter, timeZone, now)}`,
+    range: range && `Booked: ${DATE_RANGE_LABELS[range]}`,
     needsRep: needsRep && 'Needs a representative',
     repId: repId && (team?.find((member) => member.id === repId)?.name ?? 'One representative'),
   }).filter(([, label]) => label);
@@ -99,7 +100,7 @@ export function MeetingsScreen({ navigation, route }) {
         />
       )}
       <AgendaList
-        key={JSON.stringify([fromDate, repId, bookedAfter, needsRep])}
+        key={JSON.stringify([fromDate, repId, range, needsRep])}
         query={query}
         buildItems={buildItems}
         isFiltered={filterLabels.length > 0}

@@ -98,7 +98,7 @@ export function SettingsScreen({ navigation }) {
         isOpen={isConfirmingSignOut}
         title="Sign out?"
         message="Saved leads, calls and recordings are removed from this phone. Your team keeps everything."
-        confirmLabel="Sign out"
+        confirmLabel="Yes, sign out"
         isDestructive
         onConfirm={signOut}
         onClose={() => setIsConfirmingSignOut(false)}
