@@ -45,7 +45,7 @@ def write_mp3(reader: wave.Wave_read, output_file: IO[bytes]) -> list[float]:
     with av.open(output_file, "w", format="mp3") as container:
         stream = container.add_stream("libmp3lame", rate=PLAYBACK_SAMPLE_RATE_HZ, layout="mono")
         assert isinstance(stream, av.AudioStream)
-        stream.bit_rate = PLAYBACK_BIT_RATE
+        stream.cctx.bit_rate = PLAYBACK_BIT_RATE
         while pcm := reader.readframes(reader.getframerate() // LEVELS_PER_SECOND):
             track_count = reader.getnchannels()
             tracks = np.frombuffer(pcm, "<i2", len(pcm) // (2 * track_count) * track_count)

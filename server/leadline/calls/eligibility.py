@@ -6,6 +6,7 @@ from zoneinfo import ZoneInfo
 
 from django.conf import settings
 from django.db import models
+from django.db.models import Q
 from django.utils import timezone
 
 from leadline.agents.models import Agent
@@ -104,7 +105,7 @@ def find_permission_blocker(lead: Lead) -> CallBlocker | None:
 
 
 def find_live_call_blocker(lead: Lead, queued_call: Call | None) -> CallBlocker | None:
-    calls = list_live_calls(lead.organisation_id).filter(phone=lead.phone)
+    calls = list_live_calls(lead.organisation_id).filter(Q(phone=lead.phone) | Q(lead=lead))
     if (calls.exclude(id=queued_call.id) if queued_call else calls).exists():
         return CallBlocker(BlockerCode.CALL_IN_PROGRESS, "A call with this number is under way.")
     return None

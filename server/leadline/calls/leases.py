@@ -21,11 +21,18 @@ from leadline.calls.models import Call, CallStatus
 MANUAL_QUEUE_TIMEOUT = timedelta(minutes=5)
 
 
-def poll_calls(call_ids: Collection[UUID], *, queued_limit: int) -> tuple[list[UUID], set[UUID]]:
-    """Return the next queued calls, and those of `call_ids` that nobody has ended or deleted."""
-    live_ids = Call.objects.filter(ended_at=None).values_list("id", flat=True)
-    queued_ids = live_ids.filter(status=CallStatus.QUEUED).order_by("-is_urgent", "created_at")
-    return list(queued_ids[:queued_limit]), set(live_ids.filter(id__in=call_ids))
+def list_queued_call_ids(limit: int) -> list[UUID]:
+    calls = Call.objects.filter(ended_at=None, status=CallStatus.QUEUED)
+    return list(calls.order_by("-is_urgent", "created_at").values_list("id", flat=True)[:limit])
+
+
+def list_live_call_ids(call_ids: Collection[UUID]) -> set[UUID]:
+    """Return those of `call_ids` that nobody has ended or deleted."""
+    return set(Call.objects.filter(id__in=call_ids, ended_at=None).values_list("id", flat=True))
+
+
+def is_call_transferred(call_id: UUID) -> bool:
+    return Call.objects.filter(id=call_id, status=CallStatus.TRANSFERRED).exists()
 
 
 def renew_leases(call_ids: Collection[UUID], *, gateway_id: str) -> None:
@@ -41,14 +48,15 @@ def list_gateway_call_ids(gateway_id: str) -> set[UUID]:
     return set(calls.values_list("id", flat=True))
 
 
-def expire_abandoned_calls(*, grace_period: timedelta = timedelta(0)) -> None:
-    """End the calls whose lease ran out over `grace_period` ago. They are never dialled again."""
+def expire_abandoned_calls(*, grace_period: timedelta = timedelta(0)) -> set[UUID]:
+    """End the calls whose lease ran out over `grace_period` ago, and return their IDs."""
     now = timezone.now()
     is_stale = Q(
         status=CallStatus.QUEUED, is_manual=True, created_at__lt=now - MANUAL_QUEUE_TIMEOUT
     )
     is_abandoned = Q(lease_expires_at__lt=now - grace_period)
     expired_calls = Call.objects.filter(is_stale | is_abandoned, ended_at=None)
+    ended_ids = set()
     for call_id in expired_calls.values_list("id", flat=True):
         with transaction.atomic():
             call = lock_call(call_id)
@@ -58,3 +66,5 @@ def expire_abandoned_calls(*, grace_period: timedelta = timedelta(0)) -> None:
                 cancel_queued_call(call)
             else:
                 finish_call(call_id, INTERRUPTED_ENDING)
+                ended_ids.add(call_id)
+    return ended_ids

@@ -64,8 +64,8 @@ class Database:
 
 def call_with_connection(function: Callable[[], Result]) -> Result:
     connection = connections[DEFAULT_DB_ALIAS]
-    # Re-arms Django's health check, which replaces a connection that an outage has broken.
-    connection.health_check_done = False
+    if connection.connection is not None and not connection.is_usable():
+        connection.close()
     try:
         return function()
     except OUTAGE_ERRORS:

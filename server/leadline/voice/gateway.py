@@ -27,22 +27,29 @@ logger = logging.getLogger(__name__)
 
 POLL_INTERVAL_SEC = 0.1
 RECONCILE_INTERVAL_SEC = 5
-# After a database outage, other gateways get this long to renew their leases.
+# After start-up or a database outage, other gateways get this long to renew their leases.
 RENEWAL_GRACE_SEC = 15
 
 
 class Gateway:
-    def __init__(self, provider: TelephonyProvider, *, gateway_id: str) -> None:
+    def __init__(
+        self,
+        provider: TelephonyProvider,
+        *,
+        gateway_id: str,
+        reconcile_interval_sec: float = RECONCILE_INTERVAL_SEC,
+    ) -> None:
         self._provider = provider
         self._gateway_id = gateway_id
+        self._reconcile_interval_sec = reconcile_interval_sec
         self._database = Database()
         self._language_model = get_language_model()
         self._tasks: dict[UUID, asyncio.Task[None]] = {}
         self._sessions: dict[UUID, CallSession] = {}
-        self._vanished_ids: set[UUID] = set()
+        self._mismatched_ids: set[UUID] = set()
         self._is_draining = asyncio.Event()
         self._is_interrupting = False
-        self._last_outage_time = -float("inf")
+        self._last_outage_time = time.monotonic()
 
     def drain_calls(self) -> None:
         """Take no more calls, and stop when the live ones have ended."""
@@ -60,7 +67,9 @@ class Gateway:
         self._provider.register_inbound_handler(self._handle_inbound_call)
         await self._provider.open_connection()
         loops = [
-            asyncio.create_task(self._repeat_step(self._reconcile_calls, RECONCILE_INTERVAL_SEC)),
+            asyncio.create_task(
+                self._repeat_step(self._reconcile_calls, self._reconcile_interval_sec)
+            ),
             asyncio.create_task(self._repeat_step(self._poll_calls, POLL_INTERVAL_SEC)),
         ]
         try:
@@ -79,7 +88,7 @@ class Gateway:
             try:
                 await step()
             except OUTAGE_ERRORS:
-                if time.monotonic() - self._last_outage_time > RENEWAL_GRACE_SEC:
+                if interval_sec > POLL_INTERVAL_SEC:
                     logger.warning("PostgreSQL is unreachable; live calls continue")
                 self._last_outage_time = time.monotonic()
             except Exception:
@@ -105,7 +114,10 @@ class Gateway:
         """Start on queued calls, and hang up those that were ended or deleted elsewhere."""
         session_ids = set(self._sessions)
         queued_ids, live_ids = await self._database.run_once(
-            leases.poll_calls, session_ids, queued_limit=settings.GATEWAY_CALL_LIMIT
+            lambda: (
+                leases.list_queued_call_ids(settings.GATEWAY_CALL_LIMIT),
+                leases.list_live_call_ids(session_ids),
+            )
         )
         for call_id in (session_ids - live_ids) & self._sessions.keys():
             self._sessions[call_id].interrupt_call()
@@ -164,29 +176,49 @@ class Gateway:
         """End every call that only one of PostgreSQL, the provider and this process knows."""
         run_once, handled_ids = self._database.run_once, set(self._tasks)
         await run_once(leases.renew_leases, handled_ids, gateway_id=self._gateway_id)
-        recorded_ids = await run_once(leases.list_gateway_call_ids, self._gateway_id)
+        orphaned_ids = await run_once(leases.list_gateway_call_ids, self._gateway_id)
         if time.monotonic() - self._last_outage_time > RENEWAL_GRACE_SEC:
-            await run_once(leases.expire_abandoned_calls)
-        try:
-            active_ids = await self._provider.list_active_call_ids()
-        except ProviderError:
-            logger.warning("The telephony provider is unreachable")
-            return
-
-        for call_id in (recorded_ids | active_ids) - handled_ids - self._tasks.keys():
+            orphaned_ids |= await run_once(leases.expire_abandoned_calls)
+        for call_id in orphaned_ids - handled_ids - self._tasks.keys():
             self._start_task(call_id, self._end_orphaned_call(call_id))
+        await self._reconcile_provider()
 
-        # A call must be missing twice, because the provider's hang-up event may be on its way.
-        missing_ids = {
+    async def _reconcile_provider(self) -> None:
+        """Act on a mismatch only when it is seen twice, because an event may be on its way."""
+        active_ids = await self._list_active_call_ids()
+        if active_ids is None:
+            return
+        # During a deployment, the provider also carries the calls of a draining gateway.
+        owned_ids = await self._database.run_once(leases.list_live_call_ids, active_ids)
+        unknown_ids = active_ids - owned_ids - self._tasks.keys()
+        vanished_ids = {
             call_id
             for call_id, session in self._sessions.items()
             if session.is_in_conversation and call_id not in active_ids
         }
-        for call_id in missing_ids & self._vanished_ids:
+        for call_id in unknown_ids & self._mismatched_ids:
+            self._start_task(call_id, self._end_orphaned_call(call_id))
+        for call_id in vanished_ids & self._mismatched_ids:
             self._sessions[call_id].interrupt_call()
-        self._vanished_ids = missing_ids
+        self._mismatched_ids = unknown_ids | vanished_ids
+
+    async def _list_active_call_ids(self) -> set[UUID] | None:
+        try:
+            return await self._provider.list_active_call_ids()
+        except ProviderError:
+            logger.warning("The telephony provider is unreachable")
+            return None
 
     async def _end_orphaned_call(self, call_id: UUID) -> None:
+        """A transferred call needs no agent, so its two people may finish first."""
+        if await self._database.run_until_done(leases.is_call_transferred, call_id):
+            deadline = time.monotonic() + settings.TRANSFER_DURATION_LIMIT_SEC
+            while time.monotonic() < deadline and call_id in (
+                await self._list_active_call_ids() or ()
+            ):
+                if self._is_draining.is_set():
+                    return
+                await asyncio.sleep(self._reconcile_interval_sec)
         await hang_up_call(self._provider, call_id)
         await self._database.run_until_done(finish_call, call_id, INTERRUPTED_ENDING)
         await collect_recording(self._provider, self._database, call_id)

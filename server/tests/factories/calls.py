@@ -1,21 +1,26 @@
 import uuid
 
 import factory
+from django.core.files.base import ContentFile
+from django.core.files.storage import default_storage
 from django.utils import timezone
 from factory.django import DjangoModelFactory
 
+from dev.clips.recording import TimedLine, render_recording
 from leadline.calls.models import (
     FINISHED_STATUSES,
     Answer,
     Call,
     CallStatus,
     Direction,
+    RecordingStatus,
     Speaker,
     TranscriptLine,
     Transfer,
     TransferStatus,
 )
-from tests.factories.agents import AgentFactory
+from leadline.calls.recordings import get_source_path, process_call_recording
+from tests.factories.agents import AgentFactory, QuestionFactory
 from tests.factories.leads import LeadFactory
 from tests.factories.organisations import OrganisationFactory
 
@@ -77,4 +82,41 @@ def create_transferred_call(rep, **fields):
         organisation=rep.organisation, status=CallStatus.TRANSFERRED, transferred_to=rep, **fields
     )
     TransferFactory(call=call)
+    return call
+
+
+def create_due_lead(agent, **fields):
+    """Return a lead whom `agent` should call now."""
+    fields.setdefault("next_call_at", timezone.now())
+    return LeadFactory(organisation=agent.organisation, agent=agent, **fields)
+
+
+def create_questionnaire(agent, **fields):
+    """Give `agent` two qualifying questions."""
+    return [
+        QuestionFactory(agent=agent, text="Do you own your home?", accepted_answer="yes", **fields),
+        QuestionFactory(
+            agent=agent, text="What's your monthly power bill?", answer_type="number", **fields
+        ),
+    ]
+
+
+def create_unprocessed_call(organisation, wav=None, **fields):
+    """Return an ended call whose provider recording, `wav`, awaits a worker."""
+    call = CallFactory(
+        organisation=organisation,
+        recording_status=RecordingStatus.PENDING,
+        process_after=timezone.now(),
+        **fields,
+    )
+    wav = wav or render_recording([TimedLine(0, "customer", "Hello?")])
+    default_storage.save(get_source_path(call.id), ContentFile(wav))
+    return call
+
+
+def create_recorded_call(organisation, wav=None, **fields):
+    """Return a call with playable audio and a transcript."""
+    call = create_unprocessed_call(organisation, wav, **fields)
+    process_call_recording(call.id)
+    call.refresh_from_db()
     return call

@@ -63,7 +63,7 @@ def render_speaker(speaker: str) -> dict[str, Clip]:
     with av.open(str(get_audio_path(speaker)), "w") as container:
         stream = container.add_stream("libopus", rate=SAMPLE_RATE_HZ, layout="mono")
         assert isinstance(stream, av.AudioStream)
-        stream.bit_rate = BIT_RATE
+        stream.cctx.bit_rate = BIT_RATE
         frame = av.AudioFrame.from_ndarray(np.concatenate(parts)[None], layout="mono")
         frame.sample_rate = SAMPLE_RATE_HZ
         container.mux([*stream.encode(frame), *stream.encode(None)])
