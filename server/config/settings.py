@@ -103,6 +103,7 @@ PERIODIC_TASK_INTERVALS_SEC = {
     "leadline.calls.tasks.expire_calls": 30,
     "leadline.calls.tasks.process_due_recordings": 30,
     "leadline.notifications.tasks.deliver_due_messages": 5,
+    "leadline.notifications.tasks.delete_old_messages": 3600,
     "leadline.meetings.tasks.complete_ended_meetings": 30,
     "leadline.accounts.tasks.delete_expired_credentials": 3600,
     "leadline.rehearsals.tasks.delete_expired_rehearsals": 3600,

@@ -8,7 +8,7 @@ from django.db import connection, connections, transaction
 
 from leadline.notifications.models import FailureReason, MessageStatus, OutboxMessage
 from leadline.notifications.outbox import Email, Push, Sms, queue_message
-from leadline.notifications.tasks import deliver_due_messages
+from leadline.notifications.tasks import delete_old_messages, deliver_due_messages
 from leadline.providers.errors import ProviderError
 from leadline.providers.messaging import PushMessage
 from tests.factories.leads import DoNotCallEntryFactory
@@ -102,6 +102,16 @@ def test_sent_message_keeps_no_personal_text(queue):
     deliver_and_reload(message)
 
     assert (message.status, message.payload) == (MessageStatus.SENT, {})
+
+
+@pytest.mark.parametrize(("age_days", "expected_count"), [(89, 1), (91, 0)])
+def test_sent_message_is_deleted_after_ninety_days(clock, queue, age_days, expected_count):
+    deliver_and_reload(queue())
+    clock.shift(timedelta(days=age_days))
+
+    delete_old_messages()
+
+    assert OutboxMessage.objects.count() == expected_count
 
 
 def test_message_is_sent_when_smtp_returns(clock, queue, smtp_server):
