@@ -60,9 +60,11 @@ def list_lead_answers(lead: Lead) -> list[Answer]:
 
 def list_known_answers(call: Call) -> list[Answer]:
     """Return the lead's latest answers as of `call`, including those of its earlier calls."""
+    if call.lead_id is None:
+        return []
     is_known = Q(call=call) | Q(call__started_at__lt=call.started_at)
     answers = Answer.objects.filter(is_known, lead_id=call.lead_id)
-    return keep_latest_answers(answers.order_by("call__started_at")) if call.lead_id else []
+    return keep_latest_answers(answers.order_by("call__started_at"))
 
 
 def keep_latest_answers(oldest_first: Iterable[Answer]) -> list[Answer]:

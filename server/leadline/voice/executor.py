@@ -14,6 +14,7 @@ from leadline.calls.models import TransferStatus
 from leadline.conversation import actions, events
 from leadline.conversation.highlights import build_highlights
 from leadline.conversation.payment import redact_card_numbers
+from leadline.conversation.question_labels import get_question_label
 from leadline.conversation.retrieval import KnowledgeIndex
 from leadline.knowledge.services import record_unanswered_question
 from leadline.leads.do_not_call import add_do_not_call_entry
@@ -72,8 +73,11 @@ class CallExecutor:
             self._playback.queue_sentence(sentence, self.dialogue.expectation)
 
     async def add_marker(self, marker: actions.Marker) -> None:
-        if not self.is_disconnected or marker.type != actions.MarkerType.TRANSFER_REQUESTED:
-            self._transcript.add_marker(marker.type, marker.detail)
+        if self.is_disconnected and marker.type == actions.MarkerType.TRANSFER_REQUESTED:
+            return
+        question = self._setup.configuration.get_question(marker.question_id)
+        prefix = f"{get_question_label(question.text)}: " if question else ""
+        self._transcript.add_marker(marker.type, prefix + marker.detail)
 
     async def execute(self, action: actions.Action) -> events.ActionResult | None:
         call = self._call

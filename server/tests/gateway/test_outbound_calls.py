@@ -52,7 +52,7 @@ def test_finished_call_has_audio_transcript_and_highlights(lead):
 
     assert (call.recording_status, call.transcript_status) == ("ready", "ready")
     assert call.duration_sec >= call.lines.last().at_sec > 30
-    assert "Do you own your home? Yes" in call.highlights
+    assert "Owns the home: Yes" in call.highlights
 
 
 def test_answer_points_to_the_second_at_which_it_was_spoken(lead, questions):
@@ -60,6 +60,12 @@ def test_answer_points_to_the_second_at_which_it_was_spoken(lead, questions):
 
     answer = call.answers.get(question_id=questions[0].id)
     assert call.lines.get(speaker="customer", at_sec=answer.at_sec).text == "Yes"
+
+
+def test_saved_answer_is_marked_in_the_transcript(lead):
+    call = make_due_calls("hangs_up")
+
+    assert call.markers.get(type="answer_saved").detail == "Owns the home: Yes"
 
 
 def test_answer_that_misses_counts_in_the_score_but_does_not_qualify(lead):
