@@ -11,10 +11,14 @@ class CallAnswered:
 
 @dataclass(frozen=True)
 class Utterance:
-    """One customer turn. `at_second` is its start in the recording."""
+    """One customer turn. `at_second` is its start in the recording.
+
+    `is_prompt_heard` is False if the customer cut the agent off before its latest question.
+    """
 
     text: str
     at_second: int = 0
+    is_prompt_heard: bool = True
 
 
 @dataclass(frozen=True)

@@ -56,6 +56,7 @@ class AudioConnection:
         self._listener = Listener(
             answer_time=self._answer_time, on_event=self._add_event, on_error=self._report_fault
         )
+        self._is_line_finished = asyncio.Event()
         self._prompts: list[Clip] = []
         self._silence_timeout_sec: float = SILENCE_TIMEOUT_SECONDS
         self._last_activity_time = self._answer_time
@@ -66,7 +67,11 @@ class AudioConnection:
     async def receive_event(self) -> telephony.CallEvent:
         if self._is_ended and self._events.empty():
             return telephony.HangUp()
-        return await self._events.get()
+        event = await self._events.get()
+        # The runner learns how much of a line was heard before it gets the words that cut it off.
+        if (agent_turn := self._listener.agent_turn) and agent_turn.was_interrupted:
+            await self._is_line_finished.wait()
+        return event
 
     def prepare_speech(self, sentences: Sequence[str], *, voice: str) -> None:
         """The first batch is the call's prompts, which are held for it. Later ones are urgent."""
@@ -98,7 +103,7 @@ class AudioConnection:
             self._report_fault(turn.error)
             if is_apology_due and turn.first_audio_time is None:
                 turn = await self._play_clips([load_apology()], is_interruptible=False)
-        if expected_reply == ReplyKind.NONE:
+        if not interruptible:
             with suppress(TimeoutError):
                 await asyncio.wait_for(listener.is_idle.wait(), LAST_TURN_TIMEOUT_SEC)
         return telephony.PlayedSpeech(
@@ -137,12 +142,14 @@ class AudioConnection:
     async def _play_clips(self, clips: Sequence[Clip], is_interruptible: bool) -> AgentTurn:
         turn = AgentTurn(self._media, clips, is_interruptible=is_interruptible)
         self._listener.agent_turn = turn
+        self._is_line_finished.clear()
         try:
             # The customer may have started to speak again since the reply was requested.
             await self._listener.update_agent_turn()
             await turn.wait_until_finished()
         finally:
             self._listener.agent_turn = None
+            self._is_line_finished.set()
             self._last_activity_time = self._get_time()
         return turn
 

@@ -78,7 +78,9 @@ def respond_to_turn(reply: Reply, understanding: Understanding) -> None:
         is_handled = (
             _follow_command(reply, understanding)
             or _offer_person(reply, understanding)
-            or HANDLERS[previous.topic](reply, understanding)
+            or (
+                not understanding.is_continuation and HANDLERS[previous.topic](reply, understanding)
+            )
         )
         if not is_handled:
             _return_to_prompt(reply, understanding, previous.unclear_count)
@@ -232,7 +234,7 @@ def _return_to_prompt(reply: Reply, understanding: Understanding, unclear_count:
 
 def _clarify(reply: Reply, understanding: Understanding) -> None:
     question = get_current_question(reply.configuration, reply.state)
-    if understanding.is_salutation:
+    if understanding.is_salutation or understanding.is_continuation:
         agenda.ask_again(reply)
     elif question and understanding.is_reluctant and not reply.has_said(Phrase.CHECK_WILLINGNESS):
         reply.ask(Topic.OPENING, Phrase.CHECK_WILLINGNESS)

@@ -54,6 +54,7 @@ class Understanding:
         is_reluctant: Resembles a wish to end the call, without being a clear one.
         is_cancellation: Withdraws from the booking in progress: "Never mind".
         is_meeting_cancellation: Asks to cancel the meeting booked in this call.
+        is_continuation: Continues the previous turn, and is no reply to the current prompt.
         is_certain: False if nothing that the engine can act on was recognised.
     """
 
@@ -81,4 +82,5 @@ class Understanding:
     is_meeting_cancellation: bool = False
     is_recording_objection: bool = False
     has_payment_details: bool = False
+    is_continuation: bool = False
     is_certain: bool = True

@@ -34,6 +34,18 @@ MAX_QUESTIONS_PER_TURN = 2
 MIN_REASON_WORDS = 4
 # Voicemail is only recognised this early; later, the same words are the customer's own.
 GREETING_TURN_COUNT = 2
+# Prompts whose reply is stored or acted on, and has a meaning only once they have been heard.
+CLOSED_TOPICS = frozenset(
+    {
+        Topic.NAME,
+        Topic.PHONE_CONFIRMATION,
+        Topic.QUESTION,
+        Topic.MEETING_OFFER,
+        Topic.SLOT_CONFIRMATION,
+        Topic.CALLBACK_OFFER,
+        Topic.PERSON_OFFER,
+    }
+)
 
 
 def understand_utterance(
@@ -95,7 +107,20 @@ def understand_utterance(
         is_cancellation=bool(cues.CANCELLATION.search(normalize_text(statement))),
         is_meeting_cancellation=clauses.is_meeting_cancellation,
     )
+    if not utterance.is_prompt_heard and state.topic in CLOSED_TOPICS:
+        return _convert_to_continuation(state, understanding)
     return replace(understanding, is_certain=_is_actionable(state, understanding))
+
+
+def _convert_to_continuation(
+    state: ConversationState, understanding: Understanding
+) -> Understanding:
+    """Keep only corrections: in "Yes. For 12 years now", the number answers no later question."""
+    answered_ids = {answer.question_id for answer in state.answers}
+    answers = (answer for answer in understanding.answers if answer.question_id in answered_ids)
+    return replace(
+        understanding, answers=tuple(answers), yes_no=None, name="", is_continuation=True
+    )
 
 
 def _classify_greeting(
