@@ -54,6 +54,30 @@ const BLOCKER_PANELS = {
   daily_limit: WAITING,
 };
 
+const FOLLOW_UP_STAGES = ['new', 'contacted'];
+
+const CLOSED_STAGE_PANELS = {
+  qualified: {
+    tone: 'teal',
+    icon: 'check-decagram-outline',
+    title: 'Ready for your team',
+    subtitle: 'Qualified leads get no more follow-up calls.',
+    action: BOOK_MEETING,
+  },
+  meeting_booked: {
+    ...NOT_CALLED,
+    subtitle: 'No meeting is coming up. Update the stage, or book another.',
+    action: BOOK_MEETING,
+  },
+  won: {
+    tone: 'green',
+    icon: 'trophy-outline',
+    title: 'Deal won',
+    subtitle: 'Won leads get no follow-up calls.',
+  },
+  lost: { ...NOT_CALLED, subtitle: 'Lost leads get no follow-up calls.', action: REOPEN },
+};
+
 function describeAttempts({ agent, attempts, callbackRequested }) {
   if (callbackRequested) {
     return `They asked ${agent.name} to call back`;
@@ -84,8 +108,7 @@ function describeClosedStage(lead, timeZone, now) {
       meetingId: meetingEntry.id,
     };
   }
-  const action = { qualified: BOOK_MEETING, lost: REOPEN }[lead.stage];
-  return { ...NOT_CALLED, subtitle: lead.followUpBlocker.message, action };
+  return CLOSED_STAGE_PANELS[lead.stage] ?? NOT_CALLED;
 }
 
 /**
@@ -100,7 +123,9 @@ export function describeFollowUp(lead, timeZone, now = Date.now()) {
     }
     return lead.nextCallAt ? describePlannedCall(lead, timeZone, now) : NOT_CALLED;
   }
-  if (blocker.code === 'stage_closed') {
+  // Consent would not start follow-up at a closed stage, so it is not what the lead needs.
+  const isStageClosed = !FOLLOW_UP_STAGES.includes(lead.stage) && !lead.callbackRequested;
+  if (blocker.code === 'stage_closed' || (blocker.code === 'no_consent' && isStageClosed)) {
     return describeClosedStage(lead, timeZone, now);
   }
 

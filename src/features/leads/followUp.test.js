@@ -1,4 +1,4 @@
-import { createLeadDetail, createTimelineEntry } from '../../../test/builders/leads';
+import { createLeadDetail, createTimelineEntry } from '../../../test/builders/leads.mjs';
 import { describeFollowUp } from './followUp';
 
 const NOW = Date.parse('2027-01-12T18:00:00Z');
@@ -40,6 +40,7 @@ test('a booked lead shows its meeting', () => {
 test.each([
   ['no_consent', {}, 'Record consent'],
   ['stage_closed', { stage: 'qualified' }, 'Book a meeting'],
+  ['no_consent', { stage: 'qualified' }, 'Book a meeting'],
   ['stage_closed', { stage: 'lost' }, 'Reopen this lead'],
   ['paused', { pauseReason: 'number_rejected' }, 'Correct the number'],
   ['no_common_hours', {}, 'Change business hours'],

@@ -3,18 +3,11 @@ import { formatTime, formatTimeOrDate, getDayOffset } from '../../utils/dates';
 import { formatCount, formatNumber } from '../../utils/format';
 import { formatPhone } from '../../utils/phone';
 
-export const SOURCE_LABELS = {
-  web_form: 'Web form',
-  manual: 'Added manually',
-  inbound_call: 'Inbound call',
-  import: 'Imported',
-};
-
 export const UNASSIGNED_LABEL = 'Unassigned';
 
 export const LEAD_NOT_FOUND_PROPS = {
   notFoundTitle: 'This lead is no longer here',
-  notFoundMessage: 'It was deleted, or it now belongs to someone else.',
+  notFoundMessage: 'It was deleted or reassigned.',
 };
 
 export function getLeadTitle(lead, country) {

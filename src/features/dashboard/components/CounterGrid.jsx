@@ -1,23 +1,21 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useRole } from '../../../app/sessionHooks';
-import { spacing, useIsLargeText } from '../../../design-system';
+import { spacing } from '../../../design-system';
+import { useIsCompactLayout } from '../../../hooks';
 import { useOpenTab } from '../../../navigation/hooks';
 import { ROLES } from '../../../navigation/routes';
 import { getCounterDefinitions } from '../counters';
 import { MetricTile } from './MetricTile';
 
-const MIN_THREE_COLUMN_WIDTH = 360;
-
 export function CounterGrid({ dashboard: { range, counters, previousCounters } }) {
   const openTab = useOpenTab();
   const isRep = useRole() === ROLES.REP;
-  const isLargeText = useIsLargeText();
-  const isNarrow = useWindowDimensions().width < MIN_THREE_COLUMN_WIDTH;
+  const isCompact = useIsCompactLayout();
 
   return (
     <View style={styles.grid}>
       {getCounterDefinitions(isRep).map(({ key, tabName, filters, ...tileProps }) => (
-        <View key={key} style={isLargeText || isNarrow ? styles.halfCell : styles.thirdCell}>
+        <View key={key} style={isCompact ? styles.halfCell : styles.thirdCell}>
           <MetricTile
             {...tileProps}
             value={counters[key]}

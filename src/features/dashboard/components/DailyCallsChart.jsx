@@ -16,20 +16,29 @@ const EMPTY_BAR_HEIGHT = 5;
 const LABEL_FONT_SIZE = 12;
 const LABEL_HALF_WIDTH = 20;
 
+const CALL_LABELS = { noun: 'call', plural: 'Calls', filled: 'Answered', hollow: 'Unanswered' };
+const TRANSFER_LABELS = {
+  noun: 'transfer',
+  plural: 'Transfers',
+  filled: 'Accepted',
+  hollow: 'Missed',
+};
+
 const sumBy = (days, key) => days.reduce((sum, day) => sum + day[key], 0);
 
 /** One bar a day, oldest first, with the answered share filled. The last of `days` is today. */
-export function DailyCallsChart({ title, days }) {
+export function DailyCallsChart({ days, isRep }) {
+  const labels = isRep ? TRANSFER_LABELS : CALL_LABELS;
   const { tones } = useTheme();
   const [width, setWidth] = useState(0);
   const callCount = sumBy(days, 'total');
-  const summary = `${formatCount(callCount, 'call')} in the last ${days.length} days, ${formatNumber(sumBy(days, 'answered'))} answered`;
+  const summary = `${formatCount(callCount, labels.noun)} in the last ${days.length} days, ${formatNumber(sumBy(days, 'answered'))} ${labels.filled.toLowerCase()}`;
 
   const legend = (
     <View aria-hidden style={styles.legend}>
-      <LegendItem label="Answered" color={tones.violet.graphic} />
+      <LegendItem label={labels.filled} color={tones.violet.graphic} />
       <LegendItem
-        label="Unanswered"
+        label={labels.hollow}
         color={tones.violet.container}
         borderColor={tones.violet.graphic}
       />
@@ -37,10 +46,10 @@ export function DailyCallsChart({ title, days }) {
   );
 
   return (
-    <ChartCard title={title} accessory={callCount > 0 && legend}>
+    <ChartCard title={`${labels.plural} per day`} accessory={callCount > 0 && legend}>
       {callCount === 0 && (
         <Typography variant="bodySmall" color="textSecondary">
-          Calls will show up here, day by day.
+          {labels.plural} will show up here, day by day.
         </Typography>
       )}
       <View

@@ -11,6 +11,7 @@ import {
 } from '../../../design-system';
 import { useIsOffline, useNow, useRefreshControl } from '../../../hooks';
 import { ROLES, ROUTES } from '../../../navigation/routes';
+import { DATE_RANGE_LABELS } from '../../../utils/dateRanges';
 import { useGetDashboardQuery } from '../api';
 import { CounterGrid } from '../components/CounterGrid';
 import { DailyCallsChart } from '../components/DailyCallsChart';
@@ -29,12 +30,16 @@ const RANGE_OPTIONS = [
   { value: '30d', label: '30 days' },
 ];
 
+/** Past this offset the range control is out of view, so the header names the range. */
+const SCROLLED_OFFSET = 120;
+
 export function DashboardScreen({ navigation }) {
   const member = useMember();
   const organisation = useOrganisation();
   const isOffline = useIsOffline();
   const now = useNow(60_000);
   const [range, setRange] = useState('7d');
+  const [isScrolled, setIsScrolled] = useState(false);
   const query = useGetDashboardQuery({ range });
   const refreshControl = useRefreshControl(query);
   const isRep = member.role === ROLES.REP;
@@ -48,10 +53,7 @@ export function DashboardScreen({ navigation }) {
   const renderFigures = (dashboard) => (
     <>
       <CounterGrid dashboard={dashboard} />
-      <DailyCallsChart
-        title={isRep ? 'Transfers per day' : 'Calls per day'}
-        days={dashboard.callsPerDay}
-      />
+      <DailyCallsChart days={dashboard.callsPerDay} isRep={isRep} />
       <FunnelBar funnel={dashboard.funnel} />
       {dashboard.counters.medianTimeToFirstCallSec !== null && (
         <ResponseTimeCard
@@ -68,7 +70,12 @@ export function DashboardScreen({ navigation }) {
   const isRangeUnavailable = (dashboard) => dashboard.range !== range && Boolean(query.error);
 
   const renderDashboard = (dashboard) => (
-    <ScreenScrollView refreshControl={refreshControl} contentContainerStyle={styles.content}>
+    <ScreenScrollView
+      refreshControl={refreshControl}
+      contentContainerStyle={styles.content}
+      scrollEventThrottle={100}
+      onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > SCROLLED_OFFSET)}
+    >
       {isSetupPending(dashboard.checklist) && <SetupChecklist checklist={dashboard.checklist} />}
       {dashboard.latestLiveCall && !isOffline && (
         <LiveCallStrip call={dashboard.latestLiveCall} callCount={dashboard.liveCallCount} />
@@ -86,8 +93,8 @@ export function DashboardScreen({ navigation }) {
   return (
     <Screen
       variant="large"
-      title={getGreeting(now, organisation.timezone)}
-      subtitle={`${organisation.name} · ${isRep ? 'Your figures' : 'Whole team'}`}
+      title={isScrolled ? 'Dashboard' : getGreeting(now, organisation.timezone)}
+      subtitle={`${isScrolled ? DATE_RANGE_LABELS[range] : organisation.name} · ${isRep ? 'Your figures' : 'Whole team'}`}
       actions={profileButton}
       query={query}
     >

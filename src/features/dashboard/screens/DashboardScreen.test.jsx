@@ -4,7 +4,7 @@ import {
   createCounters,
   createDashboard,
   createLiveCallSummary,
-} from '../../../../test/builders/dashboard';
+} from '../../../../test/builders/dashboard.mjs';
 import { ROUTES } from '../../../navigation/routes';
 import { DashboardScreen } from './DashboardScreen';
 

@@ -6,7 +6,7 @@ import {
   renderScreen,
   replyNever,
 } from '../../../../test';
-import { createDoNotCallEntry } from '../../../../test/builders/leads';
+import { createDoNotCallEntry } from '../../../../test/builders/leads.mjs';
 import { DoNotCallScreen } from './DoNotCallScreen';
 
 const PATH = '/do-not-call';

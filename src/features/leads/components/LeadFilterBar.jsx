@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { useOrganisation } from '../../../app/sessionHooks';
 import { ChipRow, FilterChip, SCREEN_MARGIN, SearchInput, spacing } from '../../../design-system';
-import { describeRangeFilter, formatCappedNumber, SOURCE_LABELS } from '../presentation';
+import { SOURCE_LABELS } from '../../../utils/leadSources';
+import { describeRangeFilter, formatCappedNumber } from '../presentation';
 
 /**
  * The search field, the applied filters, and a toggle per stage.

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getRequestBodies, mockServer, renderScreen } from '../../../../test';
-import { createLeadDetail } from '../../../../test/builders/leads';
+import { createLeadDetail } from '../../../../test/builders/leads.mjs';
 import { ROUTES } from '../../../navigation/routes';
 import { AddLeadScreen } from '../screens/AddLeadScreen';
 import { EditLeadScreen } from '../screens/EditLeadScreen';

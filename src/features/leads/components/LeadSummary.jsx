@@ -1,16 +1,19 @@
 import { StyleSheet, View } from 'react-native';
 import { useOrganisation } from '../../../app/sessionHooks';
 import { Avatar, ScoreRing, spacing, Typography } from '../../../design-system';
+import { useIsCompactLayout } from '../../../hooks';
+import { SOURCE_LABELS } from '../../../utils/leadSources';
 import { formatPhone } from '../../../utils/phone';
-import { getLeadTitle, SOURCE_LABELS } from '../presentation';
+import { getLeadTitle } from '../presentation';
 
 export function LeadSummary({ lead }) {
   const { country } = useOrganisation();
+  const isCompact = useIsCompactLayout();
   const details = [lead.name && formatPhone(lead.phone, country), SOURCE_LABELS[lead.source]];
 
   return (
     <View style={styles.summary}>
-      <Avatar name={lead.name} size={60} />
+      {!isCompact && <Avatar name={lead.name} size={60} />}
       <View style={styles.text}>
         <Typography role="heading" variant="headlineMedium" numberOfLines={3} selectable>
           {getLeadTitle(lead, country)}

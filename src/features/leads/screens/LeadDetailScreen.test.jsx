@@ -12,7 +12,7 @@ import {
   createLeadCounts,
   createLeadDetail,
   createLeadRow,
-} from '../../../../test/builders/leads';
+} from '../../../../test/builders/leads.mjs';
 import { ROUTES } from '../../../navigation/routes';
 import { LeadDetailScreen } from './LeadDetailScreen';
 import { LeadsScreen } from './LeadsScreen';

@@ -5,12 +5,13 @@ import { Screen } from '../../../components';
 import { FilterModal, FloatingActionButton, ToolbarButton } from '../../../design-system';
 import { useIsOffline } from '../../../hooks';
 import { ROLES, ROUTES } from '../../../navigation/routes';
+import { SOURCE_LABELS } from '../../../utils/leadSources';
 import { useListTeamQuery } from '../../team/api';
 import { useGetLeadCountsQuery, useListLeadPagesInfiniteQuery } from '../api';
 import { LeadFilterBar } from '../components/LeadFilterBar';
 import { LeadList } from '../components/LeadList';
 import { useLeadFilters } from '../hooks';
-import { describeLeadCounts, SOURCE_LABELS, UNASSIGNED_LABEL } from '../presentation';
+import { describeLeadCounts, UNASSIGNED_LABEL } from '../presentation';
 
 const SOURCE_GROUP = {
   key: 'source',
@@ -38,6 +39,8 @@ export function LeadsScreen({ navigation, route }) {
 
   // The previous counts stay while the next ones load, so that the chips keep their width.
   const counts = countsQuery.error ? countsQuery.currentData : countsQuery.data;
+  const isCountFiltered = Object.values(countParams).some(Boolean);
+  const scope = isRep ? 'Assigned to you' : 'Whole team';
   const ownerOptions = listOwnerOptions(team);
   const ownerGroup = { key: 'ownerId', title: 'Owner', options: ownerOptions };
   const hasNoRows = Boolean(query.currentData) && getListRows(query.currentData).length === 0;
@@ -56,7 +59,7 @@ export function LeadsScreen({ navigation, route }) {
     <Screen
       variant="large"
       title="Leads"
-      subtitle={counts && describeLeadCounts(counts, Object.values(countParams).some(Boolean))}
+      subtitle={counts ? describeLeadCounts(counts, isCountFiltered) : scope}
       actions={!hasNoLeads && filterButton}
       query={query}
     >

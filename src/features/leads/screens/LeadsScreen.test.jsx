@@ -6,7 +6,11 @@ import {
   renderScreen,
   replyNever,
 } from '../../../../test';
-import { createLeadCounts, createLeadDetail, createLeadRow } from '../../../../test/builders/leads';
+import {
+  createLeadCounts,
+  createLeadDetail,
+  createLeadRow,
+} from '../../../../test/builders/leads.mjs';
 import { ROUTES } from '../../../navigation/routes';
 import { LeadsScreen } from './LeadsScreen';
 

@@ -1,4 +1,4 @@
-import { createStageCounts } from './leads';
+import { createStageCounts } from './leads.mjs';
 
 export function createCounters(overrides) {
   return {
