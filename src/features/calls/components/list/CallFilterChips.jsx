@@ -1,0 +1,28 @@
+import { ChipRow, FilterChip } from '../../../../design-system';
+import { NO_FILTERS, QUICK_FILTERS } from '../../filters';
+
+/** The `removableFilters`, then the quick toggles. `onChange` takes only the changed filters. */
+export function CallFilterChips({ filters, removableFilters, onChange }) {
+  return (
+    <ChipRow>
+      {removableFilters.map(({ key, label }) => (
+        <FilterChip key={key} label={label} onRemove={() => onChange({ [key]: undefined })} />
+      ))}
+      {removableFilters.length === 0 && (
+        <FilterChip
+          label="All"
+          isSelected={Object.keys(filters).length === 0}
+          onPress={() => onChange(NO_FILTERS)}
+        />
+      )}
+      {QUICK_FILTERS.map(({ key, value, label }) => (
+        <FilterChip
+          key={value}
+          label={label}
+          isSelected={filters[key] === value}
+          onPress={() => onChange({ [key]: filters[key] === value ? undefined : value })}
+        />
+      ))}
+    </ChipRow>
+  );
+}
