@@ -28,12 +28,16 @@ class Change(StrEnum):
     CANCELLED = "cancelled"
 
 
-def notify_participants(meeting: Meeting, change: Change, *, is_new_rep: bool = False) -> None:
+def notify_participants(
+    meeting: Meeting, change: Change, *, actor: Member | None = None, is_new_rep: bool = False
+) -> None:
+    """A representative who is the `actor` of a change gets its calendar update but no push."""
+    rep_change = Change.BOOKED if is_new_rep else change
     save_changes(
         meeting,
         {
             "client_message": notify_client(meeting, change),
-            "rep_message": notify_rep(meeting, Change.BOOKED if is_new_rep else change),
+            "rep_message": notify_rep(meeting, rep_change, has_push=actor != meeting.rep),
         },
     )
 
@@ -69,14 +73,15 @@ def notify_client(meeting: Meeting, change: Change) -> OutboxMessage | None:
     return queue_notice(meeting, email, "client")
 
 
-def notify_rep(meeting: Meeting, change: Change) -> OutboxMessage | None:
+def notify_rep(meeting: Meeting, change: Change, *, has_push: bool) -> OutboxMessage | None:
     lead, rep, organisation = meeting.lead, meeting.rep, meeting.organisation
     if rep.status != MemberStatus.ACTIVE:
         return None
     phone = format_phone(lead.phone, organisation.country)
     client_name = lead.name or phone
     time_text = format_time(meeting.starts_at, organisation.zone)
-    queue_push(meeting, rep, f"Meeting {change}", f"{client_name} · {time_text}")
+    if has_push:
+        queue_push(meeting, rep, f"Meeting {change}", f"{client_name} · {time_text}")
 
     details = [f"Client: {client_name}", f"Time: {time_text}", f"Phone: {phone}"]
     if lead.email:

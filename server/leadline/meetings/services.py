@@ -71,7 +71,7 @@ def reschedule_meeting(
     try:
         return try_each_rep(
             chain([preferred_rep], other_reps),
-            lambda candidate: move_meeting(meeting, candidate, starts_at),
+            lambda candidate: move_meeting(meeting, candidate, starts_at, actor),
         )
     except SlotUnavailableError as error:
         slots = find_free_slots(
@@ -135,7 +135,9 @@ def create_meeting(
     return meeting
 
 
-def move_meeting(meeting: Meeting, rep: Member, starts_at: datetime) -> Meeting:
+def move_meeting(
+    meeting: Meeting, rep: Member, starts_at: datetime, actor: Member | None = None
+) -> Meeting:
     meeting = lock_meeting(meeting)
     require_open(meeting)
     previous_rep, previous_start = meeting.rep, meeting.starts_at
@@ -154,8 +156,8 @@ def move_meeting(meeting: Meeting, rep: Member, starts_at: datetime) -> Meeting:
     if rep != previous_rep:
         notify_previous_rep(meeting, previous_rep, previous_start)
     if meeting.lead.owner_id is None:
-        assign_owner(meeting.lead, rep)
-    notify_participants(meeting, Change.RESCHEDULED, is_new_rep=rep != previous_rep)
+        assign_owner(meeting.lead, rep, actor=actor)
+    notify_participants(meeting, Change.RESCHEDULED, actor=actor, is_new_rep=rep != previous_rep)
     publish_meeting_change(meeting, previous_rep.id)
     return meeting
 
@@ -170,7 +172,7 @@ def cancel_meeting(meeting: Meeting, *, actor: Member | None = None) -> Meeting:
     save_changes(meeting, {"status": MeetingStatus.CANCELLED, "sequence": meeting.sequence + 1})
     if not meeting.lead.meetings.exclude(status=MeetingStatus.CANCELLED).exists():
         revert_meeting_stage(meeting.lead, actor=actor)
-    notify_participants(meeting, Change.CANCELLED)
+    notify_participants(meeting, Change.CANCELLED, actor=actor)
     publish_meeting_change(meeting)
     return meeting
 

@@ -1,4 +1,3 @@
-
 import pytest
 
 from leadline.meetings.models import MeetingStatus

@@ -90,6 +90,17 @@ def test_representative_who_turned_notifications_off_gets_no_push(book, rep, sen
     assert sent_pushes == []
 
 
+@pytest.mark.parametrize(("actor_name", "expected_count"), [("manager", 1), ("rep", 0)])
+def test_cancellation_is_pushed_unless_the_representative_made_it(
+    request, meeting, sent_pushes, actor_name, expected_count
+):
+    cancel_meeting(meeting, actor=request.getfixturevalue(actor_name))
+
+    deliver_due_messages()
+
+    assert len(sent_pushes) == expected_count
+
+
 def test_previous_representative_gets_a_cancellation(meeting, rep, other_rep, mailoutbox):
     reschedule_meeting(meeting, starts_at=meeting.starts_at, rep=other_rep)
     deliver_due_messages()
