@@ -91,7 +91,10 @@ test('a reschedule that loses its slot offers the next one', async ({ page }) =>
 
 test('a representative cancels a meeting, which leaves the client’s calendar', async ({ page }) => {
   const { admin, rep, lead, slots } = await createSalesTeam();
-  await bookLead(admin, lead, slots[0]);
+  const meeting = await bookLead(admin, lead, slots[0]);
+  await expect
+    .poll(() => admin.api.get(`/meetings/${meeting.id}`))
+    .toMatchObject({ repNotice: { state: 'sent' } });
   await openApp(page, rep, '/meetings');
 
   await page.getByRole('button', { name: /Elena Marsh with/ }).click();

@@ -236,3 +236,20 @@ defineScene('reschedule-error', async (page) => {
   await openReschedule(page, null);
   await expectText(page, 'Free times didn’t load');
 });
+
+defineScene(
+  'book',
+  async (page) => {
+    const { admin } = await createOrganisation();
+    await admin.api.patch('/me', { name: 'Maya Okafor' });
+    const lead = await admin.api.post('/leads', { name: 'Elena Marsh', phone: '+14155550163' });
+    await openApp(page, admin, `/leads/${lead.id}`);
+    await page.getByText('Book a meeting').last().click();
+    await page
+      .getByRole('button', { name: /48 free times/ })
+      .first()
+      .click();
+    await page.getByRole('radio', { name: '10:30 AM' }).click();
+  },
+  { isMainScreen: true },
+);

@@ -1,4 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTimeZone } from '../../../app/sessionHooks';
 import {
   InlineAlert,
@@ -13,9 +15,20 @@ import { formatCount } from '../../../utils/format';
 import { buildStripDay, formatDayKey } from '../agenda';
 import { findFreeDay, groupSlotsByPeriod } from '../slots';
 
+// What the sheet needs besides the slots. A long day scrolls, so that the button stays in view.
+const SHEET_CONTROLS_HEIGHT = 400;
+const MIN_SLOTS_HEIGHT = 140;
+
+function useMaxSlotsHeight() {
+  const { top, bottom } = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  return Math.max(MIN_SLOTS_HEIGHT, height - top - bottom - SHEET_CONTROLS_HEIGHT);
+}
+
 /** A strip of working `days` above the free slots of the selected one. At least one has a slot. */
 export function DaySlots({ days, selectedDayKey, selectedSlot, title, onSelectDay, onSelectSlot }) {
   const timeZone = useTimeZone();
+  const maxHeight = useMaxSlotsHeight();
   const day = days.find(({ date }) => date === selectedDayKey) ?? findFreeDay(days);
   const nextFreeDay = findFreeDay(days, day.date);
   const dateLabel = formatDayKey(day.date, 'MMM d');
@@ -30,7 +43,7 @@ export function DaySlots({ days, selectedDayKey, selectedSlot, title, onSelectDa
         selectedKey={day.date}
         onSelect={onSelectDay}
       />
-      {day.slots.length === 0 && (
+      {day.slots.length === 0 ? (
         <InlineAlert
           tone="violet"
           icon="calendar-remove-outline"
@@ -38,16 +51,24 @@ export function DaySlots({ days, selectedDayKey, selectedSlot, title, onSelectDa
           actionLabel={`Go to ${formatDayKey(nextFreeDay.date, 'EEE, MMM d')}`}
           onAction={() => onSelectDay(nextFreeDay.date)}
         />
+      ) : (
+        <ScrollView
+          key={day.date}
+          nestedScrollEnabled
+          style={{ maxHeight }}
+          contentContainerStyle={styles.periods}
+        >
+          {groupSlotsByPeriod(day.slots, timeZone).map((period, index) => (
+            <SlotGrid
+              key={period.title}
+              title={index === 0 ? `${title} on ${dateLabel} · ${period.title}` : period.title}
+              slots={period.slots}
+              selectedKey={selectedSlot}
+              onSelect={onSelectSlot}
+            />
+          ))}
+        </ScrollView>
       )}
-      {groupSlotsByPeriod(day.slots, timeZone).map((period, index) => (
-        <SlotGrid
-          key={period.title}
-          title={index === 0 ? `${title} on ${dateLabel} · ${period.title}` : period.title}
-          slots={period.slots}
-          selectedKey={selectedSlot}
-          onSelect={onSelectSlot}
-        />
-      ))}
     </>
   );
 }
@@ -71,6 +92,7 @@ export function DaySlotsSkeleton() {
 }
 
 const styles = StyleSheet.create({
+  periods: { gap: spacing[16] },
   skeleton: { gap: spacing[12] },
   row: { flexDirection: 'row', gap: spacing[8] },
   cell: { flex: 1 },

@@ -45,7 +45,9 @@ export function MeetingSummary({ meeting, now }) {
           {formatTime(startsAt, timeZone)}
         </Typography>
         <Typography variant="bodySmall" color="textSecondary">
-          {formatDay(startsAt, timeZone, now)} · {getDurationMinutes(meeting)} min ·{' '}
+          {formatDay(startsAt, timeZone, now)} · {getDurationMinutes(meeting)} min
+        </Typography>
+        <Typography variant="caption" color="textTertiary">
           {getTimeZoneName(timeZone)}
         </Typography>
         <View style={styles.badges}>

@@ -9,7 +9,6 @@ import {
   ListCard,
   MENU_ITEM_INSET,
   MenuItem,
-  ScoreRing,
   ScreenScrollView,
   SectionTitle,
   SkeletonList,
@@ -55,7 +54,6 @@ export function MeetingDetailScreen({ navigation, route }) {
               leading={<Avatar name={lead.name} size={36} />}
               title={getClientName(lead, country)}
               subtitle={contactDetails.filter(Boolean).join('\n') || 'Client'}
-              trailing={<ScoreRing score={lead.score} />}
               onPress={canOpenLead ? openLead : undefined}
             />
             <MenuItem
@@ -66,7 +64,7 @@ export function MeetingDetailScreen({ navigation, route }) {
           </ListCard>
           {answers.length > 0 && (
             <>
-              <SectionTitle title="What they told the agent" />
+              <SectionTitle title="Answers" detail={`Score ${lead.score}`} />
               <ListCard separatorInset={ANSWER_ITEM_INSET}>
                 {answers.map(({ questionText, value }, index) => (
                   <AnswerItem key={index} question={questionText} answer={value} />

@@ -112,7 +112,7 @@ export function MeetingsScreen({ navigation, route }) {
             message={
               chosenDayKey
                 ? `Nothing is booked from ${formatDayKey(chosenDayKey, 'MMMM d')} on.`
-                : 'Your agent books meetings during calls. You can also book one from a lead.'
+                : 'Your agent books them, or you can from a lead.'
             }
             actionLabel="Open leads"
             onAction={() => openTab(ROUTES.LEADS)}

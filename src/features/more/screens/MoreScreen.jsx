@@ -4,6 +4,7 @@ import { useServices } from '../../../app/services';
 import { useAccount, useMember, useSwitchOrganisation } from '../../../app/sessionHooks';
 import { Screen } from '../../../components';
 import {
+  Icon,
   ListCard,
   MENU_ITEM_INSET,
   MenuItem,
@@ -77,7 +78,9 @@ export function MoreScreen({ navigation }) {
               name={member.name}
               email={email}
               badge={{ label: roleLabel, tone: roleTone }}
+              style={styles.profileHeader}
             />
+            <Icon name="chevron-right" color="textTertiary" />
           </PressableRow>
           <MenuItem
             icon="domain"
@@ -126,6 +129,7 @@ export function MoreScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  profile: { padding: PANEL_PADDING },
+  profile: { flexDirection: 'row', alignItems: 'center', padding: PANEL_PADDING },
+  profileHeader: { flex: 1 },
   version: { paddingTop: spacing[4] },
 });

@@ -6,6 +6,8 @@ import { formatPhone } from '../../../utils/phone';
 import { summariseWeeklyHours } from '../../team/components/weeklyHours';
 import { ProfileSwitch } from './ProfileSwitch';
 
+const NOT_LOADED = 'Not loaded yet';
+
 /** `profile` is undefined until it has loaded. */
 export function PersonalSettings({ profile }) {
   const navigation = useNavigation();
@@ -27,14 +29,14 @@ export function PersonalSettings({ profile }) {
         <MenuItem
           icon="clock-outline"
           title="Weekly hours"
-          subtitle={profile && summariseWeeklyHours(profile.availability)}
+          subtitle={profile ? summariseWeeklyHours(profile.availability) : NOT_LOADED}
           onPress={openAvailability}
         />
         <MenuItem
           icon="phone-forward-outline"
           tone={profile && !transferNumber ? 'amber' : 'violet'}
           title="Transfer number"
-          subtitle={profile && (transferNumber || 'Add one to take transferred calls')}
+          subtitle={profile ? transferNumber || 'Add one to take calls' : NOT_LOADED}
           onPress={openAvailability}
         />
         <ProfileSwitch

@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useMember, useTimeZone } from '../../../app/sessionHooks';
 import { QueryView, Screen } from '../../../components';
@@ -23,8 +22,6 @@ import { MemberItem } from '../components/MemberItem';
 import { buildTeamItems, getAvailabilityBadge } from '../presentation';
 
 const CLOCK_INTERVAL_MS = 60_000;
-
-const getItemType = (item) => (item.member ? 'member' : 'heading');
 
 function describeTeam(team) {
   const invitedCount = team.filter((member) => member.status === 'invited').length;
@@ -85,12 +82,10 @@ export function TeamScreen({ navigation }) {
             onClear={() => setSearch('')}
           />
         ) : (
-          <FlashList
+          <FlatList
             data={items}
             renderItem={renderItem}
             keyExtractor={(item) => item.id}
-            getItemType={getItemType}
-            maintainVisibleContentPosition={{ disabled: true }}
             keyboardDismissMode="on-drag"
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
