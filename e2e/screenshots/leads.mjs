@@ -66,10 +66,15 @@ defineScene('list-filters', async (page) => {
 defineScene('list-swiped', async (page) => {
   await openList(page);
   const { y } = await getRows(page).nth(1).boundingBox();
-  await page.mouse.move(330, y + 30);
-  await page.mouse.down();
-  await page.mouse.move(80, y + 30, { steps: 25 });
-  await page.mouse.up();
+  // A mouse drag ends in a click, which would open the lead.
+  const devTools = await page.context().newCDPSession(page);
+  const sendTouch = (type, touchPoints) =>
+    devTools.send('Input.dispatchTouchEvent', { type, touchPoints });
+  await sendTouch('touchStart', [{ x: 330, y: y + 30 }]);
+  for (let x = 310; x > 120; x -= 20) {
+    await sendTouch('touchMove', [{ x, y: y + 30 }]);
+  }
+  await sendTouch('touchEnd', []);
   await expect(page.getByRole('button', { name: 'Call', exact: true })).toBeVisible();
 });
 

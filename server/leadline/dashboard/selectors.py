@@ -65,9 +65,10 @@ def get_checklist(member: Member) -> Checklist:
         key=lambda candidate: (candidate.active, candidate.phone_number_id is not None),
         default=None,
     )
+    form_leads = filter_leads(member, source=LeadSource.WEB_FORM).filter(is_test=False)
     return Checklist(
         agent_id=agent.id if agent else None,
         has_active_agent=bool(agent and agent.active),
         has_phone_number=bool(agent and agent.phone_number_id),
-        has_form_lead=filter_leads(member, source=LeadSource.WEB_FORM).exists(),
+        has_form_lead=form_leads.exists(),
     )

@@ -6,7 +6,7 @@ from django.utils import timezone
 from leadline.core.errors import NotFoundError
 from leadline.core.updates import save_changes
 from leadline.leads.consent import ConsentDetails, record_consent
-from leadline.leads.follow_up import cancel_planned_call
+from leadline.leads.follow_up import cancel_planned_call, plan_call
 from leadline.leads.models import ConsentSource, DoNotCallEntry, DoNotCallReason
 from leadline.leads.selectors import list_current_leads, list_do_not_call_entries
 from leadline.notifications.events import publish_event
@@ -45,4 +45,5 @@ def lift_do_not_call_entry(*, member: Member, entry_id: UUID, consent_wording: s
     leads = list_current_leads(member.organisation_id).filter(phone=entry.phone)
     for lead in leads.select_for_update(no_key=True):
         record_consent(lead, ConsentDetails(ConsentSource.MANUAL, consent_wording, member))
+        plan_call(lead)
     publish_event("do_not_call.changed", organisation_id=member.organisation_id)

@@ -72,7 +72,7 @@ def lock_new_owner(member: Member, owner_id: UUID | None) -> Member | None:
 
 
 def update_contact_fields(lead: Lead, changes: dict[str, Any], *, actor: Member) -> None:
-    new_values = {
+    new_values: dict[str, Any] = {
         field_name: changes[field_name]
         for field_name in ("name", "phone", "email", "timezone")
         if field_name in changes and changes[field_name] != getattr(lead, field_name)

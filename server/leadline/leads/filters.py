@@ -1,6 +1,6 @@
 """The one filter behind the Leads list, its counts and the dashboard's lead counters."""
 
-from typing import Any, Literal
+from typing import Any
 from uuid import UUID
 
 from django.db import models
@@ -37,7 +37,7 @@ def filter_leads(
     *,
     search: str = "",
     stage: str | None = None,
-    owner_id: UUID | Literal["none"] | None = None,
+    owner_id: str | None = None,
     source: str | None = None,
     range: str | None = None,
     milestone: str = Milestone.CREATED,
@@ -53,7 +53,7 @@ def filter_leads(
     if stage:
         leads = leads.filter(stage=stage)
     if owner_id:
-        leads = leads.filter(owner_id=None if owner_id == UNASSIGNED else owner_id)
+        leads = leads.filter(owner_id=None if owner_id == UNASSIGNED else UUID(owner_id))
     if source:
         leads = leads.filter(source=source)
     return leads

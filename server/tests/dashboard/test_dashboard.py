@@ -158,6 +158,12 @@ def test_checklist_derives_from_data(admin):
     }
 
 
+def test_test_lead_does_not_complete_the_form_step(admin):
+    LeadFactory(organisation=admin.organisation, is_test=True)
+
+    assert get_dashboard(admin)["checklist"]["hasFormLead"] is False
+
+
 def test_dashboard_query_count_is_constant(admin):
     client = create_client(admin)
 

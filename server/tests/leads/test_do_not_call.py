@@ -51,6 +51,16 @@ def test_lifting_records_new_consent(admin, lead, entry):
     assert not is_do_not_call(lead.organisation_id, lead.phone)
 
 
+def test_lifting_plans_the_leads_call_again(admin, lead):
+    client = create_client(admin)
+    entry_id = client.post("/do-not-call", {"phone": lead.phone}).json()["id"]
+
+    client.post(f"/do-not-call/{entry_id}/lift", LIFT_REQUEST)
+
+    lead.refresh_from_db()
+    assert lead.next_call_at is not None
+
+
 def test_lifting_without_consent_is_refused(admin, entry):
     response = create_client(admin).post(f"/do-not-call/{entry.id}/lift", {})
 

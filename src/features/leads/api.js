@@ -18,7 +18,6 @@ export const {
   useGetLeadQuery,
   useListLeadPagesInfiniteQuery,
   useScheduleFollowUpMutation,
-  useStartCallMutation,
   useUpdateLeadMutation,
 } = api
   .enhanceEndpoints({
@@ -28,12 +27,6 @@ export const {
       createLead: { invalidatesTags: getChangeTags(TAGS.LEAD) },
       updateLead: { invalidatesTags: getLeadChangeTags, onQueryStarted: storeLeadDetail },
       scheduleFollowUp: { invalidatesTags: getLeadChangeTags, onQueryStarted: storeLeadDetail },
-      startCall: {
-        invalidatesTags: (_result, _error, { newCallRequest }) => [
-          ...getChangeTags(TAGS.CALL),
-          getItemTag(TAGS.LEAD, newCallRequest.leadId),
-        ],
-      },
       deleteLead: {
         invalidatesTags: (_result, _error, { leadId }) => [
           ...getChangeTags(TAGS.LEAD, leadId),

@@ -103,8 +103,8 @@ function describeClosedStage(lead, timeZone, now) {
     return {
       tone: 'violet',
       icon: 'calendar-check-outline',
-      title: `Meeting ${lowerRelativeDay(formatDayAndTime(startsAt, timeZone, now))}`,
-      subtitle: `With ${rep.name}`,
+      title: formatDayAndTime(startsAt, timeZone, now),
+      subtitle: `Meeting with ${rep.name}`,
       meetingId: meetingEntry.id,
     };
   }

@@ -4,7 +4,8 @@ import { useCachedListRow } from '../../api';
 import { useRole } from '../../app/sessionHooks';
 import { useDebouncedValue, useMutationFeedback } from '../../hooks';
 import { ROLES, ROUTES } from '../../navigation/routes';
-import { useGetLeadQuery, useStartCallMutation, useUpdateLeadMutation } from './api';
+import { useStartCallMutation } from '../calls/api';
+import { useGetLeadQuery, useUpdateLeadMutation } from './api';
 
 const ARRIVAL_TINT_MS = 3000;
 

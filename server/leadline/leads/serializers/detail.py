@@ -65,7 +65,7 @@ class TimelineMeetingSerializer(CamelCaseSerializer):
 
 
 class ConsentSerializer(CamelCaseSerializer):
-    source = serializers.ChoiceField(ConsentSource.choices)
+    source = serializers.ChoiceField(ConsentSource.choices)  # type: ignore[assignment]
     wording = serializers.CharField(allow_blank=True)
 
 

@@ -22,7 +22,7 @@ class LeadSerializer(CamelCaseSerializer):
     phone = serializers.CharField()
     email = serializers.SerializerMethodField()
     timezone = serializers.CharField(allow_blank=True)
-    source = serializers.ChoiceField(LeadSource.choices)
+    source = serializers.ChoiceField(LeadSource.choices)  # type: ignore[assignment]
     stage = serializers.ChoiceField(Stage.choices)
     score = serializers.IntegerField()
     owner_id = serializers.UUIDField(allow_null=True)

@@ -23,7 +23,7 @@ class LeadCountsQuerySerializer(SearchQuerySerializer):
         required=False,
         help_text=f"A member's ID, or `{UNASSIGNED}` for unassigned leads.",
     )
-    source = serializers.ChoiceField(LeadSource.choices, required=False)
+    source = serializers.ChoiceField(LeadSource.choices, required=False)  # type: ignore[assignment]
     range = serializers.ChoiceField(DateRange.choices, required=False)
     milestone = serializers.ChoiceField(
         Milestone.choices,
