@@ -232,11 +232,12 @@ class AsteriskTelephonyProvider:
         """The answer handler always runs, also for a customer who has already hung up."""
         customer = session.customer
         session.bridge = bridge
+        bridge.media.start_input()
         try:
-            await self._resources.answer_channel(customer.id)
             await self._resources.join_bridge(bridge.id, customer.id)
-            await self._start_recording(session)
-            bridge.media.start_input()
+            await asyncio.gather(
+                self._resources.answer_channel(customer.id), self._start_recording(session)
+            )
         finally:
             self._start_task(self._run_answer_handler(session, bridge.media))
         await wait_for_any(customer.ended, session.ending, bridge.media.disconnected)

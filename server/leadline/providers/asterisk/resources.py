@@ -103,6 +103,16 @@ class CallResources:
             "POST", f"bridges/{bridge_id}/addChannel", channel=channel_id
         )
 
+    async def leave_bridge(self, bridge_id: str, channel_id: str) -> None:
+        """Return when the channel has left, which is later than Asterisk's response."""
+        path = f"bridges/{bridge_id}"
+
+        async def is_member() -> bool:
+            return channel_id in (await self.client.send_request("GET", path))["channels"]
+
+        await self.client.send_request("POST", f"{path}/removeChannel", channel=channel_id)
+        await poll_while(is_member, f"Channel {channel_id} is still in its bridge")
+
     async def answer_channel(self, channel_id: str) -> None:
         """A channel that is already answered does not change."""
         await self.client.send_request("POST", f"channels/{channel_id}/answer")

@@ -13,6 +13,7 @@ from leadline.providers.asterisk.numbers import build_dial_string
 from leadline.providers.asterisk.resources import CallResources, MediaBridge
 from leadline.providers.asterisk.session import CallSession
 from leadline.providers.asterisk.waiting import wait_for_any
+from leadline.providers.errors import ProviderError
 from leadline.providers.media import KeypadDigit
 from leadline.providers.telephony import DialResult, TransferResult
 
@@ -51,7 +52,7 @@ class Transfer:
                 result = await self._offer_call(representative, bridge, to_number, briefing)
                 if result is TransferResult.ACCEPTED:
                     await self._join_customer(representative)
-        except AriError as error:
+        except ProviderError as error:
             if not self._session.is_ending:
                 logger.warning("Transfer %s failed: %s", self._id, error)
             result = TransferResult.FAILED
@@ -114,13 +115,23 @@ class Transfer:
         await asyncio.sleep(self._configuration.transfer_key_timeout_sec)
 
     async def _join_customer(self, representative: Channel) -> None:
-        """Replace the agent by the representative. A failure leaves the agent in the call."""
-        await self._resources.join_bridge(self._customer_bridge.id, representative.id)
+        """Replace the agent by the representative. A failure leaves the agent in the call.
+
+        The agent leaves first. After a bridge has held three channels, even briefly, about half of
+        the recordings miss everything that the representative says.
+        """
+        bridge = self._customer_bridge
+        try:
+            await self._resources.leave_bridge(bridge.id, bridge.media_channel_id)
+            await self._resources.join_bridge(bridge.id, representative.id)
+        except ProviderError:
+            await self._resources.join_bridge(bridge.id, bridge.media_channel_id)
+            raise
         if self._session.is_ending:
             return
         self._session.representative = representative
-        self._customer_bridge.media.stop_input()
-        await self._resources.hang_up_channel(self._customer_bridge.media_channel_id)
+        bridge.media.stop_input()
+        await self._resources.hang_up_channel(bridge.media_channel_id)
 
 
 async def read_decision(media: AsteriskMediaStream) -> TransferResult:

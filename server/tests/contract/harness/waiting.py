@@ -5,7 +5,7 @@ import time
 TIMEOUT_SEC = 45
 
 
-async def wait_until(condition, timeout_sec=TIMEOUT_SEC):
+async def wait_until(condition, timeout_sec=TIMEOUT_SEC, interval_sec=0.1):
     """Return the first truthy result of `condition`, which may be a coroutine function."""
     deadline = time.monotonic() + timeout_sec
     while True:
@@ -15,4 +15,4 @@ async def wait_until(condition, timeout_sec=TIMEOUT_SEC):
         if result:
             return result
         assert time.monotonic() < deadline, f"Condition was not met within {timeout_sec} s"
-        await asyncio.sleep(0.1)
+        await asyncio.sleep(interval_sec)

@@ -98,17 +98,17 @@ class Adapter:
             )
         )
 
-    async def connect_call(self, carrier):
+    async def connect_call(self, carrier, to_number=CUSTOMER_NUMBER):
         call_id = uuid4()
-        dial = self.start_dialling(call_id=call_id)
-        customer = await carrier.answer_call(CUSTOMER_NUMBER)
+        dial = self.start_dialling(to_number, call_id)
+        customer = await carrier.answer_call(to_number)
         await dial
         return AnsweredCall(call_id, await self.wait_for_line(call_id), customer)
 
-    async def complete_transfer(self, call, carrier):
+    async def complete_transfer(self, call, carrier, to_number=REPRESENTATIVE_NUMBER):
         """Return the representative's phone, joined to the customer."""
-        transfer = self.start_transfer(call)
-        representative = await carrier.answer_call(REPRESENTATIVE_NUMBER)
+        transfer = self.start_transfer(call, to_number)
+        representative = await carrier.answer_call(to_number)
         await wait_for_tone(representative, BRIEFING_TONE_HZ)
         await representative.press_key("1")
         assert await transfer == "accepted"

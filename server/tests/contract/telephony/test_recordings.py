@@ -1,3 +1,4 @@
+import asyncio
 import wave
 from pathlib import Path
 from urllib.parse import urlsplit
@@ -34,16 +35,21 @@ def list_tones_by_track(url):
     ]
 
 
-async def test_recording_keeps_the_sides_apart_through_a_transfer(adapter, call, carrier):
-    await send_tone(call.agent, call.customer, AGENT_TONE_HZ)
-    representative = await adapter.complete_transfer(call, carrier)
-    await send_tone(representative, call.customer, REPRESENTATIVE_TONE_HZ)
-    await send_tone(call.customer, representative, CUSTOMER_TONE_HZ)
-    await call.customer.hang_up_call()
+async def test_every_recording_keeps_the_sides_apart_through_a_transfer(adapter, carrier):
+    """Several calls, because Asterisk loses a track by chance when a transfer is done wrongly."""
 
-    url = await adapter.provider.get_recording_url(call.id)
+    async def record_transferred_call(index):
+        call = await adapter.connect_call(carrier, f"+1415555015{index}")
+        await send_tone(call.agent, call.customer, AGENT_TONE_HZ)
+        representative = await adapter.complete_transfer(call, carrier, f"+1917555015{index}")
+        await send_tone(representative, call.customer, REPRESENTATIVE_TONE_HZ)
+        await send_tone(call.customer, representative, CUSTOMER_TONE_HZ)
+        await call.customer.hang_up_call()
+        return list_tones_by_track(await adapter.provider.get_recording_url(call.id))
 
-    assert list_tones_by_track(url) == [[CUSTOMER_TONE_HZ], [AGENT_TONE_HZ, REPRESENTATIVE_TONE_HZ]]
+    recordings = await asyncio.gather(*map(record_transferred_call, range(6)))
+
+    assert recordings == [[[CUSTOMER_TONE_HZ], [AGENT_TONE_HZ, REPRESENTATIVE_TONE_HZ]]] * 6
 
 
 async def test_discarding_mid_call_keeps_the_call_and_no_recording(adapter, call, asterisk_server):
