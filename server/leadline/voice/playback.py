@@ -1,6 +1,7 @@
 """Plays the agent's sentences in order, and records what the customer actually heard."""
 
 import asyncio
+from collections.abc import Sequence
 
 from leadline.calls.models import Speaker
 from leadline.conversation.state import Expectation, Topic
@@ -12,7 +13,19 @@ UNINTERRUPTIBLE_TOPICS = (Topic.ENDED, Topic.PENDING)
 
 
 class Playback:
-    def __init__(self, connection: CallConnection, transcript: LiveTranscript, voice: str) -> None:
+    """`disclosures` are sentences that are spoken again if an interruption cuts them off."""
+
+    def __init__(
+        self,
+        connection: CallConnection,
+        transcript: LiveTranscript,
+        voice: str,
+        disclosures: Sequence[str],
+    ) -> None:
+        self.is_prompt_heard = True
+        self._disclosures = disclosures
+        self._unheard_disclosures: list[str] = []
+        self._heard_text = ""
         self._connection = connection
         self._transcript = transcript
         self._voice = voice
@@ -28,6 +41,7 @@ class Playback:
         self._turn_index += 1
 
     def queue_sentence(self, sentence: str, expectation: Expectation) -> None:
+        self._connection.prepare_speech([sentence], voice=self._voice)
         self._sentences.append(sentence)
         self._expectation = expectation
         self._has_sentences.set()
@@ -49,6 +63,11 @@ class Playback:
 
     async def _play_line(self, sentences: list[str], expectation: Expectation) -> None:
         turn_index = self._turn_index
+        if expectation.topic != Topic.ENDED:
+            sentences = [
+                *(text for text in self._unheard_disclosures if text not in sentences),
+                *sentences,
+            ]
         self._transcript.publish_partial(Speaker.AGENT, " ".join(sentences))
         speech = await self._connection.speak_text(
             sentences,
@@ -60,6 +79,18 @@ class Playback:
         self._transcript.add_line(
             Speaker.AGENT, speech.text, start_sec=speech.start_sec, latency_ms=speech.latency_ms
         )
+        self._heard_text += f" {speech.text}"
         if speech.was_interrupted and turn_index == self._turn_index:
+            sentences += self._sentences
             self._sentences.clear()
             self._has_sentences.clear()
+        self.is_prompt_heard = not speech.was_interrupted or self._is_half_heard(sentences[-1])
+        self._unheard_disclosures = [
+            text
+            for text in sentences
+            if speech.was_interrupted and text in self._disclosures and text not in speech.text
+        ]
+
+    def _is_half_heard(self, sentence: str) -> bool:
+        words = sentence.split()
+        return " ".join(words[: (len(words) + 1) // 2]) in self._heard_text

@@ -54,7 +54,9 @@ class CallRunner:
         self.transcript = LiveTranscript(setup.call, database)
         self._setup = setup
         self._connection = connection
-        self._playback = Playback(connection, self.transcript, setup.voice)
+        self._playback = Playback(
+            connection, self.transcript, setup.voice, build_opening(setup.configuration).statements
+        )
         self._executor = CallExecutor(
             setup,
             provider=provider,
@@ -145,7 +147,7 @@ class CallRunner:
                     self._handle_partial(partial_utterance)
                 case telephony.Utterance(text, start_sec):
                     self.transcript.add_line(Speaker.CUSTOMER, text, start_sec=start_sec)
-                    await self._commit_event(events.Utterance(text, int(start_sec)))
+                    await self._commit_event(self._create_utterance(text, start_sec))
                 case telephony.KeyPress(digit):
                     at_second = self.transcript.get_elapsed_sec()
                     await self._commit_event(events.KeyPressed(digit, at_second))
@@ -162,13 +164,16 @@ class CallRunner:
     def _handle_partial(self, partial_utterance: telephony.PartialUtterance) -> None:
         if self.dialogue.state.topic == Topic.CONNECTING:
             self._start_greeting_timer()
-        utterance = events.Utterance(partial_utterance.text, int(partial_utterance.start_sec))
+        utterance = self._create_utterance(partial_utterance.text, partial_utterance.start_sec)
         if self._speculation and self._speculation.utterance == utterance:
             return
         self._discard_speculation()
         if partial_utterance.is_paused and utterance.text:
             task = asyncio.create_task(self._prepare_reply(utterance))
             self._speculation = Speculation(utterance, task)
+
+    def _create_utterance(self, text: str, start_sec: float) -> events.Utterance:
+        return events.Utterance(text, int(start_sec), self._playback.is_prompt_heard)
 
     async def _prepare_reply(self, utterance: events.Utterance) -> PreparedTurn:
         turn = await self.dialogue.prepare_turn(utterance)

@@ -11,6 +11,7 @@ from django.utils.module_loading import import_string
 
 from leadline.providers.errors import ProviderError
 from leadline.providers.telephony import TelephonyProvider
+from leadline.voice.event_loop import run_event_loop
 from leadline.voice.gateway import Gateway
 
 
@@ -28,7 +29,7 @@ class Command(BaseCommand):
     def handle(self, *arguments: Any, **options: Any) -> None:
         provider = import_string(settings.TELEPHONY_PROVIDER)()
         try:
-            asyncio.run(run_gateway(provider, options["gateway_id"]))
+            run_event_loop(run_gateway(provider, options["gateway_id"]))
         except ProviderError as error:
             raise CommandError(f"The telephony provider is unavailable: {error}") from error
 
