@@ -109,6 +109,8 @@ PERIODIC_TASK_INTERVALS_SEC = {
     "leadline.rehearsals.tasks.delete_expired_rehearsals": 3600,
     "leadline.core.tasks.delete_expired_rate_counters": 3600,
     "leadline.knowledge.tasks.enqueue_pending_files": 30,
+    "leadline.intake.tasks.resume_imports": 30,
+    "leadline.intake.tasks.delete_expired_records": 3600,
 }
 CELERY_BEAT_SCHEDULE = {
     task_name: {"task": task_name, "schedule": interval_sec, "options": {"expires": interval_sec}}
@@ -157,6 +159,10 @@ SPECTACULAR_SETTINGS = {
         "StageEnum": "leadline.leads.models.Stage",
         "LeadSourceEnum": "leadline.leads.models.LeadSource",
         "DoNotCallReasonEnum": "leadline.leads.models.DoNotCallReason",
+        "ImportStatusEnum": "leadline.intake.models.ImportStatus",
+        "SkipReasonEnum": "leadline.intake.models.SkipReason",
+        "LeadFieldEnum": "leadline.intake.field_matching.LeadField",
+        "DeliveryResultEnum": "leadline.intake.models.DeliveryResult",
         "BlockerCodeEnum": "leadline.calls.eligibility.BlockerCode",
         "MeetingStatusEnum": "leadline.meetings.models.MeetingStatus",
         "NoticeStateEnum": "leadline.meetings.serializers.NoticeState",
@@ -178,6 +184,11 @@ RATE_LIMITS = {
     "invitation_per_organisation": (300, 24 * 60 * 60),
     "invitation_per_invitee": (5, 24 * 60 * 60),
     "meeting_change_per_member": (120, 60 * 60),
+    "hosted_form_per_address": (10, 60 * 60),
+    "hosted_form_per_phone": (5, 24 * 60 * 60),
+    "hosted_form_per_organisation": (1000, 60 * 60),
+    "recorded_refusal_per_reason": (60, 60 * 60),
+    "import_per_organisation": (60, 60 * 60),
 }
 
 # Calling

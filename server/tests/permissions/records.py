@@ -9,6 +9,7 @@ from leadline.organisations.models import Role
 from leadline.rehearsals.services import start_rehearsal
 from tests.factories.agents import AgentFactory, QuestionFactory
 from tests.factories.calls import create_transferred_call
+from tests.factories.intake import create_draft_import
 from tests.factories.knowledge import KnowledgeFileFactory
 from tests.factories.leads import DoNotCallEntryFactory, LeadFactory
 from tests.factories.meetings import MeetingFactory
@@ -27,6 +28,7 @@ def create_records(admin, rep):
         "conversation_id": start_rehearsal(member=admin, agent=agent, direction="outbound"),
         "entry_id": DoNotCallEntryFactory(organisation=organisation),
         "file_id": KnowledgeFileFactory(agent=agent, status="failed"),
+        "import_id": create_draft_import(admin),
         "lead_id": lead,
         "meeting_id": MeetingFactory(lead=lead, rep=rep),
         "member_id": MemberFactory(organisation=organisation, role=Role.MANAGER),
