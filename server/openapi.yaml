@@ -1748,20 +1748,222 @@ paths:
               schema:
                 $ref: '#/components/schemas/Refusal'
           description: A service that the request needs is unavailable.
+  /form-connection:
+    get:
+      operationId: getFormConnection
+      description: Sets `member` and enforces `allowed_roles`, which maps each HTTP
+        method to its roles.
+      parameters:
+      - in: header
+        name: X-Organisation-Id
+        schema:
+          type: string
+          format: uuid
+        description: Selects the membership. Optional for a user who has one.
+      tags:
+      - form-connection
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FormConnection'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The request is invalid.
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The credential is missing, expired or revoked.
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The member's role does not allow this.
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The record does not exist or belongs to someone else.
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: A service that the request needs is unavailable.
+  /form-connection/deliveries:
+    get:
+      operationId: listDeliveries
+      description: List the form posts of the last 30 days, newest first.
+      parameters:
+      - in: header
+        name: X-Organisation-Id
+        schema:
+          type: string
+          format: uuid
+        description: Selects the membership. Optional for a user who has one.
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: limit
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      tags:
+      - form-connection
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedDeliveryList'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The request is invalid.
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The credential is missing, expired or revoked.
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The member's role does not allow this.
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The record does not exist or belongs to someone else.
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: A service that the request needs is unavailable.
+  /form-connection/test-lead:
+    post:
+      operationId: sendTestLead
+      description: Submit a lead that is never dialled. Sending it again updates the
+        same lead.
+      parameters:
+      - in: header
+        name: X-Organisation-Id
+        schema:
+          type: string
+          format: uuid
+        description: Selects the membership. Optional for a user who has one.
+      tags:
+      - form-connection
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Delivery'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The request is invalid.
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The credential is missing, expired or revoked.
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The member's role does not allow this.
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The record does not exist or belongs to someone else.
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The body is larger than the route's limit.
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The body's content type is not supported.
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: A service that the request needs is unavailable.
   /intake/{org_id}:
     post:
       operationId: submitForm
-      description: |-
-        A route that takes no bearer token and answers whatever the Accept header says.
-
-        Its clients are form tools and audio players, whose headers are not ours to choose.
+      description: Create a lead, or update the one that sent its number in the last
+        30 days.
       parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+        description: Repeating a request with the same key returns the first record.
+      - in: query
+        name: agent
+        schema:
+          type: string
+          minLength: 1
+        description: An agent's ID or name.
       - in: path
         name: org_id
         schema:
           type: string
           format: uuid
         required: true
+      - in: query
+        name: requireConsent
+        schema:
+          type: boolean
+        description: A post without a consent field counts as a refusal.
+      - in: query
+        name: secret
+        schema:
+          type: string
+          minLength: 1
+        description: Or the X-Intake-Secret header, or `secret` in the body.
       tags:
       - intake
       requestBody:
@@ -2355,6 +2557,559 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/LeadCounts'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The request is invalid.
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The credential is missing, expired or revoked.
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The member's role does not allow this.
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The record does not exist or belongs to someone else.
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: A service that the request needs is unavailable.
+  /leads/export:
+    get:
+      operationId: exportLeads
+      description: Download the leads that GET /leads lists for the same filters,
+        up to 200,000.
+      parameters:
+      - in: header
+        name: X-Organisation-Id
+        schema:
+          type: string
+          format: uuid
+        description: Selects the membership. Optional for a user who has one.
+      - in: query
+        name: milestone
+        schema:
+          enum:
+          - created
+          - qualified
+          - won
+          type: string
+          default: created
+          minLength: 1
+        description: What happened to the lead within `range`.
+      - in: query
+        name: ownerId
+        schema:
+          type: string
+          minLength: 1
+          pattern: ^(none|[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12})$
+        description: A member's ID, or `none` for unassigned leads.
+      - in: query
+        name: range
+        schema:
+          enum:
+          - today
+          - 7d
+          - 30d
+          type: string
+          minLength: 1
+      - in: query
+        name: search
+        schema:
+          type: string
+          default: ''
+          maxLength: 200
+      - in: query
+        name: source
+        schema:
+          enum:
+          - web_form
+          - manual
+          - inbound_call
+          - import
+          type: string
+          minLength: 1
+      - in: query
+        name: stage
+        schema:
+          enum:
+          - new
+          - contacted
+          - qualified
+          - meeting_booked
+          - won
+          - lost
+          type: string
+          minLength: 1
+      tags:
+      - leads
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The request is invalid.
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The credential is missing, expired or revoked.
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The member's role does not allow this.
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The record does not exist or belongs to someone else.
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The request conflicts with the current state.
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: A service that the request needs is unavailable.
+  /leads/imports:
+    get:
+      operationId: listImports
+      description: List the confirmed imports of the last seven days, newest first.
+      parameters:
+      - in: header
+        name: X-Organisation-Id
+        schema:
+          type: string
+          format: uuid
+        description: Selects the membership. Optional for a user who has one.
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: limit
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      tags:
+      - leads
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedLeadImportList'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The request is invalid.
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The credential is missing, expired or revoked.
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The member's role does not allow this.
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The record does not exist or belongs to someone else.
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: A service that the request needs is unavailable.
+    post:
+      operationId: createImport
+      description: Read a file into a draft with a preview. No lead exists until the
+        draft is confirmed.
+      parameters:
+      - in: header
+        name: X-Organisation-Id
+        schema:
+          type: string
+          format: uuid
+        description: Selects the membership. Optional for a user who has one.
+      tags:
+      - leads
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/ImportUploadRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LeadImportDetail'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The request is invalid.
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The credential is missing, expired or revoked.
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The member's role does not allow this.
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The record does not exist or belongs to someone else.
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The body is larger than the route's limit.
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The body's content type is not supported.
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: A rate limit was reached.
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: A service that the request needs is unavailable.
+  /leads/imports/{import_id}:
+    get:
+      operationId: getImport
+      description: Sets `member` and enforces `allowed_roles`, which maps each HTTP
+        method to its roles.
+      parameters:
+      - in: header
+        name: X-Organisation-Id
+        schema:
+          type: string
+          format: uuid
+        description: Selects the membership. Optional for a user who has one.
+      - in: path
+        name: import_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - leads
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LeadImportDetail'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The request is invalid.
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The credential is missing, expired or revoked.
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The member's role does not allow this.
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The record does not exist or belongs to someone else.
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: A service that the request needs is unavailable.
+  /leads/imports/{import_id}/columns:
+    put:
+      operationId: changeImportColumns
+      description: Correct what each column of a draft holds.
+      parameters:
+      - in: header
+        name: X-Organisation-Id
+        schema:
+          type: string
+          format: uuid
+        description: Selects the membership. Optional for a user who has one.
+      - in: path
+        name: import_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - leads
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ImportColumnsRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LeadImportDetail'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The request is invalid.
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The credential is missing, expired or revoked.
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The member's role does not allow this.
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The record does not exist or belongs to someone else.
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The request conflicts with the current state.
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The body is larger than the route's limit.
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The body's content type is not supported.
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: A service that the request needs is unavailable.
+  /leads/imports/{import_id}/confirm:
+    post:
+      operationId: confirmImport
+      description: Start the import. `import.changed` reports its progress.
+      parameters:
+      - in: header
+        name: X-Organisation-Id
+        schema:
+          type: string
+          format: uuid
+        description: Selects the membership. Optional for a user who has one.
+      - in: path
+        name: import_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - leads
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ImportConfirmationRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LeadImportDetail'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The request is invalid.
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The credential is missing, expired or revoked.
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The member's role does not allow this.
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The record does not exist or belongs to someone else.
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The body is larger than the route's limit.
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: The body's content type is not supported.
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refusal'
+          description: A service that the request needs is unavailable.
+  /leads/imports/{import_id}/skipped-rows:
+    get:
+      operationId: listSkippedRows
+      description: Sets `member` and enforces `allowed_roles`, which maps each HTTP
+        method to its roles.
+      parameters:
+      - in: header
+        name: X-Organisation-Id
+        schema:
+          type: string
+          format: uuid
+        description: Selects the membership. Optional for a user who has one.
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: path
+        name: import_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: limit
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - in: query
+        name: reason
+        schema:
+          enum:
+          - missing_phone
+          - invalid_phone
+          - rounded_phone
+          - extra_cells
+          - duplicate_row
+          - existing_lead
+          type: string
+          minLength: 1
+      tags:
+      - leads
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedSkippedRowList'
           description: ''
         '400':
           content:
@@ -4943,6 +5698,71 @@ components:
       - previousCounters
       - range
       - teamActivity
+    Delivery:
+      type: object
+      description: Declared and validated in snake_case; camelCase on the wire and
+        in the schema.
+      properties:
+        id:
+          type: string
+          format: uuid
+        tool:
+          $ref: '#/components/schemas/ToolEnum'
+        toolName:
+          type: string
+        result:
+          $ref: '#/components/schemas/DeliveryResultEnum'
+        lead:
+          allOf:
+          - $ref: '#/components/schemas/DeliveryLead'
+          nullable: true
+          description: Null when refused or deleted.
+        hasConsent:
+          type: boolean
+        isTest:
+          type: boolean
+        error:
+          type: string
+          description: The code of a refusal.
+        message:
+          type: string
+          description: The reason for a refusal.
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - error
+      - hasConsent
+      - id
+      - isTest
+      - lead
+      - message
+      - result
+      - tool
+      - toolName
+    DeliveryLead:
+      type: object
+      description: Declared and validated in snake_case; camelCase on the wire and
+        in the schema.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        phone:
+          type: string
+      required:
+      - id
+      - name
+      - phone
+    DeliveryResultEnum:
+      enum:
+      - created
+      - updated
+      - refused
+      type: string
     DirectionEnum:
       enum:
       - inbound
@@ -5000,30 +5820,50 @@ components:
       - do_not_call
       - no_sender
       type: string
-    FormPostRequest:
+    FormConnection:
       type: object
       description: Declared and validated in snake_case; camelCase on the wire and
         in the schema.
       properties:
+        hostedFormUrl:
+          type: string
+        embedCode:
+          type: string
+        consentWording:
+          type: string
+      required:
+      - consentWording
+      - embedCode
+      - hostedFormUrl
+    FormPostRequest:
+      type: object
+      description: A flat post. Other field names, and the payloads of form tools,
+        are read too.
+      properties:
         phone:
           type: string
           minLength: 1
-          maxLength: 100
         name:
           type: string
-          default: ''
-          maxLength: 200
+          minLength: 1
         email:
-          oneOf:
-          - type: string
-            format: email
-            default: ''
-            maxLength: 254
-          - type: string
-            maxLength: 0
+          type: string
+          minLength: 1
         consent:
+          type: string
+          minLength: 1
+          description: Empty or `no` gives no consent.
+        timezone:
+          type: string
+          minLength: 1
+          description: Such as America/Denver.
+        agent:
+          type: string
+          minLength: 1
+          description: An agent's ID or name.
+        isTest:
           type: boolean
-          default: true
+          description: A test lead is never dialled.
       required:
       - phone
     FreeSlots:
@@ -5037,6 +5877,66 @@ components:
             $ref: '#/components/schemas/SlotDay'
       required:
       - days
+    ImportColumn:
+      type: object
+      description: Declared and validated in snake_case; camelCase on the wire and
+        in the schema.
+      properties:
+        heading:
+          type: string
+        leadField:
+          $ref: '#/components/schemas/LeadFieldEnum'
+        samples:
+          type: array
+          items:
+            type: string
+      required:
+      - heading
+      - leadField
+      - samples
+    ImportColumnsRequest:
+      type: object
+      description: Declared and validated in snake_case; camelCase on the wire and
+        in the schema.
+      properties:
+        leadFields:
+          type: array
+          items:
+            $ref: '#/components/schemas/LeadFieldEnum'
+          description: One for each column.
+      required:
+      - leadFields
+    ImportConfirmationRequest:
+      type: object
+      description: Declared and validated in snake_case; camelCase on the wire and
+        in the schema.
+      properties:
+        hasConsent:
+          type: boolean
+          default: false
+          description: The people in the file agreed to an automated call.
+        shouldCall:
+          type: boolean
+          default: false
+          description: Needs `hasConsent`.
+    ImportStatusEnum:
+      enum:
+      - draft
+      - running
+      - completed
+      - failed
+      type: string
+    ImportUploadRequest:
+      type: object
+      description: Declared and validated in snake_case; camelCase on the wire and
+        in the schema.
+      properties:
+        file:
+          type: string
+          format: binary
+          description: CSV or XLSX, at most 50 MB and 200,000 rows.
+      required:
+      - file
     IntakeResult:
       type: object
       description: Declared and validated in snake_case; camelCase on the wire and
@@ -5045,6 +5945,8 @@ components:
         leadId:
           type: string
           format: uuid
+          nullable: true
+          description: Null for a redelivery whose lead was deleted.
       required:
       - leadId
     InvitationRequest:
@@ -5393,6 +6295,132 @@ components:
       - stage
       - timeline
       - timezone
+    LeadFieldEnum:
+      enum:
+      - name
+      - first_name
+      - last_name
+      - phone
+      - email
+      - consent
+      - do_not_call
+      - timezone
+      - stage
+      - extra
+      - ignored
+      type: string
+    LeadImport:
+      type: object
+      description: Declared and validated in snake_case; camelCase on the wire and
+        in the schema.
+      properties:
+        id:
+          type: string
+          format: uuid
+        fileName:
+          type: string
+        status:
+          $ref: '#/components/schemas/ImportStatusEnum'
+        hasConsent:
+          type: boolean
+        shouldCall:
+          type: boolean
+        rowCount:
+          type: integer
+        processedCount:
+          type: integer
+        createdCount:
+          type: integer
+        updatedCount:
+          type: integer
+          description: Existing leads that had blanks filled.
+        skippedCount:
+          type: integer
+        doNotCallCount:
+          type: integer
+          description: Rows that the file marks do-not-call.
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - createdCount
+      - doNotCallCount
+      - fileName
+      - hasConsent
+      - id
+      - processedCount
+      - rowCount
+      - shouldCall
+      - skippedCount
+      - status
+      - updatedCount
+    LeadImportDetail:
+      type: object
+      description: Declared and validated in snake_case; camelCase on the wire and
+        in the schema.
+      properties:
+        id:
+          type: string
+          format: uuid
+        fileName:
+          type: string
+        status:
+          $ref: '#/components/schemas/ImportStatusEnum'
+        hasConsent:
+          type: boolean
+        shouldCall:
+          type: boolean
+        rowCount:
+          type: integer
+        processedCount:
+          type: integer
+        createdCount:
+          type: integer
+        updatedCount:
+          type: integer
+          description: Existing leads that had blanks filled.
+        skippedCount:
+          type: integer
+        doNotCallCount:
+          type: integer
+          description: Rows that the file marks do-not-call.
+        createdAt:
+          type: string
+          format: date-time
+        columns:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportColumn'
+          readOnly: true
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/PreviewRow'
+          readOnly: true
+          description: The first rows of a draft.
+        skipCounts:
+          type: array
+          items:
+            $ref: '#/components/schemas/SkipCount'
+          readOnly: true
+          description: Empty until the import has ended.
+      required:
+      - columns
+      - createdAt
+      - createdCount
+      - doNotCallCount
+      - fileName
+      - hasConsent
+      - id
+      - processedCount
+      - rowCount
+      - rows
+      - shouldCall
+      - skipCounts
+      - skippedCount
+      - status
+      - updatedCount
     LeadSourceEnum:
       enum:
       - web_form
@@ -5899,6 +6927,20 @@ components:
           type: string
           nullable: true
           description: The `cursor` of the next page, or null on the last page.
+    PaginatedDeliveryList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Delivery'
+        next:
+          type: string
+          nullable: true
+          description: The `cursor` of the next page, or null on the last page.
     PaginatedDoNotCallEntryList:
       type: object
       required:
@@ -5923,6 +6965,20 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/KnowledgeFile'
+        next:
+          type: string
+          nullable: true
+          description: The `cursor` of the next page, or null on the last page.
+    PaginatedLeadImportList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/LeadImport'
         next:
           type: string
           nullable: true
@@ -5979,6 +7035,20 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/PhoneNumber'
+        next:
+          type: string
+          nullable: true
+          description: The `cursor` of the next page, or null on the last page.
+    PaginatedSkippedRowList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/SkippedRow'
         next:
           type: string
           nullable: true
@@ -6220,6 +7290,32 @@ components:
       - agentName
       - id
       - number
+    PreviewRow:
+      type: object
+      description: Declared and validated in snake_case; camelCase on the wire and
+        in the schema.
+      properties:
+        rowNumber:
+          type: integer
+        name:
+          type: string
+        phone:
+          type: string
+          description: E.164; empty when unusable.
+        email:
+          type: string
+        isDoNotCall:
+          type: boolean
+        problem:
+          type: string
+          description: Why it will be skipped.
+      required:
+      - email
+      - isDoNotCall
+      - name
+      - phone
+      - problem
+      - rowNumber
     Question:
       type: object
       description: Declared and validated in snake_case; camelCase on the wire and
@@ -6400,6 +7496,59 @@ components:
           maxLength: 254
       required:
       - email
+    SkipCount:
+      type: object
+      description: Declared and validated in snake_case; camelCase on the wire and
+        in the schema.
+      properties:
+        reason:
+          $ref: '#/components/schemas/SkipReasonEnum'
+        rowCount:
+          type: integer
+      required:
+      - reason
+      - rowCount
+    SkipReasonEnum:
+      enum:
+      - missing_phone
+      - invalid_phone
+      - rounded_phone
+      - extra_cells
+      - duplicate_row
+      - existing_lead
+      type: string
+    SkippedRow:
+      type: object
+      description: Declared and validated in snake_case; camelCase on the wire and
+        in the schema.
+      properties:
+        id:
+          type: integer
+        rowNumber:
+          type: integer
+        reason:
+          $ref: '#/components/schemas/SkipReasonEnum'
+        message:
+          type: string
+          readOnly: true
+        name:
+          type: string
+        phone:
+          type: string
+          description: E.164, or the unusable text.
+        leadId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The lead that has the number.
+      required:
+      - id
+      - leadId
+      - message
+      - name
+      - phone
+      - reason
+      - rowNumber
     SlotDay:
       type: object
       description: Declared and validated in snake_case; camelCase on the wire and
@@ -6695,6 +7844,20 @@ components:
       - rep
       - startsAt
       - status
+    ToolEnum:
+      enum:
+      - other
+      - hosted_form
+      - app
+      - webflow
+      - typeform
+      - tally
+      - jotform
+      - elementor
+      - gravity_forms
+      - framer
+      - google_ads
+      type: string
     TranscriptLine:
       type: object
       description: Declared and validated in snake_case; camelCase on the wire and
