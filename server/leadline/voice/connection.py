@@ -42,8 +42,9 @@ async def open_connection(
         yield connection
     finally:
         task.cancel()
-        with suppress(asyncio.CancelledError):
-            await task
+        await asyncio.wait([task])
+        if not task.cancelled():
+            task.result()
 
 
 class AudioConnection:
@@ -128,8 +129,8 @@ class AudioConnection:
                 if isinstance(media_input, KeypadDigit):
                     await self._handle_key(media_input.digit)
                 else:
-                    await listener.process_frame(media_input.pcm)
                     self._check_silence()
+                    await listener.process_frame(media_input.pcm)
             await listener.finish_last_turn()
 
     async def _end_call(self) -> None:
@@ -167,6 +168,8 @@ class AudioConnection:
             and listener.is_idle.is_set()
             and listener.expected_reply != ReplyKind.NONE
         ):
+            # The next line is then a prompt, and has no reply latency.
+            listener.committed_turn = None
             self._add_event(telephony.Silence())
 
     def _add_event(self, event: telephony.CallEvent) -> None:

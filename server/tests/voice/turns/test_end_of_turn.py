@@ -108,6 +108,12 @@ async def test_turn_without_pause_ends_at_the_length_limit(line):
     assert line.list_turns() == ["hold music"]
 
 
+async def test_silence_is_reported_through_lasting_noise(line):
+    await line.say_words("", duration_ms=32_000)
+
+    assert line.events == [Silence()]
+
+
 async def test_words_cut_off_by_hang_up_are_delivered_first(line):
     await line.say_words("stop calling me")
 
