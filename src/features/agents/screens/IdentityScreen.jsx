@@ -1,0 +1,33 @@
+import { FormScreen } from '../../../components';
+import { FieldsSkeleton } from '../components/FieldsSkeleton';
+import { IdentityFields } from '../components/IdentityFields';
+import { AgentGate } from '../components/QueryGate';
+import { useAgentForm, useSaveAgent } from '../hooks/useAgentForm';
+import { identitySchema } from '../schemas';
+
+const TITLE = 'Identity';
+
+export function IdentityScreen() {
+  return (
+    <AgentGate title={TITLE} skeleton={<FieldsSkeleton heights={[52, 272]} />}>
+      {(agent) => <IdentityForm agent={agent} />}
+    </AgentGate>
+  );
+}
+
+function IdentityForm({ agent }) {
+  const form = useAgentForm({ name: agent.name, voice: agent.voice }, identitySchema);
+  const saveAgent = useSaveAgent(agent.id);
+
+  return (
+    <FormScreen
+      title={TITLE}
+      subtitle={agent.name}
+      form={form}
+      onSubmit={saveAgent}
+      successMessage="Identity saved"
+    >
+      <IdentityFields control={form.control} />
+    </FormScreen>
+  );
+}
