@@ -58,6 +58,8 @@ let owner;
 
 async function openPath(page, path) {
   owner ??= (await createOrganisation()).admin;
+  // Playwright's Date cannot be subclassed, so the app shows every time in the browser's zone,
+  // which is also the organisation's.
   await page.clock.setFixedTime(MEETINGS_NOW);
   await openApp(page, owner, path);
 }
@@ -198,7 +200,7 @@ defineScene(
     await openReschedule(page);
     await page.getByRole('radio', { name: '11:30 AM' }).click();
   },
-  { isMainScreen: true },
+  { isMainScreen: true, hasSheet: true },
 );
 
 defineScene('reschedule-conflict', async (page) => {
@@ -251,5 +253,5 @@ defineScene(
       .click();
     await page.getByRole('radio', { name: '10:30 AM' }).click();
   },
-  { isMainScreen: true },
+  { isMainScreen: true, hasSheet: true },
 );

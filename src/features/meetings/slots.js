@@ -1,6 +1,7 @@
 import { formatInZone, formatTime, toZonedDate } from '../../utils/dates';
 
 const DAY_PERIODS = [
+  { title: 'Night', endHour: 6 },
   { title: 'Morning', endHour: 12 },
   { title: 'Afternoon', endHour: 17 },
   { title: 'Evening', endHour: 24 },
