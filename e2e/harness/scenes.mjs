@@ -15,9 +15,12 @@ const SETTLING_DELAY_MS = 400;
  * @param {string} name
  * @param {(page: import('@playwright/test').Page) => Promise<void>} showState Brings the state on
  *   screen and waits until it is visible.
- * @param {{ isMainScreen?: boolean }} [options] A main screen is also captured at 320×568.
+ * @param {object} [options]
+ * @param {boolean} [options.isMainScreen] Also captures the scene at 320×568.
+ * @param {boolean} [options.hasSheet] Shows the state again at that size, because an open sheet
+ *   logs a warning when the window is resized.
  */
-export function defineScene(name, showState, { isMainScreen = false } = {}) {
+export function defineScene(name, showState, { isMainScreen = false, hasSheet = false } = {}) {
   test(name, async ({ context, page }, testInfo) => {
     const feature = path.parse(testInfo.titlePath[0]).name;
     const devTools = await context.newCDPSession(page);
@@ -38,7 +41,13 @@ export function defineScene(name, showState, { isMainScreen = false } = {}) {
     await captureVariant('light', 'light');
     await captureVariant('dark', 'dark');
     if (isMainScreen) {
+      if (hasSheet) {
+        await page.goto('about:blank');
+      }
       await emulatePhone(SMALL_PHONE);
+      if (hasSheet) {
+        await showState(page);
+      }
       await captureVariant('small', 'light');
     }
   });
