@@ -34,18 +34,23 @@ export function getFilters(routeParams = {}) {
   );
 }
 
-/** Returns `[{ key, label }]` for the applied filters that no quick toggle shows. */
+/** Returns `[{ key, label }]` for the applied filters; none when the quick toggles show them all. */
 export function listRemovableFilters(filters, agents) {
-  const isQuickFilter = (key, value) =>
+  const isQuickFilter = ([key, value]) =>
     QUICK_FILTERS.some((filter) => filter.key === key && filter.value === value);
   const labels = {
     ...FILTER_LABELS,
     agentId: Object.fromEntries(agents.map(({ id, name }) => [id, name])),
   };
 
-  return Object.entries(filters)
-    .filter(([key, value]) => !isQuickFilter(key, value))
-    .map(([key, value]) => ({ key, label: labels[key][value] ?? FALLBACK_LABELS[key] ?? value }));
+  const entries = Object.entries(filters);
+  if (entries.every(isQuickFilter)) {
+    return [];
+  }
+  return entries.map(([key, value]) => ({
+    key,
+    label: labels[key][value] ?? FALLBACK_LABELS[key] ?? value,
+  }));
 }
 
 /** Returns the groups of the filter sheet. */

@@ -1,4 +1,4 @@
-import { formatDate, formatTime, getDayOffset } from '../../utils/dates';
+import { formatDate, formatDay, formatTime, getDayOffset } from '../../utils/dates';
 import { formatDuration } from '../../utils/format';
 import { formatPhone } from '../../utils/phone';
 import { CALL_OUTCOME_LABELS } from './components/callLabels';
@@ -37,6 +37,12 @@ export function countQualifyingAnswers(answers) {
     answeredCount: qualifyingAnswers.filter((answer) => answer.value !== null).length,
     totalCount: qualifyingAnswers.length,
   };
+}
+
+/** `Today, 9:15 AM` or `Mar 12, 9:15 AM`: without a weekday, it fits a header. */
+export function formatStart(instant, timeZone) {
+  const formatDayPart = getDayOffset(instant, timeZone) >= -1 ? formatDay : formatDate;
+  return `${formatDayPart(instant, timeZone)}, ${formatTime(instant, timeZone)}`;
 }
 
 function describeRetry(instant, timeZone) {

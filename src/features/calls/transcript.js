@@ -31,7 +31,9 @@ export function buildSpeakerLanes(timedLines) {
   }
   return SPEAKERS.map((speaker) => ({
     speaker,
-    segments: segments.filter((segment) => segment.speaker === speaker),
+    segments: segments
+      .filter((segment) => segment.speaker === speaker)
+      .map(({ startSec, endSec }) => ({ startSec, endSec })),
   })).filter((lane) => lane.segments.length > 0);
 }
 
@@ -54,6 +56,6 @@ export function buildWaveformBars(peaks, lines, durationSec) {
 /** Returns what the customer last said before the latest transfer began, if anything. */
 export function findTransferQuote({ lines, markers }) {
   const marker = markers.findLast(({ type }) => type === 'transfer_requested');
-  const isBeforeTransfer = (line) => !marker || line.atSec <= marker.atSec;
+  const isBeforeTransfer = (line) => marker && line.atSec <= marker.atSec;
   return lines.findLast((line) => line.speaker === 'customer' && isBeforeTransfer(line))?.text;
 }

@@ -7,6 +7,8 @@ const RENEWAL_MARGIN_MS = 60_000;
 /** A second playback error within this time is shown instead of retried. */
 const ERROR_WINDOW_MS = 30_000;
 
+const NO_SOURCE = { uri: null };
+
 const createRemoteSource = (call) => ({ uri: call.audioUrl, expiresAt: call.audioUrlExpiresAt });
 
 /**
@@ -23,11 +25,10 @@ export function useAudioSource(call, refetchCall) {
   const [hasFailed, setHasFailed] = useState(false);
   const lastErrorTimeRef = useRef(-Infinity);
   const hasRecording = Boolean(call.audioUrl);
-  const isRemote = Boolean(source?.expiresAt);
 
   async function findCachedSource() {
     const uri = await audioCache.getUri(call.id);
-    return uri && { uri };
+    return uri && { uri, isCached: true };
   }
 
   /** Resolves to whether a new source was found. */
@@ -44,8 +45,9 @@ export function useAudioSource(call, refetchCall) {
   }
 
   const selectSource = useEffectEvent(async () => {
-    if (!source || isRemote) {
-      setSource((await findCachedSource()) || createRemoteSource(call));
+    if (!source?.isCached || hasFailed) {
+      const fallbackSource = isOffline ? NO_SOURCE : createRemoteSource(call);
+      setSource((await findCachedSource()) || fallbackSource);
       setHasFailed(false);
     }
   });
@@ -72,7 +74,7 @@ export function useAudioSource(call, refetchCall) {
   async function handleError() {
     const isRepeated = Date.now() - lastErrorTimeRef.current < ERROR_WINDOW_MS;
     lastErrorTimeRef.current = Date.now();
-    if (!isRemote) {
+    if (source.isCached) {
       await audioCache.remove(call.id);
     }
     if (isRepeated) {
@@ -83,7 +85,7 @@ export function useAudioSource(call, refetchCall) {
   }
 
   function saveForOffline() {
-    if (isRemote) {
+    if (!source.isCached) {
       // Streaming does not depend on the download, and the next play starts it again.
       audioCache.download(call.id, source.uri).catch(() => {});
     }
@@ -93,7 +95,7 @@ export function useAudioSource(call, refetchCall) {
     if (!hasRecording || !source) {
       return 'loading';
     }
-    if (isOffline && (isRemote || hasFailed)) {
+    if (!source.uri || (isOffline && hasFailed)) {
       return 'offline';
     }
     return hasFailed ? 'failed' : 'ready';

@@ -1,6 +1,5 @@
 import { useOrganisation } from '../../../app/sessionHooks';
 import { QueryView, Screen } from '../../../components';
-import { formatDayAndTime } from '../../../utils/dates';
 import { DIRECTION_LABELS } from '../components/callLabels';
 import { CallDetailSkeleton } from '../components/detail/CallDetailSkeleton';
 import { CallReview } from '../components/detail/CallReview';
@@ -9,7 +8,7 @@ import { LiveCall } from '../components/live/LiveCall';
 import { OpenLeadButton } from '../components/OpenLeadButton';
 import { useStreamedEntries } from '../hooks/liveTranscript';
 import { useCall } from '../hooks/useCall';
-import { getCallerName, isUnanswered, joinDetails } from '../presentation';
+import { formatStart, getCallerName, isUnanswered, joinDetails } from '../presentation';
 
 /** Shows the live view until the call ends, then Call Detail, whichever route opened it. */
 export function CallScreen({ route }) {
@@ -33,7 +32,7 @@ function CallContent({ callId, startSec }) {
     joinDetails(
       DIRECTION_LABELS[call.direction],
       call.agent.name,
-      formatDayAndTime(call.startedAt, timezone),
+      formatStart(call.startedAt, timezone),
     );
 
   return (

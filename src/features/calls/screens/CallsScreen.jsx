@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { api } from '../../../api';
 import { useRole } from '../../../app/sessionHooks';
 import { Screen } from '../../../components';
 import {
@@ -13,6 +12,7 @@ import {
 import { useDebouncedValue, useRefreshControl } from '../../../hooks';
 import { ROLES } from '../../../navigation/routes';
 import { formatNumber } from '../../../utils/format';
+import { useListAgentsQuery } from '../../agents/api';
 import { useGetCallTotalsQuery, useListCallPagesInfiniteQuery } from '../api';
 import { CallFilterChips } from '../components/list/CallFilterChips';
 import { CallList } from '../components/list/CallList';
@@ -28,23 +28,24 @@ function describeTotals(totals) {
 
 export function CallsScreen({ navigation, route }) {
   const isRep = useRole() === ROLES.REP;
-  const [isSearchOpen, setIsSearchOpen] = useState(false);
+  // A route param, so that a dashboard counter, which replaces the params, also ends the search.
+  const isSearchOpen = Boolean(route.params?.isSearchOpen);
   const [searchText, setSearchText] = useState('');
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
-  const search = useDebouncedValue(searchText.trim());
+  const search = useDebouncedValue(isSearchOpen ? searchText.trim() : '');
   const filters = getFilters(route.params);
 
   const query = useListCallPagesInfiniteQuery({ ...filters, search, live: false });
   const liveQuery = useListCallPagesInfiniteQuery({ ...filters, search, live: true });
   const totalsQuery = useGetCallTotalsQuery();
-  const agentsQuery = api.endpoints.listAgents.useQuery({}, { skip: isRep });
+  const agentsQuery = useListAgentsQuery({}, { skip: isRep });
   const refreshControl = useRefreshControl(query, liveQuery, totalsQuery);
   const agents = agentsQuery.data?.results ?? [];
   const removableFilters = listRemovableFilters(filters, agents);
   const changeFilters = (changes) => navigation.setParams(changes);
 
   function toggleSearch() {
-    setIsSearchOpen(!isSearchOpen);
+    navigation.setParams({ isSearchOpen: isSearchOpen ? undefined : 'true' });
     setSearchText('');
   }
 

@@ -1,8 +1,12 @@
 import { ChipRow, FilterChip } from '../../../../design-system';
 import { NO_FILTERS, QUICK_FILTERS } from '../../filters';
 
-/** The `removableFilters`, then the quick toggles. `onChange` takes only the changed filters. */
+/** The `removableFilters`, then the other quick toggles. `onChange` takes only the changed filters. */
 export function CallFilterChips({ filters, removableFilters, onChange }) {
+  const quickFilters = QUICK_FILTERS.filter(
+    ({ key, value }) => removableFilters.length === 0 || filters[key] !== value,
+  );
+
   return (
     <ChipRow>
       {removableFilters.map(({ key, label }) => (
@@ -15,7 +19,7 @@ export function CallFilterChips({ filters, removableFilters, onChange }) {
           onPress={() => onChange(NO_FILTERS)}
         />
       )}
-      {QUICK_FILTERS.map(({ key, value, label }) => (
+      {quickFilters.map(({ key, value, label }) => (
         <FilterChip
           key={value}
           label={label}

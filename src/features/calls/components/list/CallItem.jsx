@@ -12,12 +12,12 @@ import {
   Typography,
   useIsLargeText,
 } from '../../../../design-system';
+import { useIsCompactLayout } from '../../../../hooks';
 import { formatTime } from '../../../../utils/dates';
 import { getCallerName, joinDetails, listRowDetails } from '../../presentation';
 import { CALL_STATUS_LABELS, DIRECTION_LABELS } from '../callLabels';
 import { CallStatusBadge } from '../CallStatusBadge';
 import { GroupedRow } from '../GroupedRow';
-import { useIsNarrowWindow } from '../../hooks/windowSize';
 
 const ICON_SIZE = 40;
 const NARROW_ICON_SIZE = 32;
@@ -27,7 +27,8 @@ const DIRECTION_ICONS = { inbound: 'phone-incoming', outbound: 'phone-outgoing' 
 export const CallItem = memo(function CallItem({ call, isFirst, isLast, onOpen }) {
   const { country, timezone } = useOrganisation();
   const isLargeText = useIsLargeText();
-  const iconSize = useIsNarrowWindow() ? NARROW_ICON_SIZE : ICON_SIZE;
+  const isNarrow = useIsCompactLayout();
+  const iconSize = isNarrow ? NARROW_ICON_SIZE : ICON_SIZE;
   const name = getCallerName(call, country);
   const time = formatTime(call.startedAt, timezone);
   const details = listRowDetails(call, timezone);
@@ -38,6 +39,13 @@ export const CallItem = memo(function CallItem({ call, isFirst, isLast, onOpen }
     `${DIRECTION_LABELS[call.direction]} call at ${time}`,
     ...details,
     CALL_STATUS_LABELS[call.status],
+  );
+  // In a narrow window these two swap lines, so that the details fit on one.
+  const badge = <CallStatusBadge call={call} />;
+  const timeText = (
+    <Typography variant="caption" color="textTertiary">
+      {time}
+    </Typography>
   );
 
   return (
@@ -60,9 +68,7 @@ export const CallItem = memo(function CallItem({ call, isFirst, isLast, onOpen }
             <Typography variant="titleSmall" numberOfLines={isLargeText ? 2 : 1} style={textStyle}>
               {name}
             </Typography>
-            <Typography variant="caption" color="textTertiary">
-              {time}
-            </Typography>
+            {isNarrow ? badge : timeText}
           </View>
           <View style={lineStyle}>
             <Typography
@@ -73,7 +79,7 @@ export const CallItem = memo(function CallItem({ call, isFirst, isLast, onOpen }
             >
               {joinDetails(...details)}
             </Typography>
-            <CallStatusBadge call={call} />
+            {isNarrow ? timeText : badge}
           </View>
         </View>
       </PressableRow>

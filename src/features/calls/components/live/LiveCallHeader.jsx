@@ -10,7 +10,7 @@ import {
   StatusBadge,
   Typography,
 } from '../../../../design-system';
-import { useIsShortWindow } from '../../hooks/windowSize';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { getCallerName, getSecondaryPhone, joinDetails } from '../../presentation';
 import { DIRECTION_LABELS } from '../callLabels';
 import { CallStatusBadge } from '../CallStatusBadge';

@@ -2,7 +2,9 @@ import { StyleSheet, View } from 'react-native';
 import {
   BulletList,
   Card,
-  IconTile,
+  DecorativeWaveform,
+  GradientFill,
+  radii,
   SectionTitle,
   spacing,
   Typography,
@@ -11,11 +13,22 @@ import { countQualifyingAnswers } from '../../presentation';
 import { findTransferQuote } from '../../transcript';
 import { AnswerList } from '../AnswerList';
 
+const MARK_AMPLITUDES = [0.35, 0.7, 1, 0.6, 0.35];
+
 export function ReasonCard({ heading, reason, children }) {
   return (
     <Card style={styles.section}>
       <View style={styles.heading}>
-        <IconTile isRound icon="waveform" size={26} />
+        <View style={styles.agentMark}>
+          <GradientFill />
+          <DecorativeWaveform
+            barCount={5}
+            barWidth={2}
+            barGap={1.5}
+            height={13}
+            amplitudes={MARK_AMPLITUDES}
+          />
+        </View>
         <Typography
           role="heading"
           variant="labelMedium"
@@ -65,5 +78,13 @@ export function TransferBriefing({ call }) {
 const styles = StyleSheet.create({
   section: { gap: 6 },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing[8], marginBottom: 2 },
+  agentMark: {
+    width: 26,
+    height: 26,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radii.full,
+  },
   headingText: { flex: 1 },
 });

@@ -14,7 +14,7 @@ import {
   useAnnouncement,
   useLoopProgress,
 } from '../../../../design-system';
-import { useIsShortWindow } from '../../hooks/windowSize';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 
 const AVATAR_SIZE = 80;
 const RINGS = [
