@@ -66,7 +66,7 @@ COMPANY_WORDS = compile_words(r"company|organi[sz]ation|account")
 IDENTIFIER_WORDS = compile_words(r"ids?|order|account|invoice|ref\w*|zip|postal|ip|amount|date")
 FILLER_WORDS = compile_words(
     r"your|my|person|personne|persona|contact|lead|customer|client|full|complet[oe]?|what|is|s"
-    r"|please|enter|the|required|no label|fields?|form|input|txt|data|properties|\d+"
+    r"|please|enter|the|required|no label|(?:form )?fields?|input|txt|data|properties|\d+"
 )
 FIELDS_BY_PHRASE = {
     LeadField.FIRST_NAME: r"(?:first|given|fore|f) ?name|(?:name )?first|vorname|prenom|voornaam",
