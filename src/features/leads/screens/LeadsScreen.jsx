@@ -6,6 +6,7 @@ import { FilterModal, FloatingActionButton, ToolbarButton } from '../../../desig
 import { useIsOffline } from '../../../hooks';
 import { ROLES, ROUTES } from '../../../navigation/routes';
 import { SOURCE_LABELS } from '../../../utils/leadSources';
+import { ExportLeadsButton } from '../../intake/components/ExportLeadsButton';
 import { useListTeamQuery } from '../../team/api';
 import { useGetLeadCountsQuery, useListLeadPagesInfiniteQuery } from '../api';
 import { LeadFilterBar } from '../components/LeadFilterBar';
@@ -46,13 +47,16 @@ export function LeadsScreen({ navigation, route }) {
   const hasNoRows = Boolean(query.currentData) && getListRows(query.currentData).length === 0;
   const hasNoLeads = hasNoRows && !isFiltered && filterState.searchText === '';
 
-  const filterButton = (
-    <ToolbarButton
-      icon="tune-variant"
-      label="Filters"
-      badgeCount={[filters.ownerId, filters.source].filter(Boolean).length}
-      onPress={() => setIsFilterModalOpen(true)}
-    />
+  const actions = (
+    <>
+      <ExportLeadsButton filters={listParams} />
+      <ToolbarButton
+        icon="tune-variant"
+        label="Filters"
+        badgeCount={[filters.ownerId, filters.source].filter(Boolean).length}
+        onPress={() => setIsFilterModalOpen(true)}
+      />
+    </>
   );
 
   return (
@@ -60,7 +64,7 @@ export function LeadsScreen({ navigation, route }) {
       variant="large"
       title="Leads"
       subtitle={counts ? describeLeadCounts(counts, isCountFiltered) : scope}
-      actions={!hasNoLeads && filterButton}
+      actions={!hasNoLeads && actions}
       query={query}
     >
       {!hasNoLeads && (
