@@ -20,6 +20,7 @@ RING_DURATION = timedelta(seconds=25)
 
 def create_call(lead: Lead, started_at: datetime, **fields: Any) -> Call:
     """Store a call that, unless `fields` say otherwise, went out and was not answered."""
+    assert lead.agent is not None
     defaults = {
         "direction": models.Direction.OUTBOUND,
         "status": CallStatus.NO_ANSWER,
@@ -63,7 +64,7 @@ def create_answered_call(
     )
     create_transcript(call, conversation)
     create_answers(call, conversation, dialogue)
-    if is_transferred:
+    if lead.owner and conversation.transfer_reason is not None:
         rep_line = next(line for line in conversation.lines if line.speaker == "rep")
         call.transfers.create(
             rep=lead.owner,

@@ -36,7 +36,7 @@ class HistoryGenerator:
         self.configuration = build_agent_configuration(agent)
         self.knowledge = load_knowledge_index(agent.id)
         self.reps = list(self.organisation.members.filter(role=Role.REP).order_by("name"))
-        self.booked_slots: set[tuple[Member | None, datetime]] = set()
+        self.booked_slots: set[tuple[Member, datetime]] = set()
         self.random = Random(7)
         self.now = timezone.now()
 
@@ -139,6 +139,7 @@ class HistoryGenerator:
         return tuple(sorted(self.random.sample(free_slots, 2)))
 
     def create_meeting(self, lead: Lead, starts_at: datetime, *, booked_at: datetime) -> None:
+        assert lead.owner is not None
         self.booked_slots.add((lead.owner, starts_at))
         ends_at = starts_at + MEETING_DURATION
         status = MeetingStatus.COMPLETED if ends_at < self.now else MeetingStatus.CONFIRMED
