@@ -8,8 +8,6 @@ import {
   TAGS,
 } from '../../api';
 
-const RULE_PREVIEW_LIFETIME_SECONDS = 10;
-
 const listTags = [getListTag(TAGS.AGENT)];
 const readsAgent = {
   providesTags: (_result, _error, { agentId }) => [getItemTag(TAGS.AGENT, agentId)],
@@ -91,7 +89,7 @@ export const {
           method: 'POST',
           body: { transferRules },
         }),
-        keepUnusedDataFor: RULE_PREVIEW_LIFETIME_SECONDS,
+        keepUnusedDataFor: 0,
       }),
       uploadKnowledgeDocument: build.mutation({
         query: ({ agentId, document, idempotencyKey, onProgress }) => ({

@@ -1,6 +1,7 @@
 import { ROUTES } from '../../navigation/routes';
 import { formatCount } from '../../utils/format';
 
+const MAX_LABEL_NAME_LENGTH = 14;
 const MINUTES_PER_HOUR = 60;
 const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 
@@ -14,6 +15,9 @@ export function formatDelay(minutes) {
   }
   return formatCount(minutes, 'minute');
 }
+
+export const getTestLabel = ({ name }) =>
+  `Test ${name.length <= MAX_LABEL_NAME_LENGTH ? name : 'your agent'}`;
 
 export const describeVoice = ({ voiceName }) => `${voiceName}’s voice`;
 
@@ -78,9 +82,9 @@ export function getNextStep({ active, name, phoneNumber, questions }) {
     };
   }
   return {
-    icon: 'check-decagram-outline',
-    title: `${name} is ready`,
-    subtitle: 'Try a test conversation, then switch on Active.',
+    icon: 'forum-outline',
+    title: 'Next: try a test conversation',
+    subtitle: 'Then use the Active switch to go live.',
     routeName: ROUTES.TEST_AGENT,
   };
 }

@@ -5,7 +5,13 @@ import { PREVIEW_UNAVAILABLE, useVoicePreview } from '../hooks/useVoicePreview';
 import { describeVoice } from '../presentation';
 import { AgentAvatar } from './AgentAvatar';
 
-const MAX_LARGE_NAME_LENGTH = 12;
+/** Returns the largest text variant at which `name` fits one line of a narrow phone. */
+function getNameVariant(name) {
+  if (name.length <= 7) {
+    return 'headlineLarge';
+  }
+  return name.length <= 10 ? 'headlineMedium' : 'titleMedium';
+}
 
 /** The agent's name and voice on the gradient, with a button that plays the voice. */
 export function AgentHero({ agent }) {
@@ -20,7 +26,8 @@ export function AgentHero({ agent }) {
       <View style={styles.text}>
         <Typography
           role="heading"
-          variant={agent.name.length > MAX_LARGE_NAME_LENGTH ? 'headlineMedium' : 'headlineLarge'}
+          variant={getNameVariant(agent.name)}
+          numberOfLines={3}
           color="onPrimary"
         >
           {agent.name}

@@ -1,4 +1,4 @@
-import { InfoPanel, InlineAlert } from '../../../design-system';
+import { InfoPanel, InlineAlert, Typography } from '../../../design-system';
 import { ROUTES } from '../../../navigation/routes';
 import { getNextStep } from '../presentation';
 
@@ -25,8 +25,14 @@ export function AgentNotices({ agent, onOpenRoute }) {
       {warnings.map(({ code, title, message }) => (
         <InlineAlert
           key={code}
-          title={title}
-          message={message}
+          message={
+            <>
+              <Typography variant="labelMedium" tone="amber">
+                {title}
+              </Typography>{' '}
+              {message}
+            </>
+          }
           onPress={() => onOpenRoute(WARNING_ROUTES[code])}
         />
       ))}

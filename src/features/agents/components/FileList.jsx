@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ActionSheet, ListCard, MENU_ITEM_INSET } from '../../../design-system';
+import { ActionSheet, ListCard, MENU_ITEM_INSET, Typography } from '../../../design-system';
 import { useIsOffline, useMutationFeedback } from '../../../hooks';
 import { useDeleteKnowledgeFileMutation, useRetryKnowledgeFileMutation } from '../api';
 import { sortFiles } from '../files';
@@ -46,6 +46,11 @@ export function FileList({ agent, files, upload }) {
           />
         ))}
       </ListCard>
+      {files.length > 0 && !isOffline && (
+        <Typography variant="bodySmall" color="textTertiary" align="center">
+          Tap a file to remove it.
+        </Typography>
+      )}
       {selectedFile && (
         <ActionSheet
           isOpen

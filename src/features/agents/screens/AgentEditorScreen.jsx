@@ -22,6 +22,7 @@ import { AgentMenu } from '../components/AgentMenu';
 import { AgentNotices } from '../components/AgentNotices';
 import { AGENT_NOT_FOUND_PROPS, isQueryRefused } from '../components/QueryGate';
 import { SectionList } from '../components/SectionList';
+import { getTestLabel } from '../presentation';
 
 export function AgentEditorScreen() {
   const navigation = useNavigation();
@@ -36,7 +37,7 @@ export function AgentEditorScreen() {
   const footer = agent && (
     <StickyFooter note={isOffline ? 'Reconnect to test or make changes.' : undefined}>
       <Button
-        label={`Test ${agent.name}`}
+        label={getTestLabel(agent)}
         icon="forum-outline"
         onPress={() => openRoute(ROUTES.TEST_AGENT)}
         disabled={isOffline}

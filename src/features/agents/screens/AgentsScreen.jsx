@@ -1,7 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 import { getListRows } from '../../../api';
 import { PagedList, Screen } from '../../../components';
-import { Button, EmptyView, SkeletonList, StickyFooter } from '../../../design-system';
+import {
+  Button,
+  EmptyView,
+  SCREEN_MARGIN,
+  SkeletonList,
+  spacing,
+  StickyFooter,
+} from '../../../design-system';
 import { OFFLINE_REASON, useIsOffline } from '../../../hooks';
 import { ROUTES } from '../../../navigation/routes';
 import { useListAgentPagesInfiniteQuery } from '../api';
@@ -31,6 +39,7 @@ export function AgentsScreen() {
     >
       <PagedList
         query={query}
+        contentContainerStyle={styles.list}
         skeleton={<SkeletonList rowCount={3} />}
         renderItem={({ item }) => (
           <AgentItem
@@ -53,3 +62,7 @@ export function AgentsScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: SCREEN_MARGIN, paddingTop: spacing[4], paddingBottom: spacing[16] },
+});

@@ -29,6 +29,11 @@ const toQuestionRequest = ({ id, text, answerType, acceptedAnswer, required, qua
   qualifying,
 });
 
+function findRefusedQuestionNumber({ fields = {} }) {
+  const match = /^questions\.(\d+)\./.exec(Object.keys(fields)[0]);
+  return match && Number(match[1]) + 1;
+}
+
 export function QuestionnaireScreen() {
   return <AgentGate title={TITLE}>{(agent) => <QuestionnaireForm agent={agent} />}</AgentGate>;
 }
@@ -46,11 +51,20 @@ function QuestionnaireForm({ agent }) {
     append(NEW_QUESTION, { focusName: `questions.${fields.length}.text` });
   };
 
-  const saveQuestions = ({ questions }) =>
-    replaceQuestions({
+  const saveQuestions = async ({ questions }) => {
+    const { error } = await replaceQuestions({
       agentId: agent.id,
       questionnaireRequest: { questions: questions.map(toQuestionRequest) },
-    }).unwrap();
+    });
+    if (error) {
+      // The refused question may be scrolled out of view, so the footer names it.
+      const questionNumber = findRefusedQuestionNumber(error);
+      if (questionNumber) {
+        form.setError('root', { message: `Not saved. Check question ${questionNumber}.` });
+      }
+      throw error;
+    }
+  };
 
   return (
     <FormScreen

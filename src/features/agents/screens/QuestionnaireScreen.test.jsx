@@ -105,7 +105,7 @@ test('sends no accepted answer for a question that is not qualifying', async () 
   expect((await saveQuestions())[0]).toMatchObject({ qualifying: false, acceptedAnswer: '' });
 });
 
-test('expands the question that the server refused', async () => {
+test('expands and names the question that the server refused', async () => {
   renderForm();
   const fields = { 'questions.1.acceptedAnswer': 'Enter a condition.' };
   mockServer.onPut(QUESTIONS_PATH).reply(400, { error: 'invalid', message: 'Invalid.', fields });
@@ -113,6 +113,7 @@ test('expands the question that the server refused', async () => {
   await pressButton('Save');
 
   expect(await screen.findByText('Enter a condition.')).toBeOnTheScreen();
+  expect(screen.getByText('Not saved. Check question 2.')).toBeOnTheScreen();
 });
 
 test('asks before discarding a new order', async () => {

@@ -15,11 +15,13 @@ import {
 } from '../../../design-system';
 import { useIsOffline } from '../../../hooks';
 import { Composer } from '../components/Composer';
+import { ConversationSkeleton } from '../components/ConversationSkeleton';
 import { MessageScrollView } from '../components/MessageScrollView';
 import { PendingMessage } from '../components/PendingMessage';
 import { AGENT_NOT_FOUND_PROPS, AgentGate } from '../components/QueryGate';
 import { TestTurn } from '../components/TestTurn';
 import { useTestConversation } from '../hooks/useTestConversation';
+import { getTestLabel } from '../presentation';
 
 const DIRECTION_OPTIONS = [
   { value: 'outbound', label: 'Calling a lead' },
@@ -38,7 +40,7 @@ export function TestAgentScreen() {
 
   // A new key discards the conversation, including any reply still in flight.
   return (
-    <AgentGate title="Test your agent">
+    <AgentGate title="Test your agent" skeleton={<ConversationSkeleton />}>
       {(agent) => (
         <TestConversation
           key={run.index}
@@ -113,7 +115,7 @@ function TestConversation({ agent, direction, onStart }) {
 
   return (
     <Screen
-      title={`Test ${agent.name}`}
+      title={getTestLabel(agent)}
       subtitle="Nothing here is saved or dialled"
       actions={
         <ToolbarButton icon="restart" label="Restart" onPress={restartTest} disabled={isOffline} />
