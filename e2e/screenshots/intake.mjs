@@ -1,4 +1,4 @@
-import { createDelivery, createImport } from '../../test/builders/intake.js';
+import { createDelivery, createImport } from '../../test/builders/intake.mjs';
 import {
   createOrganisation,
   defineScene,

@@ -52,6 +52,9 @@ CONSENT_WORDS = compile_words(
     r"|(?:may|can) we (?:call|contact|phone)|(?:ok|okay|happy) to (?:be )?(?:call|contact)\w*"
     r"|^(?:please )?(?:call|contact) me"
 )
+NEGATED_CONSENT_WORDS = compile_words(
+    r"^(?:no|i do not|i don t) (?:consent|agree)|^consent (?:withdrawn|revoked|refused)"
+)
 OPEN_QUESTION_WORDS = compile_words(r"when|what|which|where|how")
 CALL_WORDS = compile_words(r"call\w*|phone\w*")
 OTHER_CHANNEL_WORDS = compile_words(r"e ?mails?|mail|newsletters?|sms|texts?|fax|cookies?")
@@ -60,8 +63,10 @@ ATTRIBUTE_WORDS = compile_words(
     r"(?:label|type|status|ext|extension|code|date|time|at|source|wording|version|domain|id)$"
 )
 THIRD_PARTY_WORDS = compile_words(
-    r"owner|assistant|asst|referr\w+|emergency|spouse|friend|agent|rep|fax|created|modified"
+    r"assistant|asst|referr\w+|emergency|spouse|friend|fax|created|modified"
 )
+# Usually a colleague's details, but the lead's own in "Which number can our agent call?".
+STAFF_WORDS = compile_words(r"owner|agent|rep")
 COMPANY_WORDS = compile_words(r"company|organi[sz]ation|account")
 IDENTIFIER_WORDS = compile_words(r"ids?|order|account|invoice|ref\w*|zip|postal|ip|amount|date")
 FILLER_WORDS = compile_words(
@@ -115,19 +120,21 @@ def match_source_field(source_field: SourceField) -> LeadField:
 def match_label(label: str) -> LeadField:
     words = normalise_label(label)
     is_attribute = words.count(" ") < MAX_HEADING_WORD_COUNT and ATTRIBUTE_WORDS.search(words)
-    if CONSENT_WORDS.search(words) and not OPEN_QUESTION_WORDS.match(words):
-        is_extra = is_attribute or is_about_other_channel(words)
-        return LeadField.EXTRA if is_extra else LeadField.CONSENT
-    if DO_NOT_CALL_WORDS.search(words):
-        is_extra = is_about_other_channel(words)
-        return LeadField.EXTRA if is_extra else LeadField.DO_NOT_CALL
+    is_negated = NEGATED_CONSENT_WORDS.search(words)
+    if CONSENT_WORDS.search(words) and not is_negated and not OPEN_QUESTION_WORDS.match(words):
+        holds_answer = not is_attribute or words.endswith("status")
+        is_consent = holds_answer and not is_about_other_channel(words)
+        return LeadField.CONSENT if is_consent else LeadField.EXTRA
+    if is_negated or DO_NOT_CALL_WORDS.search(words):
+        return LeadField.EXTRA if is_about_other_channel(words) else LeadField.DO_NOT_CALL
 
     question = NAME_QUESTION.search(words)
     phrase = question[1] if question else " ".join(FILLER_WORDS.sub("", words).split())
     for lead_field, pattern in FIELDS_BY_PHRASE.items():
         if re.fullmatch(pattern, phrase):
             return lead_field
-    if is_attribute or THIRD_PARTY_WORDS.search(words) or COMPANY_WORDS.search(words):
+    other_parties = (THIRD_PARTY_WORDS, STAFF_WORDS, COMPANY_WORDS)
+    if is_attribute or any(pattern.search(words) for pattern in other_parties):
         return LeadField.EXTRA
     if PHONE_WORDS.search(words):
         return LeadField.PHONE
@@ -149,7 +156,8 @@ def is_about_other_channel(words: str) -> bool:
 def has_values_of(source_field: SourceField, lead_field: LeadField, region: str) -> bool:
     """Tell whether most values are phones or emails that can belong to the lead."""
     words = normalise_label(source_field.label)
-    if THIRD_PARTY_WORDS.search(words) or IDENTIFIER_WORDS.search(words):
+    excluded_words = STAFF_WORDS if lead_field == LeadField.EMAIL else IDENTIFIER_WORDS
+    if THIRD_PARTY_WORDS.search(words) or excluded_words.search(words):
         return False
     values = [value for value in source_field.values if value]
     if lead_field == LeadField.EMAIL:

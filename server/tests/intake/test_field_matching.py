@@ -9,8 +9,13 @@ LABELS_BY_FIELD = {
     "last_name": ["LAST_NAME", "Surname", "Nachname", "What's your last name?"],
     "phone": ["phoneNumber", "Cell", "Phone 1 - Value", "Telefonnummer", "Best number to call"],
     "email": ["E-mail 1 - Value", "work_email", "Email Address", "Person - Email - Work"],
-    "consent": ["Consent", "TCPA opt-in", "I agree to be called. I can opt out at any time."],
-    "do_not_call": ["DoNotCall", "DNC", "Do Not Contact", "Opted out"],
+    "consent": [
+        "Consent",
+        "TCPA opt-in",
+        "Opt-in status",
+        "I agree to be called. I can opt out at any time.",
+    ],
+    "do_not_call": ["DoNotCall", "DNC", "Do Not Contact", "Opted out", "I don’t agree to calls"],
     "timezone": ["Time zone", "timeZone"],
     "extra": [
         *("Company Name", "form_name", "Phone 1 - Label", "Fax", "Lead Owner Phone"),
@@ -27,8 +32,16 @@ def test_label_is_matched(label, expected):
     assert match_label(label) == expected
 
 
-def test_unknown_label_is_matched_by_its_values():
-    assert match_fields([SourceField("Rufnummer", ["(212) 555-0123"])], "US") == ["phone"]
+@pytest.mark.parametrize(
+    ("label", "value", "expected"),
+    [
+        ("Rufnummer", "(212) 555-0123", "phone"),
+        ("Phone (our agent will call you)", "212 555 0123", "phone"),
+        ("Email ID", "hana@example.com", "email"),
+    ],
+)
+def test_unclear_label_is_matched_by_its_values(label, value, expected):
+    assert match_fields([SourceField(label, [value])], "US") == [expected]
 
 
 def test_identifier_is_not_taken_for_a_phone():

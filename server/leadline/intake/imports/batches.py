@@ -1,14 +1,16 @@
 """Writes one batch of rows with a constant number of queries. The caller saves the counts."""
 
+from datetime import datetime
 from uuid import UUID, uuid5
 
 from leadline.agents.selectors import find_default_agent
 from leadline.intake.contacts import Contact
 from leadline.intake.imports.rows import ParsedRow
 from leadline.intake.models import LeadImport, SkippedRow, SkipReason
+from leadline.leads.calling_hours import list_lead_zones
 from leadline.leads.consent import ConsentDetails
+from leadline.leads.follow_up import calculate_next_call_time
 from leadline.leads.models import (
-    FOLLOW_UP_STAGES,
     Consent,
     ConsentSource,
     DoNotCallEntry,
@@ -109,14 +111,10 @@ def create_leads(lead_import: LeadImport, contacts: list[Contact]) -> dict[str, 
     organisation = lead_import.organisation
     agent = find_default_agent(organisation.id)
     consent = ConsentDetails(ConsentSource.IMPORT, CONSENT_WORDING, lead_import.confirmed_by)
-    entries = list_do_not_call_entries(organisation.id)
-    phones = [contact.phone for contact in contacts]
-    blocked_phones = set(entries.filter(phone__in=phones).values_list("phone", flat=True))
 
     leads = []
     for contact, owner in zip(contacts, choose_owners(organisation.id, len(contacts)), strict=True):
-        is_blocked = contact.phone in blocked_phones
-        has_consent = lead_import.has_consent and contact.has_consent is not False
+        # Without consent, build_lead plans no call. plan_calls does that for the whole batch.
         submission = Submission(
             lead_id=derive_lead_id(lead_import, contact.phone),
             source=LeadSource.IMPORT,
@@ -125,15 +123,16 @@ def create_leads(lead_import: LeadImport, contacts: list[Contact]) -> dict[str, 
             email=contact.email,
             timezone=contact.timezone,
             extra_fields=contact.extra_fields,
-            consent=consent if has_consent else None,
             agent=agent,
             owner=owner,
         )
         lead = build_lead(organisation, submission)
         lead.stage = contact.stage or Stage.NEW
-        if is_blocked or not lead_import.should_call or lead.stage not in FOLLOW_UP_STAGES:
-            lead.next_call_at = None
+        if lead_import.has_consent and contact.has_consent is not False:
+            lead.consented_at = lead.created_at
         leads.append(lead)
+    if lead_import.should_call:
+        plan_calls(organisation.id, [lead for lead in leads if lead.consented_at])
 
     Lead.objects.bulk_create(leads, ignore_conflicts=True)
     stored_leads = Lead.objects.filter(id__in=[lead.id for lead in leads])
@@ -141,6 +140,21 @@ def create_leads(lead_import: LeadImport, contacts: list[Contact]) -> dict[str, 
     leads = [lead for lead in leads if stored_phones.get(lead.id) == lead.phone]
     Consent.objects.bulk_create(consent.build_record(lead) for lead in leads if lead.consented_at)
     return {lead.phone: lead for lead in leads}
+
+
+def plan_calls(organisation_id: UUID, leads: list[Lead]) -> None:
+    """Set `next_call_at` of the unsaved, consenting `leads`, which share one agent."""
+    entries = list_do_not_call_entries(organisation_id)
+    phones = [lead.phone for lead in leads]
+    blocked_phones = set(entries.filter(phone__in=phones).values_list("phone", flat=True))
+    call_times: dict[tuple[object, ...], datetime | None] = {}
+    for lead in leads:
+        if lead.phone in blocked_phones:
+            continue
+        key = (lead.stage, *list_lead_zones(lead))
+        if key not in call_times:
+            call_times[key] = calculate_next_call_time(lead)
+        lead.next_call_at = call_times[key]
 
 
 def fill_blank_fields(lead: Lead, contact: Contact) -> bool:

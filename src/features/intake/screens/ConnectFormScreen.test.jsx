@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createPage, mockServer, renderScreen, replyNever } from '../../../../test';
-import { createConnection, createDelivery } from '../../../../test/builders/intake';
+import { createConnection, createDelivery } from '../../../../test/builders/intake.mjs';
 import { ConnectFormScreen } from './ConnectFormScreen';
 
 const DELIVERIES_PATH = /^\/form-connection\/deliveries/;

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createPage, getRequestBodies, mockServer, renderScreen } from '../../../../test';
-import { createImport, createSkippedRow } from '../../../../test/builders/intake';
+import { createImport, createSkippedRow } from '../../../../test/builders/intake.mjs';
 import { ImportLeadsScreen } from './ImportLeadsScreen';
 
 const IMPORT_PATH = '/leads/imports/import-1';
