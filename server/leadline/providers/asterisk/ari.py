@@ -1,5 +1,6 @@
 """Transport to the Asterisk REST Interface (ARI)."""
 
+import asyncio
 from base64 import b64encode
 from http import HTTPStatus
 from typing import IO, Any
@@ -13,9 +14,13 @@ from leadline.providers.asterisk.configuration import APPLICATION_NAME, ARI_USER
 from leadline.providers.errors import ProviderError
 
 TIMEOUT_SEC = 10
+# Includes the time in the queue.
+REQUEST_TIMEOUT_SEC = 20
 PING_INTERVAL_SEC = 5
 # Below session_keep_alive in http.conf, so that Asterisk never closes a connection as it is reused.
 KEEP_ALIVE_SEC = 5
+# Requests queue on a semaphore: httpx rescans its whole queue and pool at every request.
+MAX_CONCURRENT_REQUEST_COUNT = 4
 
 
 class AriError(ProviderError):
@@ -31,19 +36,21 @@ class AriClient:
         credentials = b64encode(f"{ARI_USERNAME}:{password}".encode()).decode()
         self._headers = {"Authorization": f"Basic {credentials}"}
         self._websocket_url = url.replace("http", "ws", 1)
+        self._request_slots = asyncio.Semaphore(MAX_CONCURRENT_REQUEST_COUNT)
         self._client = httpx.AsyncClient(
             base_url=f"{url}/ari",
             headers=self._headers,
             timeout=TIMEOUT_SEC,
-            limits=httpx.Limits(max_connections=16, keepalive_expiry=KEEP_ALIVE_SEC),
+            limits=httpx.Limits(keepalive_expiry=KEEP_ALIVE_SEC),
             trust_env=False,
         )
 
     async def send_request(self, method: str, path: str, **body: Any) -> Any:
         """Return the response's JSON, or None when it has no body."""
         try:
-            response = await self._client.request(method, path, json=body or None)
-        except httpx.HTTPError as error:
+            async with asyncio.timeout(REQUEST_TIMEOUT_SEC), self._request_slots:
+                response = await self._client.request(method, path, json=body or None)
+        except (httpx.HTTPError, TimeoutError) as error:
             raise AriError(f"ARI {method} {path} failed: {error!r}") from error
         if response.is_error:
             raise AriError(

@@ -67,3 +67,17 @@ async def test_call_from_an_address_outside_the_trunk_is_refused(adapter, carrie
 
     assert phone.channel.sip_status == 401
     assert adapter.inbound_calls == []
+
+
+async def test_call_is_not_listed_before_the_gateway_has_accepted_it(adapter, carrier):
+    listings = []
+
+    async def list_calls_and_reject(call):
+        listings.append(await adapter.provider.list_active_call_ids())
+        return False
+
+    adapter.provider.register_inbound_handler(list_calls_and_reject)
+
+    await carrier.place_call(from_number=CUSTOMER_NUMBER, to_number=BUSINESS_NUMBER)
+
+    assert listings == [set()]
