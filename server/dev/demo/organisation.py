@@ -66,6 +66,7 @@ def create_demo_agent(organisation: Organisation) -> Agent:
     agent = organisation.agents.create(
         name="Ava",
         voice="slt",
+        instructions="Be warm and brief. Never promise a price before the site survey.",
         transfer_rules="Asks about financing",
         phone_number=organisation.phone_numbers.create(number="+14155550110"),
         follow_up_delay_min=0,
