@@ -1141,6 +1141,7 @@ paths:
         schema:
           enum:
           - qualified
+          - not_qualified
           - meeting_booked
           - transferred
           - callback
@@ -5491,6 +5492,7 @@ components:
     CallOutcomeEnum:
       enum:
       - qualified
+      - not_qualified
       - meeting_booked
       - transferred
       - callback

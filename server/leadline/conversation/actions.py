@@ -11,6 +11,7 @@ SLOT_SEARCH_PERIOD = timedelta(days=14)
 
 class Outcome(StrEnum):
     QUALIFIED = "qualified"
+    NOT_QUALIFIED = "not_qualified"
     MEETING_BOOKED = "meeting_booked"
     TRANSFERRED = "transferred"
     CALLBACK = "callback"

@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 from datetime import datetime
 from enum import StrEnum
+from zoneinfo import ZoneInfo
 
 from leadline.conversation.actions import Outcome, ScheduleCallback
 from leadline.conversation.configuration import Answer, CallConfiguration, Question
@@ -36,6 +37,7 @@ class Topic(StrEnum):
     CALLBACK_TIME = "callback_time"
     PERSON_OFFER = "person_offer"
     OPT_OUT_CONFIRMATION = "opt_out_confirmation"
+    WRONG_NUMBER_CONFIRMATION = "wrong_number_confirmation"
     ANYTHING_ELSE = "anything_else"
     PENDING = "pending"
     ENDED = "ended"
@@ -71,6 +73,7 @@ REPLY_KINDS = {
     Topic.CALLBACK_TIME: ReplyKind.TIME,
     Topic.PERSON_OFFER: ReplyKind.YES_NO,
     Topic.OPT_OUT_CONFIRMATION: ReplyKind.YES_NO,
+    Topic.WRONG_NUMBER_CONFIRMATION: ReplyKind.YES_NO,
     Topic.ANYTHING_ELSE: ReplyKind.YES_NO,
     Topic.PENDING: ReplyKind.NONE,
     Topic.ENDED: ReplyKind.NONE,
@@ -129,6 +132,7 @@ class ConversationState:
         unclear_count: Consecutive turns that were not understood.
         used_phrases: Names of the phrases spoken so far, for rotating their variants.
         repeatable_sentences: The last reply's statements, for "say that again".
+        stated_time_zone: IANA zone that the customer named, or "".
     """
 
     topic: Topic = Topic.CONNECTING
@@ -153,6 +157,7 @@ class ConversationState:
     phone: str = ""
     dictated_digits: str = ""
     phone_purpose: PhonePurpose | None = None
+    stated_time_zone: str = ""
 
     booking: Booking | None = None
     is_meeting_declined: bool = False
@@ -207,6 +212,11 @@ def get_expectation(configuration: CallConfiguration, state: ConversationState) 
     )
 
 
+def get_spoken_zone(configuration: CallConfiguration, state: ConversationState) -> ZoneInfo:
+    """Return the zone in which times are spoken and understood."""
+    return ZoneInfo(state.stated_time_zone or configuration.time_zone)
+
+
 def get_current_question(
     configuration: CallConfiguration, state: ConversationState
 ) -> Question | None:
@@ -252,10 +262,12 @@ def get_call_result(configuration: CallConfiguration, state: ConversationState) 
     if state.meeting_at and outcome in (Outcome.INCOMPLETE, Outcome.CALLBACK):
         outcome = Outcome.MEETING_BOOKED
     is_contact = state.has_person_spoken and outcome != Outcome.VOICEMAIL
-    is_qualified = get_qualification(configuration, state).is_qualified
-    if outcome == Outcome.INCOMPLETE and is_contact and is_qualified:
-        outcome = Outcome.QUALIFIED
-    is_finished = (
+    is_finished = is_contact and (
         state.is_finished or bool(state.meeting_at) or not list_open_questions(configuration, state)
     )
-    return CallResult(outcome, is_contact, is_contact and is_finished)
+    if outcome == Outcome.INCOMPLETE and is_contact:
+        if get_qualification(configuration, state).is_qualified:
+            outcome = Outcome.QUALIFIED
+        elif is_finished:
+            outcome = Outcome.NOT_QUALIFIED
+    return CallResult(outcome, is_contact, is_finished)

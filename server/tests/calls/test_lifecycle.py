@@ -16,7 +16,7 @@ from tests.factories.calls import CallFactory, create_due_lead
 from tests.support import run_in_parallel
 
 NO_ANSWER = CallEnding("no_answer")
-FINISHED = CallEnding("completed", outcome="incomplete", is_finished=True)
+FINISHED = CallEnding("completed", outcome="not_qualified", is_finished=True)
 PROVIDER_FAULT = CallEnding("failed", failure="provider_fault")
 
 

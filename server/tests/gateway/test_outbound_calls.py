@@ -77,6 +77,14 @@ def test_answer_that_misses_counts_in_the_score_but_does_not_qualify(lead):
     assert (lead.stage, lead.score, call.qualified) == ("contacted", 100, False)
 
 
+def test_finished_conversation_that_does_not_qualify_is_not_incomplete(lead):
+    call = make_due_calls(
+        Scenario(replies={Topic.QUESTION: ["No, we rent."], Topic.MEETING_OFFER: ["No."]})
+    )
+
+    assert call.outcome == "not_qualified"
+
+
 def test_call_that_drops_mid_questionnaire_is_retried_as_an_attempt(lead):
     call = make_due_calls("hangs_up")
 

@@ -29,6 +29,7 @@ const CALL_TITLES_BY_STATUS = {
 };
 
 const CALL_TITLES_BY_OUTCOME = {
+  not_qualified: 'Call completed, not qualified',
   not_interested: 'Said they aren’t interested',
   opted_out: 'Asked not to be called',
   wrong_number: 'Wrong number',

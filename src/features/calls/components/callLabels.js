@@ -12,6 +12,7 @@ export const CALL_STATUS_LABELS = {
 
 export const CALL_OUTCOME_LABELS = {
   qualified: 'Qualified',
+  not_qualified: 'Not qualified',
   meeting_booked: 'Meeting booked',
   transferred: 'Transferred',
   callback: 'Callback',
