@@ -12,6 +12,7 @@ from leadline.calls.locking import lock_call
 from leadline.calls.models import Call, RecordingStatus
 from leadline.core.phones import format_phone
 from leadline.core.updates import save_changes
+from leadline.knowledge.services import record_unanswered_question
 from leadline.leads.consent import request_callback
 from leadline.leads.history import save_lead
 from leadline.leads.models import Lead
@@ -41,6 +42,12 @@ def save_caller_name(call_id: UUID, *, name: str) -> None:
     if call and call.lead and not call.lead.name:
         save_lead(call.lead, name=name[:200])
         publish_call_change(call)
+
+
+@transaction.atomic
+def save_unanswered_question(call_id: UUID, *, text: str) -> None:
+    if call := lock_call(call_id):
+        record_unanswered_question(agent_id=call.agent_id, text=text, call_id=call_id)
 
 
 @transaction.atomic

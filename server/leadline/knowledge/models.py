@@ -35,6 +35,9 @@ class UnansweredQuestion(BaseModel):
     text = models.CharField(max_length=300)
     ask_count = models.PositiveIntegerField(default=1)
     last_asked_at = models.DateTimeField()
+    call_id = models.UUIDField(
+        null=True, db_index=True, help_text="Set while `text` is the words of only one call."
+    )
 
     class Meta:
         constraints = [

@@ -65,16 +65,20 @@ def delete_file(knowledge_file: KnowledgeFile) -> None:
     publish_agent_change(knowledge_file.agent)
 
 
-def record_unanswered_question(*, agent_id: UUID, text: str) -> None:
-    """Count `text` in the administrator's list. The row names no caller."""
+def record_unanswered_question(*, agent_id: UUID, text: str, call_id: UUID | None = None) -> None:
+    """Count `text` in the administrator's list."""
     words = " ".join(text.split())[:290].rstrip("?.! ")
     wording = f"{words[:1].upper()}{words[1:]}?"
     question, is_new = UnansweredQuestion.objects.get_or_create(
-        agent_id=agent_id, text=wording, defaults={"last_asked_at": timezone.now()}
+        agent_id=agent_id,
+        text=wording,
+        defaults={"last_asked_at": timezone.now(), "call_id": call_id},
     )
     if not is_new:
         UnansweredQuestion.objects.filter(id=question.id).update(
-            ask_count=F("ask_count") + 1, last_asked_at=timezone.now()
+            ask_count=F("ask_count") + 1,
+            last_asked_at=timezone.now(),
+            call_id=call_id if call_id == question.call_id else None,
         )
     publish_agent_change(question.agent)
 

@@ -16,7 +16,6 @@ from leadline.conversation.highlights import build_highlights
 from leadline.conversation.payment import redact_card_numbers
 from leadline.conversation.question_labels import get_question_label
 from leadline.conversation.retrieval import KnowledgeIndex
-from leadline.knowledge.services import record_unanswered_question
 from leadline.leads.do_not_call import add_do_not_call_entry
 from leadline.leads.models import DoNotCallReason
 from leadline.providers.errors import ProviderError
@@ -122,7 +121,7 @@ class CallExecutor:
                 add_write(customer_requests.identify_caller, call.id, phone=phone)
             case actions.RecordUnansweredQuestion(text):
                 text = redact_card_numbers(text)
-                add_write(record_unanswered_question, agent_id=call.agent_id, text=text)
+                add_write(customer_requests.save_unanswered_question, call.id, text=text)
             case actions.AddToDoNotCallList(is_wrong_number, phone):
                 reasons = {True: DoNotCallReason.WRONG_NUMBER, False: DoNotCallReason.OPTED_OUT}
                 add_write(

@@ -2,8 +2,10 @@ import pytest
 from django.core.files.base import ContentFile
 from django.core.files.storage import default_storage
 
+from leadline.calls.customer_requests import save_unanswered_question
 from leadline.calls.models import Answer, Call, TranscriptLine
 from leadline.calls.recordings import get_playback_path
+from leadline.knowledge.models import UnansweredQuestion
 from leadline.leads.models import Lead
 from leadline.leads.selectors import is_do_not_call
 from leadline.notifications.tasks import deliver_due_messages
@@ -34,6 +36,34 @@ def test_deletion_erases_calls_answers_and_transcripts(lead, delete_lead):
 
     assert delete_lead().status_code == 204
     assert not any(model.objects.exists() for model in (Lead, Call, Answer, TranscriptLine))
+
+
+def test_deletion_erases_a_question_that_only_this_lead_asked(lead, delete_lead):
+    call = CallFactory(organisation=lead.organisation, lead=lead)
+    save_unanswered_question(call.id, text="Do you cover 12 Elm Street?")
+
+    delete_lead()
+
+    assert not UnansweredQuestion.objects.exists()
+
+
+def test_deletion_keeps_a_question_that_another_lead_also_asked(lead, agent, delete_lead):
+    for caller in (lead, LeadFactory(organisation=lead.organisation)):
+        call = CallFactory(organisation=lead.organisation, lead=caller, agent=agent)
+        save_unanswered_question(call.id, text="Do you remove old panels?")
+
+    delete_lead()
+
+    assert UnansweredQuestion.objects.exists()
+
+
+def test_question_that_arrives_after_the_deletion_is_not_stored(lead, delete_lead):
+    call = CallFactory(organisation=lead.organisation, lead=lead)
+    delete_lead()
+
+    save_unanswered_question(call.id, text="Do you cover 12 Elm Street?")
+
+    assert not UnansweredQuestion.objects.exists()
 
 
 def test_deletion_erases_recording_files(lead, delete_lead):
