@@ -110,7 +110,7 @@ def filter_meetings(
     if to_date:
         meetings = meetings.filter(starts_at__lt=convert_to_utc(to_date, "24:00", zone))
     if needs_rep:
-        meetings = filter_upcoming(meetings).filter(rep__status=MemberStatus.REMOVED)
+        meetings = filter_upcoming(meetings).exclude(rep__status=MemberStatus.ACTIVE)
     return meetings.filter(**field_values)
 
 

@@ -80,6 +80,16 @@ def test_meeting_that_nobody_can_take_is_flagged(admin, flagged_meeting):
     assert (row["id"], row["needsRep"]) == (str(flagged_meeting.id), True)
 
 
+def test_meeting_stays_flagged_while_its_removed_member_is_invited_again(
+    admin, rep, flagged_meeting
+):
+    client = create_client(admin)
+
+    client.post("/team", {"email": rep.email, "role": "rep"})
+
+    assert len(client.get("/meetings", {"needsRep": True}).json()["results"]) == 1
+
+
 def test_rescheduling_to_a_colleague_clears_the_flag(admin, other_rep, flagged_meeting):
     response = post_reschedule(
         admin, flagged_meeting, parse_local_time("12:00"), repId=other_rep.id
