@@ -54,14 +54,11 @@ def assign_owner(lead: Lead, owner: Member | None, *, actor: Member | None = Non
     publish_lead_change(lead, previous_owner_id=previous_owner.id if previous_owner else None)
 
 
-def reassign_leads(member: Member, *, actor: Member, new_owner: Member | None = None) -> int:
-    """Give the leads of the removed `member` to `new_owner` (default: round robin)."""
+def reassign_leads(member: Member, *, actor: Member | None) -> int:
+    """Share the leads of the removed `member` by round robin, and return their number."""
     leads = Lead.objects.filter(owner=member).select_for_update(no_key=True)
     lead_ids = list(leads.values_list("id", flat=True))
-    if new_owner:
-        owners: list[Member | None] = [new_owner] * len(lead_ids)
-    else:
-        owners = choose_owners(member.organisation_id, len(lead_ids))
+    owners = choose_owners(member.organisation_id, len(lead_ids))
 
     lead_ids_by_owner: dict[Member | None, list[UUID]] = {}
     for lead_id, owner in zip(lead_ids, owners, strict=True):
