@@ -61,7 +61,17 @@ CSRF_COOKIE_SECURE = True
 # PostgreSQL
 
 DATABASES: dict[str, Any] = {"default": {**env.db_url("DATABASE_URL"), "CONN_HEALTH_CHECKS": True}}
-DATABASES["default"].setdefault("OPTIONS", {}).setdefault("connect_timeout", 5)
+DATABASES["default"]["OPTIONS"] = {
+    "connect_timeout": 5,
+    # Both ends drop a connection whose peer has vanished for 25 s. Otherwise a query waits for
+    # hours after a failover, and a lost machine's transaction keeps its row locks as long.
+    "keepalives_idle": 10,
+    "keepalives_interval": 5,
+    "keepalives_count": 3,
+    "tcp_user_timeout": 25_000,
+    "options": "-c tcp_keepalives_idle=10 -c tcp_keepalives_interval=5 -c tcp_keepalives_count=3",
+    **DATABASES["default"].get("OPTIONS", {}),
+}
 # config.asgi turns the pool on. Celery's forked workers cannot share one.
 if database_pool_size := env.int("DATABASE_POOL_SIZE", default=0):
     DATABASES["default"]["OPTIONS"]["pool"] = {
@@ -74,12 +84,20 @@ if database_pool_size := env.int("DATABASE_POOL_SIZE", default=0):
 
 REDIS_URL = env.str("REDIS_URL")
 REDIS_KEY_PREFIX = env.str("REDIS_KEY_PREFIX", default="leadline")
+# The longest that a request or a call waits to publish a wake-up or an event.
+REDIS_TIMEOUT_SEC = 2
 CHANNEL_LAYERS: dict[str, Any] = {
     "default": {
         "BACKEND": "channels_redis.core.RedisChannelLayer",
         "CONFIG": {
             # socket_timeout must exceed the layer's 5 s blocking read.
-            "hosts": [{"address": REDIS_URL, "socket_connect_timeout": 1, "socket_timeout": 7}],
+            "hosts": [
+                {
+                    "address": REDIS_URL,
+                    "socket_connect_timeout": REDIS_TIMEOUT_SEC,
+                    "socket_timeout": 7,
+                }
+            ],
             "prefix": f"{REDIS_KEY_PREFIX}:events",
             "capacity": 2000,
         },
@@ -88,9 +106,13 @@ CHANNEL_LAYERS: dict[str, Any] = {
 CELERY_BROKER_URL = REDIS_URL
 CELERY_BROKER_TRANSPORT_OPTIONS = {
     "global_keyprefix": f"{REDIS_KEY_PREFIX}:tasks:",
-    "socket_connect_timeout": 1,
+    "socket_connect_timeout": REDIS_TIMEOUT_SEC,
+    "socket_timeout": REDIS_TIMEOUT_SEC,
+    "socket_keepalive": True,
     "max_retries": 0,
 }
+# Redis serves priority 0 first, so a backlog of emails or recordings does not delay a call.
+CELERY_TASK_ROUTES = {"leadline.calls.tasks.schedule_calls": {"priority": 0}, "*": {"priority": 6}}
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_TASK_PUBLISH_RETRY = False
@@ -105,6 +127,7 @@ PERIODIC_TASK_INTERVALS_SEC = {
     "leadline.notifications.tasks.deliver_due_messages": 5,
     "leadline.notifications.tasks.delete_old_messages": 3600,
     "leadline.meetings.tasks.complete_ended_meetings": 30,
+    "leadline.workflows.tasks.assign_orphaned_leads": 30,
     "leadline.accounts.tasks.delete_expired_credentials": 3600,
     "leadline.rehearsals.tasks.delete_expired_rehearsals": 3600,
     "leadline.core.tasks.delete_expired_rate_counters": 3600,
@@ -112,8 +135,13 @@ PERIODIC_TASK_INTERVALS_SEC = {
     "leadline.intake.tasks.resume_imports": 30,
     "leadline.intake.tasks.delete_expired_records": 3600,
 }
+# A sweep expires so that none pile up without a worker, but outlasts the wait for a busy one.
 CELERY_BEAT_SCHEDULE = {
-    task_name: {"task": task_name, "schedule": interval_sec, "options": {"expires": interval_sec}}
+    task_name: {
+        "task": task_name,
+        "schedule": interval_sec,
+        "options": {"expires": max(interval_sec, 30)},
+    }
     for task_name, interval_sec in PERIODIC_TASK_INTERVALS_SEC.items()
 }
 

@@ -14,6 +14,8 @@ SECURE_SSL_REDIRECT = False
 INSTALLED_APPS = [*INSTALLED_APPS, "dev"]
 DATABASES["default"]["TEST"] = {"NAME": f"test_leadline_{os.getpid()}"}
 
+# A busy test machine must not open the circuit breaker, whose state outlasts a test.
+REDIS_TIMEOUT_SEC = 30
 CELERY_TASK_ALWAYS_EAGER = True
 CELERY_TASK_EAGER_PROPAGATES = True
 

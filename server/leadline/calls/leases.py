@@ -1,5 +1,6 @@
 """Finds the calls that a gateway should dial, and ends those whose gateway has gone."""
 
+import math
 from collections.abc import Collection
 from datetime import timedelta
 from uuid import UUID
@@ -19,6 +20,26 @@ from leadline.calls.models import Call, CallStatus
 
 # Nobody expects a "Call now" to ring later than this.
 MANUAL_QUEUE_TIMEOUT = timedelta(minutes=5)
+# After start-up or a database outage, other gateways get this long to renew their leases.
+RENEWAL_GRACE_SEC = 15
+# A longer interval between two renewals was an outage, whether its queries failed or blocked.
+MAX_RENEWAL_INTERVAL_SEC = 15
+
+
+class RenewalHistory:
+    """Tells a gateway whether an expired lease means a lost gateway or a shared outage."""
+
+    def __init__(self) -> None:
+        self._recovery_time = self._renewal_time = -math.inf
+
+    @property
+    def is_grace_period_over(self) -> bool:
+        return self._renewal_time > self._recovery_time + RENEWAL_GRACE_SEC
+
+    def record_renewal(self, monotonic_time: float) -> None:
+        if monotonic_time - self._renewal_time > MAX_RENEWAL_INTERVAL_SEC:
+            self._recovery_time = monotonic_time
+        self._renewal_time = monotonic_time
 
 
 def list_queued_call_ids(limit: int) -> list[UUID]:

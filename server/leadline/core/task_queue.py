@@ -2,7 +2,8 @@ import logging
 
 from celery import signature
 from django.db import transaction
-from kombu.exceptions import OperationalError
+
+from leadline.core.circuit_breaker import RedisUnavailableError, redis_breaker
 
 logger = logging.getLogger(__name__)
 
@@ -16,8 +17,9 @@ def enqueue_task(task_name: str, *arguments: object) -> None:
 
     def publish_task() -> None:
         try:
-            signature(task_name, args=arguments).apply_async()
-        except OperationalError:
+            with redis_breaker.guard_request():
+                signature(task_name, args=arguments).apply_async()
+        except RedisUnavailableError:
             logger.warning("Could not enqueue %s: Redis is unreachable", task_name)
 
     transaction.on_commit(publish_task)

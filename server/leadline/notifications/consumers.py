@@ -2,11 +2,14 @@
 
 import asyncio
 import json
+import logging
 import time
-from typing import Any
+from contextlib import suppress
+from typing import Any, ClassVar
 
 from channels.db import database_sync_to_async
 from channels.generic.websocket import AsyncWebsocketConsumer
+from redis import RedisError
 from rest_framework import serializers
 
 from leadline.accounts.selectors import find_session
@@ -14,6 +17,8 @@ from leadline.core.errors import ApplicationError, UnauthorisedError
 from leadline.core.serializers import CamelCaseSerializer
 from leadline.notifications.events import list_groups
 from leadline.organisations.selectors import get_membership
+
+logger = logging.getLogger(__name__)
 
 AUTHENTICATION_TIMEOUT_SEC = 10
 # Bounds the damage of a lost access-change message.
@@ -40,18 +45,38 @@ def authorise_groups(*, token: str, organisation_id: str | None) -> list[str]:
 class EventConsumer(AsyncWebsocketConsumer):
     """A refusal closes the socket with 4000 plus its HTTP status."""
 
+    instances: ClassVar[set["EventConsumer"]] = set()
+
     credentials: dict[str, Any] | None = None
     close_timer: asyncio.Task[None] | None = None
     access_checked_at = 0.0
     is_closed = False
 
+    async def __call__(self, scope: Any, receive: Any, send: Any) -> None:
+        """Close every socket of the process when Redis fails, so that each app polls.
+
+        The consumers take turns at one blocking read, so only one of them sees the failure. The
+        others may have lost events and, if Redis restarted, their groups.
+        """
+        self.instances.add(self)
+        try:
+            await super().__call__(scope, receive, send)
+        except RedisError:
+            logger.warning("Closing %d sockets: Redis is unreachable", len(self.instances))
+            for consumer in list(self.instances):
+                await consumer.close_once(CLOSE_RECONNECT)
+        finally:
+            self.instances.discard(self)
+            if self.close_timer:
+                self.close_timer.cancel()
+
     async def connect(self) -> None:
         await self.accept()
         self.schedule_close(AUTHENTICATION_TIMEOUT_SEC)
 
-    async def disconnect(self, code: int) -> None:
-        if self.close_timer:
-            self.close_timer.cancel()
+    async def websocket_disconnect(self, message: Any) -> None:
+        self.is_closed = True
+        await super().websocket_disconnect(message)
 
     async def receive(self, text_data: str | None = None, bytes_data: bytes | None = None) -> None:
         if self.credentials is not None:
@@ -101,4 +126,6 @@ class EventConsumer(AsyncWebsocketConsumer):
     async def close_once(self, code: int) -> None:
         if not self.is_closed:
             self.is_closed = True
-            await self.close(code)
+            # The client may have left before this consumer has read its disconnection.
+            with suppress(OSError, RuntimeError):
+                await self.close(code)

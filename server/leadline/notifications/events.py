@@ -3,6 +3,7 @@
 An event that Redis cannot take is dropped: the sockets close with Redis, and the app then polls.
 """
 
+import asyncio
 import json
 import logging
 from collections.abc import Iterable
@@ -11,10 +12,11 @@ from uuid import UUID
 
 from asgiref.sync import async_to_sync
 from channels.layers import get_channel_layer
+from django.conf import settings
 from django.core.serializers.json import DjangoJSONEncoder
 from django.db import transaction
-from redis import RedisError
 
+from leadline.core.circuit_breaker import RedisUnavailableError, redis_breaker
 from leadline.core.serializers import convert_to_camel_case
 from leadline.organisations.models import Member
 
@@ -48,8 +50,8 @@ def publish_access_change(user_id: UUID) -> None:
 
 
 def send_member_event(event_type: str, *, member_id: UUID, **payload: Any) -> None:
-    """Notify one member at once, raising RedisError when Redis is unreachable."""
-    async_to_sync(send_to_groups)([f"member.{member_id}"], create_message(event_type, payload))
+    """Notify one member at once, or raise RedisUnavailableError."""
+    send_to_groups([f"member.{member_id}"], create_message(event_type, payload))
 
 
 def list_groups(member: Member) -> list[str]:
@@ -71,13 +73,19 @@ def create_message(event_type: str, payload: dict[str, Any]) -> dict[str, str]:
 def send_after_commit(groups: list[str], message: dict[str, str]) -> None:
     def send_message() -> None:
         try:
-            async_to_sync(send_to_groups)(groups, message)
-        except (RedisError, OSError):
+            send_to_groups(groups, message)
+        except RedisUnavailableError:
             logger.warning("Dropped a live event: Redis is unreachable")
 
     transaction.on_commit(send_message)
 
 
-async def send_to_groups(groups: list[str], message: dict[str, str]) -> None:
-    for group in groups:
-        await get_channel_layer().group_send(group, message)
+def send_to_groups(groups: list[str], message: dict[str, str]) -> None:
+    async def send_with_timeout() -> None:
+        # The layer's own timeout is longer, because it must outlast a blocking read.
+        async with asyncio.timeout(settings.REDIS_TIMEOUT_SEC):
+            for group in groups:
+                await get_channel_layer().group_send(group, message)
+
+    with redis_breaker.guard_request():
+        async_to_sync(send_with_timeout)()

@@ -1,8 +1,7 @@
 from dataclasses import asdict
 from uuid import UUID
 
-from redis import RedisError
-
+from leadline.core.circuit_breaker import RedisUnavailableError
 from leadline.notifications.events import send_member_event
 from leadline.providers.errors import ProviderError
 from leadline.providers.messaging import PushMessage
@@ -14,5 +13,5 @@ class WebSocketPushSender:
     def send_push(self, *, member_id: UUID, message: PushMessage) -> None:
         try:
             send_member_event("push", member_id=member_id, **asdict(message))
-        except (RedisError, OSError) as error:
+        except RedisUnavailableError as error:
             raise ProviderError("Redis is unreachable") from error

@@ -27,8 +27,6 @@ logger = logging.getLogger(__name__)
 
 POLL_INTERVAL_SEC = 0.1
 RECONCILE_INTERVAL_SEC = 5
-# After start-up or a database outage, other gateways get this long to renew their leases.
-RENEWAL_GRACE_SEC = 15
 
 
 class Gateway:
@@ -49,7 +47,7 @@ class Gateway:
         self._mismatched_ids: set[UUID] = set()
         self._is_draining = asyncio.Event()
         self._is_interrupting = False
-        self._last_outage_time = time.monotonic()
+        self._renewals = leases.RenewalHistory()
 
     def drain_calls(self) -> None:
         """Take no more calls, and stop when the live ones have ended."""
@@ -90,7 +88,6 @@ class Gateway:
             except OUTAGE_ERRORS:
                 if interval_sec > POLL_INTERVAL_SEC:
                     logger.warning("PostgreSQL is unreachable; live calls continue")
-                self._last_outage_time = time.monotonic()
             except Exception:
                 logger.exception("Gateway step %s failed", step.__name__)
             await asyncio.sleep(interval_sec)
@@ -177,7 +174,8 @@ class Gateway:
         run_once, handled_ids = self._database.run_once, set(self._tasks)
         await run_once(leases.renew_leases, handled_ids, gateway_id=self._gateway_id)
         orphaned_ids = await run_once(leases.list_gateway_call_ids, self._gateway_id)
-        if time.monotonic() - self._last_outage_time > RENEWAL_GRACE_SEC:
+        self._renewals.record_renewal(time.monotonic())
+        if self._renewals.is_grace_period_over:
             orphaned_ids |= await run_once(leases.expire_abandoned_calls)
         for call_id in orphaned_ids - handled_ids - self._tasks.keys():
             self._start_task(call_id, self._end_orphaned_call(call_id))
