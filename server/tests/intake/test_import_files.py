@@ -88,6 +88,7 @@ UNREADABLE_FILES = {
     "is empty": b"\n\n",
     "no rows below": HEADER,
     "isn't a spreadsheet": bytes(range(256)) * 20,
+    "longer than 1 MB": f"{HEADER}\n" + "a," * 600_000,
     "old Excel file": b"\xd0\xcf\x11\xe0" + bytes(100),
     "damaged": create_archive("word/document.xml", "<document/>"),
     "“East” and “West”": create_workbook(East=SHEET_ROWS, West=SHEET_ROWS),

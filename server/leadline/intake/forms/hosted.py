@@ -35,7 +35,7 @@ def get_hosted_form_url(organisation: Organisation) -> str:
 
 def get_embed_code(organisation: Organisation) -> str:
     return format_html(
-        '<iframe src="{}" title="Request a call from {}" width="100%" height="860" '
+        '<iframe src="{}" title="Request a call from {}" width="100%" height="900" '
         'style="border:0"></iframe>',
         get_hosted_form_url(organisation),
         organisation.name,

@@ -5,6 +5,7 @@ from uuid import UUID, uuid5
 
 from leadline.agents.selectors import find_default_agent
 from leadline.intake.contacts import Contact
+from leadline.intake.imports.bulk_insert import insert_instances
 from leadline.intake.imports.rows import ParsedRow
 from leadline.intake.models import LeadImport, SkippedRow, SkipReason
 from leadline.leads.calling_hours import list_lead_zones
@@ -134,12 +135,10 @@ def create_leads(lead_import: LeadImport, contacts: list[Contact]) -> dict[str, 
     if lead_import.should_call:
         plan_calls(organisation.id, [lead for lead in leads if lead.consented_at])
 
-    Lead.objects.bulk_create(leads, ignore_conflicts=True)
-    stored_leads = Lead.objects.filter(id__in=[lead.id for lead in leads])
-    stored_phones = dict(stored_leads.values_list("id", "phone"))
-    leads = [lead for lead in leads if stored_phones.get(lead.id) == lead.phone]
-    Consent.objects.bulk_create(consent.build_record(lead) for lead in leads if lead.consented_at)
-    return {lead.phone: lead for lead in leads}
+    inserted_leads = insert_instances(Lead, leads)
+    consents = [consent.build_record(lead) for lead in inserted_leads if lead.consented_at]
+    insert_instances(Consent, consents)
+    return {lead.phone: lead for lead in inserted_leads}
 
 
 def plan_calls(organisation_id: UUID, leads: list[Lead]) -> None:

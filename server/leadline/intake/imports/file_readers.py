@@ -62,6 +62,8 @@ def read_csv_rows(file: IO[bytes]) -> Iterator[Row]:
     if max(text.count("\n"), text.count("\r")) > MAX_LINE_COUNT:
         raise TooManyRowsError
     lines = LINE.findall(text)
+    if max(map(len, lines)) > MEGABYTE:
+        raise UnreadableFileError("A line of this file is longer than 1 MB. Is it a CSV file?")
     delimiter = max(
         DELIMITERS,
         key=lambda candidate: score_layout(
