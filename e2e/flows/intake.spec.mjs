@@ -66,6 +66,7 @@ test('a file is corrected, imported and explained', async ({ page }) => {
   await page.getByRole('button', { name: /^Who/ }).click();
   await page.getByRole('radio', { name: 'Name', exact: true }).click();
   await expect(page.getByLabel(/^José Núñez, \(415\) 555-0124/)).toBeVisible();
+  await page.getByRole('button', { name: 'Continue' }).click();
   await page.getByRole('switch', { name: 'They agreed to an automated call' }).click();
   await page.getByRole('button', { name: 'Import 4 rows' }).click();
 
@@ -87,6 +88,7 @@ test('an exported list imports again without a change', async ({ page }) => {
   const content = await readFile(await (await download).path());
   await page.goto('/import');
   await uploadFile(page, content);
+  await page.getByRole('button', { name: 'Continue' }).click();
   await page.getByRole('button', { name: 'Import 1 row' }).click();
 
   expect(content.toString()).toMatch(/^\uFEFF"Name".*\r\n"'=José","'\+14155550123"/);

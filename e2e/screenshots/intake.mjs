@@ -136,10 +136,15 @@ defineMainScene('import-columns', async (page) => {
   await expectText(page, 'First rows');
 });
 
-defineScene('import-consent', async (page) => {
+defineScene('import-rows', async (page) => {
   await uploadFile(page, FILE);
-  await page.getByRole('switch').first().click();
   await scrollToText(page, 'First rows');
+});
+
+defineMainScene('import-consent', async (page) => {
+  await uploadFile(page, FILE);
+  await page.getByRole('button', { name: 'Continue' }).click();
+  await page.getByRole('switch').first().click();
 });
 
 defineScene('import-column-picker', async (page) => {
@@ -163,6 +168,7 @@ defineScene('import-failed', (page) =>
 
 defineMainScene('import-result', async (page) => {
   await uploadFile(page, FILE);
+  await page.getByRole('button', { name: 'Continue' }).click();
   await page.getByRole('button', { name: 'Import 7 rows' }).click();
   await expectText(page, 'A spreadsheet shortened');
 });

@@ -15,14 +15,13 @@ import {
  * @param {{ label: string, tone: string }} [props.badge]
  * @param {{ text: string, tone?: string }} [props.note]
  */
-export function DetailRow({ leading, title, subtitle, badge, note, trailing, onPress, disabled }) {
+export function DetailRow({ leading, title, subtitle, badge, note, trailing, ...rowProps }) {
   return (
     <PressableRow
       accessible
       aria-label={joinLabelParts(title, subtitle, badge?.label, note?.text)}
-      onPress={onPress}
-      disabled={disabled}
       style={styles.row}
+      {...rowProps}
     >
       {leading}
       <View style={styles.body}>

@@ -24,6 +24,29 @@ import { RecentImports } from './RecentImports';
 
 const PICKER_PROBLEM = { title: 'That file couldn’t be opened.', message: 'Choose it again.' };
 
+const INTRODUCTION = (
+  <ListCard separatorInset={MENU_ITEM_INSET}>
+    <MenuItem
+      icon="table-check"
+      tone="blue"
+      title="You check the columns first"
+      subtitle="Only a phone number is required"
+    />
+    <MenuItem
+      icon="account-multiple-check-outline"
+      tone="teal"
+      title="No duplicates"
+      subtitle="Importing a file twice is safe"
+    />
+    <MenuItem
+      icon="phone-check-outline"
+      tone="amber"
+      title="No surprise calls"
+      subtitle="Your agent calls only if you say so"
+    />
+  </ListCard>
+);
+
 export function FileStep({ onUploaded }) {
   const { documentPicker } = useServices();
   const isOffline = useIsOffline();
@@ -97,27 +120,7 @@ export function FileStep({ onUploaded }) {
           message="Use any spreadsheet, or an export from HubSpot, Salesforce, Pipedrive, Google or Facebook."
           style={styles.introduction}
         />
-        <RecentImports />
-        <ListCard separatorInset={MENU_ITEM_INSET}>
-          <MenuItem
-            icon="table-check"
-            tone="blue"
-            title="You check the columns first"
-            subtitle="Only a phone number is required"
-          />
-          <MenuItem
-            icon="account-multiple-check-outline"
-            tone="teal"
-            title="No duplicates"
-            subtitle="Importing a file twice is safe"
-          />
-          <MenuItem
-            icon="phone-check-outline"
-            tone="amber"
-            title="No surprise calls"
-            subtitle="Your agent calls only if you say so"
-          />
-        </ListCard>
+        <RecentImports fallback={INTRODUCTION} />
       </ScreenScrollView>
     </ImportStepScreen>
   );

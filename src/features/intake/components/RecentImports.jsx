@@ -10,14 +10,14 @@ import { DetailRow } from './DetailRow';
 
 const RECENT_IMPORT_COUNT = 5;
 
-/** Renders nothing until there is an import to return to. */
-export function RecentImports() {
+/** Renders `fallback` until there is an import to return to. */
+export function RecentImports({ fallback }) {
   const navigation = useNavigation();
   const timeZone = useTimeZone();
   const { data } = useListImportsQuery({ limit: RECENT_IMPORT_COUNT });
 
   if (!data?.results.length) {
-    return null;
+    return fallback;
   }
   return (
     <>

@@ -2,44 +2,34 @@ import { useState } from 'react';
 import {
   Button,
   Card,
+  IconTile,
   InlineAlert,
-  ListCard,
-  MenuItem,
   ScreenScrollView,
-  SectionTitle,
   StickyFooter,
-  SwitchItem,
-  TextLink,
+  Typography,
 } from '../../../design-system';
-import { OFFLINE_REASON, useIsOffline, useMutationFeedback } from '../../../hooks';
+import { OFFLINE_REASON, useIsOffline } from '../../../hooks';
 import { formatCount } from '../../../utils/format';
-import { useConfirmImportMutation } from '../api';
 import { ColumnList } from './ColumnList';
+import { ConsentSheet } from './ConsentSheet';
+import { DetailRow } from './DetailRow';
 import { ImportStepScreen } from './ImportStepScreen';
 import { PreviewRows } from './PreviewRows';
 
 export function ReviewStep({ query, leadImport, onRestart }) {
   const isOffline = useIsOffline();
-  const reportMutation = useMutationFeedback();
-  const [confirmImport, { isLoading: isConfirming }] = useConfirmImportMutation();
   const [isSavingColumns, setIsSavingColumns] = useState(false);
-  const [choices, setChoices] = useState({ hasConsent: false, shouldCall: false });
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { columns, fileName, rowCount } = leadImport;
   const hasPhoneColumn = columns.some(({ leadField }) => leadField === 'phone');
 
-  const startImport = () =>
-    reportMutation(confirmImport({ importId: leadImport.id, importConfirmationRequest: choices }));
-
-  const callingNote = choices.shouldCall
-    ? 'Your agent will call these leads'
-    : 'Nobody will be called';
   const footer = (
-    <StickyFooter note={isOffline ? OFFLINE_REASON : callingNote}>
+    <StickyFooter note={isOffline ? OFFLINE_REASON : undefined}>
       <Button
-        label={`Import ${formatCount(rowCount, 'row')}`}
-        isLoading={isConfirming}
+        label="Continue"
+        trailingIcon="arrow-right"
         disabled={isOffline || isSavingColumns || !hasPhoneColumn}
-        onPress={startImport}
+        onPress={() => setIsSheetOpen(true)}
       />
     </StickyFooter>
   );
@@ -48,11 +38,17 @@ export function ReviewStep({ query, leadImport, onRestart }) {
     <ImportStepScreen step={2} footer={footer} query={query}>
       <ScreenScrollView>
         <Card isPadded={false}>
-          <MenuItem
-            icon="file-table-outline"
+          <DetailRow
+            leading={<IconTile icon="file-table-outline" />}
             title={fileName}
             subtitle={`${formatCount(rowCount, 'row')} · ${formatCount(columns.length, 'column')}`}
-            trailing={<TextLink label="Change" onPress={onRestart} />}
+            trailing={
+              <Typography variant="labelMedium" tone="violet">
+                Change
+              </Typography>
+            }
+            accessibilityHint="Chooses another file"
+            onPress={onRestart}
           />
         </Card>
         {!hasPhoneColumn && (
@@ -63,25 +59,12 @@ export function ReviewStep({ query, leadImport, onRestart }) {
         )}
         <ColumnList leadImport={leadImport} onSavingChange={setIsSavingColumns} />
         {hasPhoneColumn && <PreviewRows rows={leadImport.rows} />}
-        <SectionTitle title="Consent and calls" />
-        <ListCard>
-          <SwitchItem
-            title="They agreed to an automated call"
-            subtitle="Recorded under your name. Rows that say no get no consent."
-            value={choices.hasConsent}
-            onValueChange={(hasConsent) => setChoices({ hasConsent, shouldCall: false })}
-          />
-          <SwitchItem
-            title="Have the agent call them"
-            subtitle={
-              choices.hasConsent ? 'New form leads are always called first' : 'Needs their consent'
-            }
-            value={choices.shouldCall}
-            disabled={!choices.hasConsent}
-            onValueChange={(shouldCall) => setChoices({ ...choices, shouldCall })}
-          />
-        </ListCard>
       </ScreenScrollView>
+      <ConsentSheet
+        leadImport={leadImport}
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+      />
     </ImportStepScreen>
   );
 }

@@ -35,7 +35,7 @@ describe('choosing a file', () => {
 
     await chooseDocument(DOCUMENT);
 
-    expect(await screen.findByRole('button', { name: 'Import 1,200 rows' })).toBeEnabled();
+    expect(await screen.findByRole('button', { name: 'Continue' })).toBeEnabled();
   });
 
   test('refuses a file over 50 MB before uploading it', async () => {
@@ -64,6 +64,12 @@ describe('choosing a file', () => {
 });
 
 describe('checking the columns', () => {
+  async function openConsentSheet() {
+    await renderImport();
+    pressControl('button', 'Continue');
+    await screen.findByText('Consent and calls');
+  }
+
   async function confirmImport() {
     const runningImport = createImport({ status: 'running' });
     mockServer.onPost(`${IMPORT_PATH}/confirm`).reply(200, runningImport);
@@ -91,17 +97,17 @@ describe('checking the columns', () => {
   test('cannot start without a phone column', async () => {
     await renderImport({ columns: [{ heading: 'Who', leadField: 'extra', samples: [] }] });
 
-    expect(screen.getByRole('button', { name: 'Import 1,200 rows' })).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
   });
 
   test('asks for no consent and no calls by default', async () => {
-    await renderImport();
+    await openConsentSheet();
 
     expect(await confirmImport()).toEqual({ hasConsent: false, shouldCall: false });
   });
 
   test('turns calling off when consent is turned off', async () => {
-    await renderImport();
+    await openConsentSheet();
     pressControl('switch', 'They agreed to an automated call');
     pressControl('switch', 'Have the agent call them');
 
