@@ -969,7 +969,8 @@ paths:
   /auth/session:
     get:
       operationId: getAccount
-      description: Return the signed-in user and their current memberships.
+      description: Return the signed-in user and their memberships, accepting pending
+        invitations.
       tags:
       - auth
       security:
@@ -6162,7 +6163,10 @@ components:
         total:
           type: integer
         stages:
-          $ref: '#/components/schemas/StageCounts'
+          allOf:
+          - $ref: '#/components/schemas/StageCounts'
+          nullable: true
+          description: Null if a search reaches `limit`.
         limit:
           type: integer
           description: A count that equals this means at least as many.

@@ -7,7 +7,7 @@ from django.db.models import Count, Q, QuerySet
 from leadline.calls.models import ANSWERED_STATUSES, Call
 from leadline.calls.selectors import list_calls
 from leadline.core.date_ranges import DateRange, get_period
-from leadline.leads.search import create_search_condition
+from leadline.leads.search import LeadSearch, filter_by_search
 from leadline.organisations.models import Member
 
 IS_ANSWERED = Q(status__in=ANSWERED_STATUSES)
@@ -38,20 +38,22 @@ def filter_calls(
         calls = calls.filter(is_answered if answered else ~is_answered)
     if live is not None:
         calls = calls.filter(ended_at__isnull=live)
-    if search:
-        calls = calls.filter(create_call_search_condition(search, member))
-    return calls.order_by("-started_at")
+    calls = calls.order_by("-started_at")
+    return search_calls(calls, search, member) if search.strip() else calls
 
 
 def create_answered_condition(member: Member) -> Q:
     return IS_ANSWERED & Q(transferred_to=member) if member.is_rep else IS_ANSWERED
 
 
-def create_call_search_condition(text: str, member: Member) -> Q:
+def search_calls(calls: QuerySet[Call], text: str, member: Member) -> QuerySet[Call]:
     """Match through the lead, whose search index also covers its number."""
-    region = member.organisation.country
-    is_match = create_search_condition(text, region, field_name="lead__search_text")
-    return is_match & Q(lead__organisation_id=member.organisation_id)
+    search = LeadSearch(text, member.organisation)
+    calls = calls.filter(lead__organisation_id=member.organisation_id)
+    if member.is_rep:
+        # A representative's transfers are few enough to scan.
+        return calls.filter(search.create_scan_condition("lead__search_text"))
+    return filter_by_search(calls, search, field_name="lead__search_text")
 
 
 def count_todays_calls(member: Member) -> dict[str, int]:

@@ -114,22 +114,30 @@ class Call(BaseModel):
             )
         ]
         indexes = [
+            # Columns after `id` let a second filter reject rows without reading them.
             models.Index(
                 fields=["organisation", "started_at", "id"],
                 include=["direction", "status"],
                 name="call_by_organisation",
             ),
             models.Index(
-                fields=["organisation", "direction", "started_at", "id"], name="call_by_direction"
+                fields=["organisation", "direction", "started_at", "id", "status"],
+                name="call_by_direction",
             ),
             models.Index(
-                fields=["organisation", "status", "started_at", "id"], name="call_by_status"
+                fields=["organisation", "status", "started_at", "id", "direction"],
+                include=["transferred_to"],
+                name="call_by_status",
             ),
             models.Index(
-                fields=["organisation", "outcome", "started_at", "id"], name="call_by_outcome"
+                fields=["organisation", "outcome", "started_at", "id", "status", "direction"],
+                name="call_by_outcome",
             ),
             models.Index(fields=["organisation", "phone", "started_at"], name="call_by_phone"),
-            models.Index(fields=["agent", "started_at", "id"], name="call_by_agent"),
+            models.Index(
+                fields=["agent", "started_at", "id", "status", "direction", "outcome"],
+                name="call_by_agent",
+            ),
             models.Index(fields=["lead", "started_at", "id"], name="call_by_lead"),
             models.Index(fields=["transferred_to", "started_at", "id"], name="call_by_rep"),
             models.Index(

@@ -44,6 +44,17 @@ def join_row_details(calls: QuerySet[Call]) -> QuerySet[Call]:
     return calls.select_related("lead", "agent", "transferred_to").annotate(latest_line=latest_line)
 
 
+def select_list_columns(calls: QuerySet[Call]) -> QuerySet[Call]:
+    """Leave out the large columns, and those of the joined rows that a list row does not show."""
+    return join_row_details(calls).only(
+        *("organisation", "phone", "direction", "status", "outcome", "failure", "qualified"),
+        *("started_at", "answered_at", "ended_at", "duration_sec", "score", "transcript_status"),
+        *("lead__name", "lead__phone", "lead__source", "lead__stage", "lead__score"),
+        *("lead__owner", "lead__follow_up_paused", "lead__next_call_at"),
+        *("agent__name", "transferred_to__name"),
+    )
+
+
 def list_live_calls(organisation_id: UUID) -> QuerySet[Call]:
     return Call.objects.filter(organisation_id=organisation_id, ended_at=None)
 

@@ -12,7 +12,7 @@ from leadline.calls.audio import PLAYBACK_CONTENT_TYPE
 from leadline.calls.audio_links import get_recording_path
 from leadline.calls.filters import count_todays_calls, filter_calls
 from leadline.calls.scheduler import request_call
-from leadline.calls.selectors import get_call, join_row_details
+from leadline.calls.selectors import get_call, select_list_columns
 from leadline.core.errors import NotFoundError
 from leadline.core.idempotency import derive_record_id
 from leadline.core.range_responses import create_range_response
@@ -33,7 +33,7 @@ class CallListView(MemberView):
     def get(self, request: Request) -> Response:
         """List calls, newest first. A representative gets those transferred to them."""
         calls = filter_calls(self.member, **parse_query(serializers.CallQuerySerializer, request))
-        return self.create_page_response(serializers.CallSerializer, join_row_details(calls))
+        return self.create_page_response(serializers.CallSerializer, select_list_columns(calls))
 
     @extend_schema(
         operation_id="startCall",

@@ -4,10 +4,16 @@ from uuid import UUID
 from leadline.agents.selectors import list_agents
 from leadline.calls.filters import filter_calls
 from leadline.calls.models import Call, CallStatus
-from leadline.core.date_ranges import get_period, get_previous_period
-from leadline.dashboard.counters import Counters, DailyCalls, calculate_counters, list_daily_calls
+from leadline.core.date_ranges import DAY_COUNTS, DateRange, get_period, get_previous_period
+from leadline.dashboard.call_counts import DailyCalls, count_calls, list_daily_calls
+from leadline.dashboard.counters import Counters, calculate_counters
 from leadline.dashboard.team_activity import MemberActivity, list_team_activity
-from leadline.leads.filters import count_leads_by_stage, filter_leads
+from leadline.leads.filters import (
+    Milestone,
+    count_leads_by_stage,
+    filter_leads,
+    list_milestone_leads,
+)
 from leadline.leads.models import LeadSource
 from leadline.meetings.models import Meeting
 from leadline.meetings.selectors import list_upcoming_meetings
@@ -45,12 +51,23 @@ def get_dashboard(member: Member, date_range: str) -> Dashboard:
     zone = member.organisation.zone
     period = get_period(date_range, zone)
     live_calls = filter_calls(member, live=True).exclude(status=CallStatus.QUEUED)
+    previous_period = get_previous_period(date_range, zone)
+    previous_lead_count = list_milestone_leads(member, Milestone.CREATED, previous_period).count()
+    # The funnel and the chart have already read the period's leads and calls.
+    funnel = count_leads_by_stage(filter_leads(member, range=date_range))
+    # A single day makes no chart, so today shows its week.
+    daily_calls = list_daily_calls(
+        member, DateRange.WEEK if date_range == DateRange.TODAY else date_range
+    )
+    call_counts = [day.counts for day in daily_calls[-DAY_COUNTS[date_range] :]]
     return Dashboard(
         range=date_range,
-        counters=calculate_counters(member, period),
-        previous_counters=calculate_counters(member, get_previous_period(date_range, zone)),
-        calls_per_day=list_daily_calls(member, date_range),
-        funnel=count_leads_by_stage(filter_leads(member, range=date_range)),
+        counters=calculate_counters(member, period, sum(funnel.values()), call_counts),
+        previous_counters=calculate_counters(
+            member, previous_period, previous_lead_count, [count_calls(member, previous_period)]
+        ),
+        calls_per_day=daily_calls,
+        funnel=funnel,
         live_call_count=live_calls.count(),
         latest_live_call=live_calls.select_related("lead", "agent").order_by("-started_at").first(),
         next_meetings=list(list_upcoming_meetings(member)[:NEXT_MEETING_COUNT]),

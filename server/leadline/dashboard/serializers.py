@@ -35,8 +35,8 @@ class CountersSerializer(CamelCaseSerializer):
 
 class DailyCallsSerializer(CamelCaseSerializer):
     date = serializers.DateField()
-    total = serializers.IntegerField()
-    answered = serializers.IntegerField()
+    total = serializers.IntegerField(source="counts.total")
+    answered = serializers.IntegerField(source="counts.answered")
 
 
 class LiveCallSummarySerializer(CamelCaseSerializer):

@@ -6,7 +6,7 @@ from django.db.models import Count, QuerySet
 from leadline.calls.filters import filter_calls
 from leadline.calls.models import CallStatus
 from leadline.core.date_ranges import Period
-from leadline.dashboard.counters import filter_period
+from leadline.dashboard.call_counts import filter_period
 from leadline.leads.filters import Milestone, list_milestone_leads
 from leadline.meetings.selectors import list_bookings
 from leadline.organisations.models import Member

@@ -1,5 +1,6 @@
 """The one filter behind the Leads list, its counts and the dashboard's lead counters."""
 
+from collections import Counter
 from typing import Any
 from uuid import UUID
 
@@ -8,7 +9,13 @@ from django.db.models import Count, QuerySet
 
 from leadline.core.date_ranges import DateRange, Period, get_period
 from leadline.leads.models import DoNotCallEntry, Lead, Stage
-from leadline.leads.search import create_phone_condition, create_search_condition
+from leadline.leads.search import (
+    FREQUENT_MATCH_COUNT,
+    FREQUENT_OWNED_MATCH_COUNT,
+    LeadSearch,
+    create_phone_condition,
+    filter_by_search,
+)
 from leadline.leads.selectors import list_do_not_call_entries, list_leads
 from leadline.organisations.models import Member, Organisation
 
@@ -16,7 +23,7 @@ UNASSIGNED = "none"
 # Counting stops here, so that its cost does not grow with the organisation.
 COUNT_LIMIT = 10_000
 # A search reads table rows rather than index entries, so it stops sooner.
-SEARCH_COUNT_LIMIT = 1_000
+SEARCH_COUNT_LIMIT = 100
 
 
 class Milestone(models.TextChoices):
@@ -48,14 +55,18 @@ def filter_leads(
         leads = list_milestone_leads(member, milestone, get_period(range, organisation.zone))
     else:
         leads = list_leads(member).order_by("-created_at")
-    if search:
-        leads = leads.filter(create_search_condition(search, organisation.country))
     if stage:
         leads = leads.filter(stage=stage)
     if owner_id:
         leads = leads.filter(owner_id=None if owner_id == UNASSIGNED else UUID(owner_id))
     if source:
         leads = leads.filter(source=source)
+    if search:
+        has_one_owner = member.is_rep or owner_id not in (None, UNASSIGNED)
+        match_count = FREQUENT_OWNED_MATCH_COUNT if has_one_owner else FREQUENT_MATCH_COUNT
+        leads = filter_by_search(
+            leads, LeadSearch(search, organisation), frequent_match_count=match_count
+        )
     return leads
 
 
@@ -66,14 +77,25 @@ def count_leads_by_stage(leads: QuerySet[Lead]) -> dict[str, int]:
 
 def count_leads(member: Member, **filters: Any) -> dict[str, Any]:
     """Count the leads that match `filters`, in total and by stage, each up to `limit`."""
-    limit = SEARCH_COUNT_LIMIT if filters.get("search") else COUNT_LIMIT
-    leads = filter_leads(member, **filters).order_by().values("stage")
-    stage_counts = {stage: leads.filter(stage=stage)[:limit].count() for stage in Stage.values}
+    leads = filter_leads(member, **filters)
+    counts = count_search_results(leads) if filters.get("search") else count_listed_leads(leads)
+    return {**counts, "added_today": filter_leads(member, range=DateRange.TODAY).count()}
+
+
+def count_listed_leads(leads: QuerySet[Lead]) -> dict[str, Any]:
+    stages = leads.order_by().values("stage")
+    counts = {stage: stages.filter(stage=stage)[:COUNT_LIMIT].count() for stage in Stage.values}
+    return {"total": min(sum(counts.values()), COUNT_LIMIT), "stages": counts, "limit": COUNT_LIMIT}
+
+
+def count_search_results(leads: QuerySet[Lead]) -> dict[str, Any]:
+    """Search once. The counts by stage are unknown when the total reaches the limit."""
+    found_counts = Counter(leads.values_list("stage", flat=True)[:SEARCH_COUNT_LIMIT])
+    is_complete = found_counts.total() < SEARCH_COUNT_LIMIT
     return {
-        "total": min(sum(stage_counts.values()), limit),
-        "stages": stage_counts,
-        "limit": limit,
-        "added_today": filter_leads(member, range=DateRange.TODAY).count(),
+        "total": found_counts.total(),
+        "stages": {stage: found_counts[stage] for stage in Stage.values} if is_complete else None,
+        "limit": SEARCH_COUNT_LIMIT,
     }
 
 

@@ -6,7 +6,7 @@ from django.utils import timezone as django_timezone
 
 from leadline.agents.models import Agent
 from leadline.core.models import BaseModel
-from leadline.leads.search import FoldText
+from leadline.leads.text_folding import FoldText
 from leadline.organisations.models import Member, Organisation
 
 
@@ -107,34 +107,34 @@ class Lead(BaseModel):
             )
         ]
         indexes = [
-            # The included columns let the dashboard read a date range from the index alone.
+            # Columns after `id` let a second filter reject rows without reading them. Included
+            # columns let the dashboard and the counts read the index alone.
             models.Index(
                 fields=["organisation", "created_at", "id"],
-                include=["stage", "source", "owner", "first_call_delay_sec"],
+                include=["stage"],
                 name="lead_by_organisation",
             ),
             models.Index(
-                fields=["owner", "created_at", "id"],
-                include=["organisation", "stage", "source", "first_call_delay_sec"],
+                fields=["owner", "created_at", "id", "stage", "source"],
+                include=["organisation", "first_call_delay_sec"],
                 name="lead_by_owner",
             ),
             models.Index(
-                fields=["organisation", "stage", "created_at", "id"], name="lead_by_stage"
+                fields=["organisation", "stage", "created_at", "id", "source"], name="lead_by_stage"
             ),
+            models.Index(fields=["organisation", "stage", "source"], name="lead_stage_counts"),
             models.Index(
-                fields=["organisation", "source", "created_at", "id"],
-                include=["stage"],
+                fields=["organisation", "source", "created_at", "id", "stage"],
+                include=["first_call_delay_sec"],
                 name="lead_by_source",
             ),
             models.Index(
-                fields=["organisation", "qualified_at", "id"],
-                include=["owner"],
+                fields=["organisation", "qualified_at", "id", "stage", "source", "owner"],
                 condition=Q(qualified_at__isnull=False),
                 name="lead_qualified",
             ),
             models.Index(
-                fields=["organisation", "won_at", "id"],
-                include=["owner"],
+                fields=["organisation", "won_at", "id", "stage", "source", "owner"],
                 condition=Q(won_at__isnull=False),
                 name="lead_won",
             ),

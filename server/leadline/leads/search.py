@@ -1,21 +1,32 @@
-"""Turns what a user types into a search box into a query condition."""
+"""Finds leads by what a user types into a search box.
+
+A page of a frequent term is quickest to find by reading the list in order, and a page of a rare
+term through the trigram index. PostgreSQL estimates a term's frequency from 100 sample values,
+and the wrong choice reads a million rows. `filter_by_search` measures the frequency instead, and
+writes the query so that only the right plan fits it.
+"""
 
 import re
+from datetime import timedelta
 
-from django.db.models import Func, Q, TextField, Value
+from django.db.models import Count, F, Q, QuerySet, TextField, Value
+from django.db.models.functions import Concat, StrIndex
+from django.db.models.lookups import GreaterThan
 
 from leadline.core.phones import normalise_phone
+from leadline.leads.models import Lead
+from leadline.leads.text_folding import FoldText
+from leadline.organisations.models import Organisation
 
 PHONE_FRAGMENT_PATTERN = re.compile(r"[\W_]*\d[\W\d_]*")
-
-
-class FoldText(Func):
-    """Lowers case and removes accents, so that "jose" finds "José"."""
-
-    template = (
-        r"lower(regexp_replace(normalize(%(expressions)s, NFKD), '[\u0300-\u036f]', '', 'g'))"
-    )
-    output_field = TextField()
+# One or two letters form a trigram only at the start of a word, so they match only there.
+INITIALS_PATTERN = re.compile(r"[A-Za-z]{1,2}")
+TRIGRAM_LENGTH = 3
+SAMPLE_SIZE = 4_000
+# The matches in the sample from which a scan in list order is quicker than the index.
+FREQUENT_MATCH_COUNT = 10
+# One owner's leads are scattered over the table, so scanning them costs more for each row.
+FREQUENT_OWNED_MATCH_COUNT = 200
 
 
 def parse_phone_fragment(text: str) -> str | None:
@@ -27,21 +38,88 @@ def parse_phone_fragment(text: str) -> str | None:
     return digits.lstrip("0") or digits
 
 
-def create_phone_condition(text: str, region: str, *, field_name: str = "phone") -> Q:
-    """Match any spelling or fragment of the number in `text` within `field_name`."""
-    spellings = {normalise_phone(text, region), parse_phone_fragment(text)} - {None}
+def list_phone_spellings(text: str, region: str) -> list[str]:
+    """Return the substrings of an E.164 number that `text` can stand for."""
+    fragment, phone = parse_phone_fragment(text), normalise_phone(text, region)
+    if fragment and phone and fragment in phone:
+        return [fragment]
+    return [spelling for spelling in (fragment, phone) if spelling]
+
+
+def create_phone_condition(text: str, region: str) -> Q:
+    """Match any spelling or fragment of the number in `text` within the `phone` field."""
     condition = Q(pk__in=[])
-    for spelling in spellings:
-        condition |= Q(**{f"{field_name}__contains": spelling})
+    for spelling in list_phone_spellings(text, region):
+        condition |= Q(phone__contains=spelling)
     return condition
 
 
-def create_search_condition(text: str, region: str, *, field_name: str = "search_text") -> Q:
-    """Match leads whose name, email and phone hold every word of `text`, or its phone number.
+class LeadSearch:
+    """Matches leads whose name, email and phone hold every word of `text`, or its phone number."""
+
+    def __init__(self, text: str, organisation: Organisation) -> None:
+        self.organisation = organisation
+        # A lead matches when it has all the words of any one group.
+        self.word_groups = [[phone] for phone in list_phone_spellings(text, organisation.country)]
+        if not PHONE_FRAGMENT_PATTERN.fullmatch(text):
+            self.word_groups.append(text.split())
+
+    def count_sample_matches(self) -> int:
+        """Count the matches among the organisation's newest SAMPLE_SIZE leads."""
+        leads = Lead.objects.filter(organisation=self.organisation).order_by("-created_at")
+        is_match = self.create_scan_condition("search_text")
+        return leads[:SAMPLE_SIZE].aggregate(count=Count("search_text", filter=is_match))["count"]
+
+    def create_scan_condition(self, field_name: str) -> Q:
+        """Return the exact condition, in a form for which PostgreSQL has no index."""
+        condition = Q(pk__in=[])
+        for words in self.word_groups:
+            condition |= Q(*(create_word_condition(word, field_name) for word in words))
+        return condition
+
+    def create_index_condition(self, field_name: str) -> Q:
+        """Return a condition that every match meets and that the trigram index answers."""
+        condition = Q(pk__in=[])
+        for words in self.word_groups:
+            condition |= create_trigram_condition(words, field_name)
+        return condition
+
+
+def create_word_condition(word: str, field_name: str) -> GreaterThan:
+    if INITIALS_PATTERN.fullmatch(word):
+        padded_text = Concat(Value(" "), field_name, output_field=TextField())
+        return GreaterThan(StrIndex(padded_text, Value(f" {word.lower()}")), 0)
+    return GreaterThan(StrIndex(field_name, FoldText(Value(word))), 0)
+
+
+def create_trigram_condition(words: list[str], field_name: str) -> Q:
+    """Leave out email domains and short words, whose trigrams most leads share."""
+    lookup = f"{field_name}__contains"
+    local_parts = [word.partition("@")[0] for word in words]
+    for candidates in (local_parts, words):
+        if long_words := [word for word in candidates if len(word) >= TRIGRAM_LENGTH]:
+            return Q(*((lookup, FoldText(Value(word))) for word in long_words))
+    word = max(words, key=len)
+    if INITIALS_PATTERN.fullmatch(word):
+        return Q((f"{field_name}__startswith", word.lower())) | Q((lookup, f" {word.lower()}"))
+    return Q((lookup, FoldText(Value(word))))
+
+
+def filter_by_search(
+    rows: QuerySet,
+    search: LeadSearch,
+    *,
+    field_name: str = "search_text",
+    frequent_match_count: int = FREQUENT_MATCH_COUNT,
+) -> QuerySet:
+    """Keep the `rows`, ordered by one time descending, whose lead matches `search`.
 
     `field_name` is the path to `Lead.search_text`, such as "lead__search_text".
     """
-    if PHONE_FRAGMENT_PATTERN.fullmatch(text):
-        return create_phone_condition(text, region, field_name=field_name)
-    has_words = Q(*((f"{field_name}__contains", FoldText(Value(word))) for word in text.split()))
-    return has_words | create_phone_condition(text, region, field_name=field_name)
+    rows = rows.filter(search.create_scan_condition(field_name))
+    if search.count_sample_matches() >= frequent_match_count:
+        return rows
+    # No index has the order of this sum, so the plan starts from the trigram index and sorts.
+    sort_time = F(str(rows.query.order_by[0]).removeprefix("-")) + timedelta(0)
+    rows = rows.filter(search.create_index_condition(field_name))
+    return rows.annotate(sort_time=sort_time).order_by("-sort_time")

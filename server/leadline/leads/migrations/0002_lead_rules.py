@@ -9,7 +9,7 @@ import django.utils.timezone
 from django.contrib.postgres.operations import TrigramExtension
 from django.db import migrations, models
 
-import leadline.leads.search
+import leadline.leads.text_folding
 
 
 class Migration(migrations.Migration):
@@ -306,7 +306,7 @@ class Migration(migrations.Migration):
             name="search_text",
             field=models.GeneratedField(
                 db_persist=True,
-                expression=leadline.leads.search.FoldText(
+                expression=leadline.leads.text_folding.FoldText(
                     django.db.models.functions.text.Concat(
                         "name",
                         models.Value(" "),

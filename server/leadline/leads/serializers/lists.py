@@ -59,7 +59,7 @@ class StageCountsSerializer(serializers.Serializer):
 
 class LeadCountsSerializer(CamelCaseSerializer):
     total = serializers.IntegerField()
-    stages = StageCountsSerializer()
+    stages = StageCountsSerializer(allow_null=True, help_text="Null if a search reaches `limit`.")
     limit = serializers.IntegerField(help_text="A count that equals this means at least as many.")
     added_today = serializers.IntegerField(help_text="Exact, and regardless of the filters.")
 

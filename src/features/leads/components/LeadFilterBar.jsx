@@ -46,7 +46,7 @@ export function LeadFilterBar({ filterState, counts, ownerOptions }) {
           <FilterChip
             key={stage}
             label={label}
-            count={formatChipCount(counts?.stages[stage])}
+            count={counts?.stages ? formatChipCount(counts.stages[stage]) : undefined}
             isSelected={filters.stage === stage}
             onPress={() => changeFilters({ stage: filters.stage === stage ? undefined : stage })}
           />
