@@ -78,6 +78,8 @@ if database_pool_size := env.int("DATABASE_POOL_SIZE", default=0):
         "min_size": 1,
         "max_size": database_pool_size,
         "timeout": 10,
+        # Ends the pool's backoff early. By default, recovery can take as long as the outage did.
+        "reconnect_timeout": 3,
     }
 
 # Redis carries wake-ups and live events only. Pending work is stored in PostgreSQL.
@@ -90,12 +92,14 @@ CHANNEL_LAYERS: dict[str, Any] = {
     "default": {
         "BACKEND": "channels_redis.core.RedisChannelLayer",
         "CONFIG": {
-            # socket_timeout must exceed the layer's 5 s blocking read.
             "hosts": [
                 {
                     "address": REDIS_URL,
                     "socket_connect_timeout": REDIS_TIMEOUT_SEC,
+                    # Longer than the layer's 5 s blocking read.
                     "socket_timeout": 7,
+                    # The pool refuses rather than waits, and a whole team can connect at once.
+                    "max_connections": 5000,
                 }
             ],
             "prefix": f"{REDIS_KEY_PREFIX}:events",

@@ -47,6 +47,7 @@ class EventConsumer(AsyncWebsocketConsumer):
 
     instances: ClassVar[set["EventConsumer"]] = set()
 
+    groups: list[str]
     credentials: dict[str, Any] | None = None
     close_timer: asyncio.Task[None] | None = None
     access_checked_at = 0.0
@@ -62,9 +63,11 @@ class EventConsumer(AsyncWebsocketConsumer):
         try:
             await super().__call__(scope, receive, send)
         except RedisError:
-            logger.warning("Closing %d sockets: Redis is unreachable", len(self.instances))
-            for consumer in list(self.instances):
-                await consumer.close_once(CLOSE_RECONNECT)
+            # A closed socket can only have failed to leave its groups, which expire.
+            if not self.is_closed:
+                logger.warning("Closing %d sockets: Redis is unreachable", len(self.instances))
+                for consumer in list(self.instances):
+                    await consumer.close_once(CLOSE_RECONNECT)
         finally:
             self.instances.discard(self)
             if self.close_timer:

@@ -1,5 +1,6 @@
 """The socket, through the real consumer and Redis."""
 
+import asyncio
 from uuid import uuid4
 
 import pytest
@@ -9,6 +10,7 @@ from rest_framework.test import APIClient
 
 from leadline.accounts.services import issue_token
 from leadline.notifications.consumers import EventConsumer
+from leadline.notifications.events import send_member_event
 from leadline.notifications.push import WebSocketPushSender
 from leadline.providers.messaging import PushMessage
 from tests.factories.meetings import MeetingFactory
@@ -17,6 +19,7 @@ from tests.support import create_client
 pytestmark = pytest.mark.django_db(transaction=True)
 
 TIMEOUT_SEC = 30
+TEAM_SIZE = 200
 
 
 @pytest.fixture
@@ -64,6 +67,17 @@ async def test_push_reaches_the_open_socket(socket, rep):
 
     event = await socket.receive_json_from(TIMEOUT_SEC)
     assert (event["type"], event["meetingId"]) == ("push", str(message.meeting_id))
+
+
+async def test_socket_stays_open_when_a_whole_team_disconnects_at_once(socket, connect, token, rep):
+    other_sockets = [await connect(token) for _ in range(TEAM_SIZE)]
+    for other_socket in other_sockets:
+        await other_socket.receive_json_from(TIMEOUT_SEC)
+    await asyncio.gather(*(other.disconnect(timeout=TIMEOUT_SEC) for other in other_sockets))
+
+    await database_sync_to_async(send_member_event)("team.changed", member_id=rep.id)
+
+    assert await socket.receive_json_from(TIMEOUT_SEC) == {"type": "team.changed"}
 
 
 async def test_removal_closes_the_socket_before_any_further_event(socket, admin, rep):
