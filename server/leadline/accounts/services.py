@@ -12,7 +12,7 @@ from rest_framework_simplejwt.tokens import AccessToken
 
 from leadline.accounts.models import Session, SignInCode, User
 from leadline.core.errors import ApplicationError, UnavailableError
-from leadline.core.rate_limits import enforce_rate_limit
+from leadline.core.rate_limits import enforce_rate_limit, refund_request
 
 logger = logging.getLogger(__name__)
 
@@ -23,16 +23,8 @@ MAX_GUESS_COUNT = 5
 def send_sign_in_code(*, email: str, client_address: str) -> None:
     """Email a new code. It bypasses the outbox so that the code is stored only as a hash."""
     enforce_rate_limit("sign_in_code_per_address", client_address)
-    enforce_rate_limit("sign_in_code_per_email", email)
+    email_counter = enforce_rate_limit("sign_in_code_per_email", email)
     code = f"{secrets.randbelow(1_000_000):06d}"
-    SignInCode.objects.update_or_create(
-        email=email,
-        defaults={
-            "code_hash": hash_code(email, code),
-            "guess_count": 0,
-            "expires_at": timezone.now() + CODE_LIFETIME,
-        },
-    )
     text = (
         f"Your Leadline sign-in code is {code}.\n\n"
         "It works once, for ten minutes. If you didn't ask for it, ignore this email.\n"
@@ -41,9 +33,19 @@ def send_sign_in_code(*, email: str, client_address: str) -> None:
         send_mail(f"{code} is your Leadline code", text, None, [email])
     except (OSError, ValueError) as error:
         logger.error("Sending a sign-in code failed: %s", type(error).__name__)
+        refund_request(email_counter)
         raise UnavailableError(
             "email_unavailable", "We couldn't send the code. Check the address and try again."
         ) from error
+    # Stored last, or each refunded request would allow further guesses.
+    SignInCode.objects.update_or_create(
+        email=email,
+        defaults={
+            "code_hash": hash_code(email, code),
+            "guess_count": 0,
+            "expires_at": timezone.now() + CODE_LIFETIME,
+        },
+    )
 
 
 def verify_sign_in_code(*, email: str, code: str, client_address: str) -> User:

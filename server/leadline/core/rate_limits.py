@@ -13,7 +13,7 @@ from leadline.core.errors import RateLimitedError
 from leadline.core.models import RateCounter
 
 
-def enforce_rate_limit(limit_name: str, subject: object) -> None:
+def enforce_rate_limit(limit_name: str, subject: object) -> RateCounter:
     """Count one request by `subject` against settings.RATE_LIMITS[limit_name], or refuse it.
 
     Call it outside a transaction: a rollback would undo the count.
@@ -29,6 +29,12 @@ def enforce_rate_limit(limit_name: str, subject: object) -> None:
     if not counter_below_limit.update(request_count=F("request_count") + 1):
         delay = describe_delay(window_end_sec - now_sec)
         raise RateLimitedError("rate_limited", f"Too many tries. Try again in {delay}.")
+    return counter
+
+
+def refund_request(counter: RateCounter) -> None:
+    """Undo the count of a request that failed through no fault of its subject."""
+    RateCounter.objects.filter(key=counter.key).update(request_count=F("request_count") - 1)
 
 
 def describe_delay(delay_sec: float) -> str:
