@@ -75,6 +75,17 @@ def test_deletion_erases_recording_files(lead, delete_lead):
     assert not default_storage.exists(recording_path)
 
 
+def test_lead_stays_while_its_recording_cannot_be_deleted(lead, delete_lead):
+    call = CallFactory(organisation=lead.organisation, lead=lead)
+    # Storage cannot delete a directory that has content.
+    default_storage.save(f"{get_playback_path(call.id)}/part", ContentFile(b"audio"))
+
+    with pytest.raises(OSError, match="not empty"):
+        delete_lead()
+
+    assert Lead.objects.exists()
+
+
 def test_deletion_tells_both_participants_of_a_cancelled_meeting(
     lead, rep, delete_lead, mailoutbox
 ):
