@@ -5,12 +5,10 @@ import json
 import re
 import secrets
 import shutil
-from email import message_from_bytes, policy
 from types import SimpleNamespace
 
 import httpx
 import pytest
-from aiosmtpd.controller import Controller
 from django.conf import settings
 from websockets.sync.client import connect
 
@@ -23,6 +21,7 @@ from tests.system.processes import (
     find_free_port,
     read_procfile,
 )
+from tests.system.smtp import run_smtp_server
 
 pytestmark = pytest.mark.xdist_group("production")
 
@@ -39,15 +38,6 @@ REQUIRED_VARIABLES = [
 PROXY_HEADERS = {"Host": "api.leadline.example", "X-Forwarded-Proto": "https"}
 
 
-class RecordingSmtpHandler:
-    def __init__(self):
-        self.messages = []
-
-    async def handle_DATA(self, server, session, envelope):  # noqa: N802
-        self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
-        return "250 OK"
-
-
 def copy_production_files(directory):
     for package_name in ("config", "leadline"):
         shutil.copytree(SERVER_DIRECTORY / package_name, directory / package_name)
@@ -59,10 +49,8 @@ def production(tmp_path_factory):
     directory = tmp_path_factory.mktemp("production")
     copy_production_files(directory)
     api_port = find_free_port()
-    smtp = Controller(RecordingSmtpHandler(), hostname="127.0.0.1", port=find_free_port())
     with contextlib.ExitStack() as stack:
-        smtp.start()
-        stack.callback(smtp.stop)
+        smtp = stack.enter_context(run_smtp_server())
         environment = {
             "SECRET_KEY": secrets.token_urlsafe(50),
             "PUBLIC_URL": "https://api.leadline.example",
