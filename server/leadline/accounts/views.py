@@ -10,8 +10,7 @@ from leadline.core.rate_limits import get_client_address
 from leadline.core.schema import describe_refusals
 from leadline.core.serializers import parse_body
 from leadline.core.views import PublicView
-from leadline.organisations.selectors import list_memberships
-from leadline.workflows.sessions import sign_in, sign_out
+from leadline.workflows.sessions import refresh_memberships, sign_in, sign_out
 
 
 class SignInCodeView(PublicView):
@@ -43,9 +42,9 @@ class VerificationView(PublicView):
 class SessionView(APIView):
     @extend_schema(operation_id="getAccount", responses=serializers.AccountSerializer)
     def get(self, request: Request) -> Response:
-        """Return the signed-in user and their current memberships."""
+        """Return the signed-in user and their memberships, accepting pending invitations."""
         user = get_session(request).user
-        account = {"email": user.email, "memberships": list_memberships(user)}
+        account = {"email": user.email, "memberships": refresh_memberships(user)}
         return Response(serializers.AccountSerializer(account).data)
 
     @extend_schema(operation_id="revokeSession", responses={204: None})

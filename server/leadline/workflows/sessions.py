@@ -1,6 +1,6 @@
 from dataclasses import dataclass
 
-from leadline.accounts.models import Session
+from leadline.accounts.models import Session, User
 from leadline.accounts.services import issue_token, verify_sign_in_code
 from leadline.notifications.events import publish_access_change, publish_organisation_event
 from leadline.organisations.models import Member
@@ -17,9 +17,14 @@ class SignInResult:
 
 def sign_in(*, email: str, code: str, client_address: str) -> SignInResult:
     user = verify_sign_in_code(email=email, code=code, client_address=client_address)
+    return SignInResult(issue_token(user), user.email, refresh_memberships(user))
+
+
+def refresh_memberships(user: User) -> list[Member]:
+    """Accept the user's pending invitations, and return all their memberships."""
     for member in accept_invitations(user):
         publish_organisation_event("team.changed", organisation_id=member.organisation_id)
-    return SignInResult(issue_token(user), user.email, list_memberships(user))
+    return list_memberships(user)
 
 
 def sign_out(session: Session) -> None:

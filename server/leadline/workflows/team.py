@@ -42,7 +42,7 @@ def invite_member(*, actor: Member, email: str, role: str) -> Member:
         f"{actor.name} invited you to join {organisation.name} on Leadline as "
         f"{ROLE_PHRASES[role]}.\n\n"
         f"To accept, open the Leadline app and sign in with {email}. If you already use Leadline, "
-        f"sign out and in again, then choose {organisation.name} under More.\n\n"
+        f"open it and choose {organisation.name} under More.\n\n"
         "If you weren't expecting this, ignore this email.\n"
     )
     with transaction.atomic():

@@ -138,6 +138,19 @@ def test_pending_invitation_is_accepted_at_sign_in(code, organisation):
     assert [membership["orgId"] for membership in memberships] == [str(organisation.id)]
 
 
+def test_signed_in_user_joins_when_their_account_is_loaded(organisation, outsider):
+    MemberFactory(
+        organisation=organisation, user=None, email=outsider.email, status=MemberStatus.INVITED
+    )
+
+    memberships = create_client(outsider).get("/auth/session").json()["memberships"]
+
+    assert {membership["orgId"] for membership in memberships} == {
+        str(outsider.organisation_id),
+        str(organisation.id),
+    }
+
+
 def test_sign_out_revokes_the_token(rep):
     client = create_client(rep)
     client.delete("/auth/session")
