@@ -113,6 +113,8 @@ def offer_transfer(
             title=f"Incoming transfer: {lead_name or phone}",
             body=f"{reason}. Your phone is about to ring.",
             call_id=call.id,
+            caller_name=lead_name or phone,
+            reason=reason,
         )
         transaction.on_commit(lambda: send_transfer_notice(rep.id, message))
     briefing = (

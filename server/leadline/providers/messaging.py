@@ -16,6 +16,9 @@ class PushMessage:
     body: str
     call_id: UUID | None = None
     meeting_id: UUID | None = None
+    # The transfer notice shows these two until it has loaded the call.
+    caller_name: str = ""
+    reason: str = ""
 
 
 class PushSender(Protocol):

@@ -40,6 +40,7 @@ def test_notice_is_pushed_before_the_phone_rings(lead, rep, sent_pushes):
     [push] = pushes_at_ring
     assert (push.member_id, push.message.call_id) == (rep.id, call.id)
     assert push.message.title == "Incoming transfer: Elena Marsh"
+    assert (push.message.caller_name, push.message.reason) == ("Elena Marsh", "Asked for a person")
 
 
 @pytest.mark.parametrize("result", [TransferResult.NO_ANSWER, TransferResult.VOICEMAIL])
