@@ -1,3 +1,5 @@
+const { readdirSync } = require('node:fs');
+const path = require('node:path');
 const js = require('@eslint/js');
 const prettier = require('eslint-config-prettier');
 const react = require('eslint-plugin-react');
@@ -31,9 +33,14 @@ const APP_LAYERS = {
   regex: '^(\\.\\./)+(api|app|features|navigation|realtime)(/|$)',
   message: 'The design system must not depend on the app.',
 };
+const FEATURE_NAMES = readdirSync(path.join(__dirname, 'src/features')).join('|');
 const FEATURE_INTERNALS = {
-  regex: '^(\\.\\./)+(?!navigation/)[a-z-]+/(screens/|hooks$|routes$)',
+  regex: `^(\\.\\./)+(${FEATURE_NAMES})/(?!api$|components/)`,
   message: 'A feature uses another only through its api.js or components/.',
+};
+const FLASH_LIST = {
+  group: ['@shopify/flash-list'],
+  message: 'Use VirtualList or PagedList: FlashList can throw when its data shrinks.',
 };
 
 const restrictImports = (files, patterns) => ({
@@ -83,7 +90,10 @@ module.exports = [
   restrictImports(['src/**/*.{js,jsx}'], [NATIVE_SERVICES, TOOLING]),
   restrictImports(['src/device/**/*.{js,jsx}'], [TOOLING]),
   restrictImports(['src/design-system/**/*.{js,jsx}'], [NATIVE_SERVICES, TOOLING, APP_LAYERS]),
-  restrictImports(['src/features/**/*.{js,jsx}'], [NATIVE_SERVICES, TOOLING, FEATURE_INTERNALS]),
+  restrictImports(
+    ['src/features/**/*.{js,jsx}'],
+    [NATIVE_SERVICES, TOOLING, FEATURE_INTERNALS, FLASH_LIST],
+  ),
   {
     files: ['**/*.test.{js,jsx}', 'test/**/*.{js,jsx}'],
     languageOptions: { globals: { ...globals.jest, ...globals.node } },

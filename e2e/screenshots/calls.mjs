@@ -26,8 +26,8 @@ import { findRecordedCall } from '../harness/calls.mjs';
 
 const CALL_PATH = '/calls/call-1';
 const NOTICE_PATH = `${CALL_PATH}/transfer?${new URLSearchParams({
-  title: 'Incoming transfer: Elena Marsh',
-  body: 'Asked about financing. Your phone is about to ring.',
+  callerName: 'Elena Marsh',
+  reason: 'Asked about financing',
 })}`;
 const NOT_FOUND = { error: 'not_found', message: 'Not found.' };
 const MAIN_SCREEN = { isMainScreen: true };

@@ -1,6 +1,6 @@
 import axios from 'axios';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 /** @param {import('../app/services').Services} services */
 export function createHttpClient({ serverUrl, httpAdapter }) {

@@ -51,6 +51,11 @@ export function toApiError(axiosError) {
   return { status, code: getClientErrorCode(axiosError) };
 }
 
+/** True when `error` says that a record is gone, or that the member may not see it. */
+export function isAccessRefused(error) {
+  return error?.status === 403 || error?.status === 404;
+}
+
 /** Returns the sentence to show for `error`, which may be an `ApiError` or any thrown value. */
 export function getErrorMessage(error) {
   if (error?.data?.message) {

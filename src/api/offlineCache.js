@@ -1,17 +1,16 @@
 import { createTransform } from 'redux-persist';
 import { baseApi } from './baseApi';
+import { isAccessRefused } from './errors';
 
 export const MAX_CACHED_QUERY_COUNT = 150;
 export const MAX_PERSISTED_PAGE_COUNT = 2;
 // Android limits a stored value to about 2 MB. Escaping and multi-byte text add to this length.
 export const MAX_PERSISTED_LENGTH = 600_000;
 
-const isRefused = (entry) => entry.error?.status === 403 || entry.error?.status === 404;
-
 /** Returns the `[cacheKey, entry]` pairs worth keeping, the most recently fetched first. */
 function listRetainedQueries(queries) {
   return Object.entries(queries)
-    .filter(([, entry]) => entry.data !== undefined && !isRefused(entry))
+    .filter(([, entry]) => entry.data !== undefined && !isAccessRefused(entry.error))
     .sort(([, first], [, second]) => second.fulfilledTimeStamp - first.fulfilledTimeStamp)
     .slice(0, MAX_CACHED_QUERY_COUNT);
 }

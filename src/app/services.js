@@ -49,6 +49,8 @@ import { createContext, useContext } from 'react';
  * @property {string} title
  * @property {string} body
  * @property {string} [callId]
+ * @property {string} [callerName] Of a transfer.
+ * @property {string} [reason] Of a transfer.
  * @property {string} [meetingId]
  *
  * @typedef {'granted' | 'denied' | 'undetermined'} NotificationPermission

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { getListRows } from '../api/cursorList';
@@ -11,6 +10,7 @@ import {
 } from '../design-system';
 import { useRefreshControl } from '../hooks/useRefreshControl';
 import { QueryView } from './QueryView';
+import { VirtualList } from './VirtualList';
 
 const getItemId = (item) => item.id;
 
@@ -30,8 +30,8 @@ function NextPageIndicator() {
 }
 
 /**
- * A FlashList over a cursor list query, with paging, pull to refresh and the states of
- * `QueryView`. Other props, `ref` included, go to the FlashList.
+ * A VirtualList over a cursor list query, with paging, pull to refresh and the states of
+ * `QueryView`. Other props, `ref` included, go to the VirtualList.
  *
  * @param {object} props
  * @param {object} props.query The result of a `buildCursorListQuery` hook.
@@ -73,7 +73,7 @@ export function PagedList({
       return isFiltered ? <NoMatchesView onClear={onClearFilters} /> : emptyView;
     }
     return (
-      <FlashList
+      <VirtualList
         data={items}
         keyExtractor={getItemId}
         contentContainerStyle={styles.content}

@@ -1,6 +1,9 @@
 export { FormScreen } from './FormScreen';
-export { OfflineBanner } from './OfflineBanner';
+export { MutationDialog } from './MutationDialog';
+export { OrganisationFields } from './OrganisationFields';
 export { PagedList } from './PagedList';
+export { QueryGate } from './QueryGate';
 export { QueryView } from './QueryView';
 export { Screen } from './Screen';
 export { UnsavedChangesPrompt } from './UnsavedChangesPrompt';
+export { VirtualList } from './VirtualList';

@@ -20,9 +20,9 @@ export function NotificationRouter() {
 
   useEffect(
     () =>
-      notifications.subscribeToPresses(({ kind, title, body, callId, meetingId }) => {
+      notifications.subscribeToPresses(({ kind, callerName, reason, callId, meetingId }) => {
         if (kind === 'transfer' && callId) {
-          navigation.navigate(ROUTES.INCOMING_TRANSFER, { callId, title, body });
+          navigation.navigate(ROUTES.INCOMING_TRANSFER, { callId, callerName, reason });
         } else if (meetingId) {
           navigation.navigate(ROUTES.MEETING_DETAIL, { meetingId });
         }

@@ -44,7 +44,7 @@ describe('RoleGuard', () => {
 describe('NotificationRouter', () => {
   test('a transfer notification opens the notice with its text', () => {
     const { getCurrentRoute, services } = renderScreen(NotificationRouter);
-    const params = { callId: 'call-1', title: 'Hana Sato', body: 'Wants a quote' };
+    const params = { callId: 'call-1', callerName: 'Hana Sato', reason: 'Wants a quote' };
 
     act(() => services.notifications.press({ kind: 'transfer', ...params }));
 

@@ -18,7 +18,7 @@ export const ROUTES = {
 
   CALL_DETAIL: 'CallDetail', // callId, atSec?
   LIVE_CALL: 'LiveCall', // callId
-  INCOMING_TRANSFER: 'IncomingTransfer', // callId, title?, body?
+  INCOMING_TRANSFER: 'IncomingTransfer', // callId, callerName?, reason?
 
   MEETING_DETAIL: 'MeetingDetail', // meetingId
 
@@ -44,7 +44,7 @@ export const ROUTES = {
   ORGANISATION_SETTINGS: 'OrganisationSettings',
   STAGE_LABELS: 'StageLabels',
 
-  DO_NOT_CALL: 'DoNotCall',
+  DO_NOT_CALL: 'DoNotCall', // search?
   CONNECT_FORM: 'ConnectForm',
   IMPORT_LEADS: 'ImportLeads', // importId?
 };

@@ -2,7 +2,7 @@ export const CLOSE_CODES = { TOKEN_REVOKED: 4401, MEMBERSHIP_REMOVED: 4403 };
 
 export const HANDSHAKE_TIMEOUT_MS = 10_000;
 export const MIN_RETRY_DELAY_MS = 1_000;
-export const MAX_RETRY_DELAY_MS = 30_000;
+const MAX_RETRY_DELAY_MS = 30_000;
 
 function getRetryDelay(failureCount) {
   const delay = Math.min(MIN_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS);

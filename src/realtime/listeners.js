@@ -1,5 +1,6 @@
 import { baseApi } from '../api/baseApi';
-import { getEventTags, liveEventReceived } from './liveEvents';
+import { evictLeadData } from '../api/deletedLeads';
+import { getEventTags, liveEventReceived, matchLiveEvent } from './liveEvents';
 
 export const COALESCING_WINDOW_MS = 300;
 
@@ -24,7 +25,12 @@ export function addLiveEventListeners(startListening) {
   });
 
   startListening({
-    predicate: (action) => liveEventReceived.match(action) && action.payload.type === 'push',
+    predicate: matchLiveEvent('lead.deleted'),
+    effect: ({ payload: { leadId } }, { dispatch }) => dispatch(evictLeadData(leadId)),
+  });
+
+  startListening({
+    predicate: matchLiveEvent('push'),
     effect: ({ payload: { type, ...message } }, { extra }) =>
       extra.services.notifications.display(message),
   });

@@ -1,10 +1,15 @@
 import { addListener, createAction } from '@reduxjs/toolkit';
 import { useEffect, useEffectEvent } from 'react';
 import { useDispatch } from 'react-redux';
+import { getLeadDeletionTags } from '../api/deletedLeads';
 import { getChangeTags, getItemTag, TAGS } from '../api/tags';
 
 /** Carries one message of the `/events` socket as its payload. */
 export const liveEventReceived = createAction('realtime/liveEventReceived');
+
+/** Returns a predicate that accepts the actions of live events of `type`. */
+export const matchLiveEvent = (type) => (action) =>
+  liveEventReceived.match(action) && action.payload.type === type;
 
 const getLeadItemTags = ({ leadId }) => (leadId ? [getItemTag(TAGS.LEAD, leadId)] : []);
 
@@ -14,7 +19,7 @@ export function getEventTags(event) {
     case 'lead.changed':
       return getChangeTags(TAGS.LEAD, event.leadId);
     case 'lead.deleted':
-      return [...getChangeTags(TAGS.LEAD, event.leadId), TAGS.CALL, TAGS.MEETING];
+      return getLeadDeletionTags(event.leadId);
     case 'call.changed':
       return [...getChangeTags(TAGS.CALL, event.callId), ...getLeadItemTags(event)];
     case 'meeting.changed':
@@ -45,7 +50,7 @@ export function useLiveEvent(type, onEvent) {
     () =>
       dispatch(
         addListener({
-          predicate: (action) => liveEventReceived.match(action) && action.payload.type === type,
+          predicate: matchLiveEvent(type),
           effect: (action) => handleEvent(action.payload),
         }),
       ),

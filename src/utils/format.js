@@ -30,3 +30,8 @@ export function formatNumber(value) {
 export function formatCount(count, singular, plural = `${singular}s`) {
   return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
+
+/** Joins the non-empty `parts` into one line, such as `Ava · 1:48`. */
+export function joinDetails(...parts) {
+  return parts.filter(Boolean).join(' · ');
+}

@@ -2,6 +2,7 @@ import {
   api,
   buildCursorListQuery,
   buildUploadRequest,
+  dispatchOnSuccess,
   getChangeTags,
   getItemTag,
   getListTag,
@@ -16,16 +17,6 @@ const changesAgent = {
   invalidatesTags: (_result, error, { agentId }) =>
     error ? [] : getChangeTags(TAGS.AGENT, agentId),
 };
-
-/** Returns an `onQueryStarted` that dispatches `createAction(data, argument)` after a success. */
-function dispatchOnSuccess(createAction) {
-  return (argument, { dispatch, queryFulfilled }) =>
-    queryFulfilled.then(
-      ({ data }) => dispatch(createAction(data, argument)),
-      // The mutation's caller reports the failure.
-      () => {},
-    );
-}
 
 // The response is cached, so that the editor shows the change before its refetch ends.
 const returnsAgent = {

@@ -1,15 +1,11 @@
 import { formatDate, formatDay, formatTime, getDayOffset } from '../../utils/dates';
 import { formatDuration } from '../../utils/format';
+import { getContactName, getFirstName } from '../../utils/names';
 import { formatPhone } from '../../utils/phone';
 import { CALL_OUTCOME_LABELS } from './components/callLabels';
 
-const getFirstName = (name) => name?.trim().split(/\s+/)[0];
-
-/** Joins the non-empty `parts` into one line of details. */
-export const joinDetails = (...parts) => parts.filter(Boolean).join(' · ');
-
 export function getCallerName(call, country) {
-  return call.lead?.name || formatPhone(call.phone, country) || 'Withheld number';
+  return getContactName({ name: call.lead?.name, phone: call.phone }, country);
 }
 
 /** Returns the formatted number, or an empty string when it already serves as the caller's name. */

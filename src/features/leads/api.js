@@ -1,15 +1,21 @@
-import { api, buildCursorListQuery, getChangeTags, getItemTag, getListTag, TAGS } from '../../api';
+import {
+  api,
+  buildCursorListQuery,
+  dispatchOnSuccess,
+  evictLeadData,
+  getChangeTags,
+  getItemTag,
+  getLeadDeletionTags,
+  getListTag,
+  TAGS,
+} from '../../api';
 
 const getLeadChangeTags = (_result, _error, { leadId }) => getChangeTags(TAGS.LEAD, leadId);
 
 /** The response is the new detail, so the screen shows it without waiting for a refetch. */
-async function storeLeadDetail(_argument, { dispatch, queryFulfilled }) {
-  const response = await queryFulfilled.catch(() => null);
-  if (response) {
-    const { data: lead } = response;
-    dispatch(api.util.updateQueryData('getLead', { leadId: lead.id }, () => lead));
-  }
-}
+const storeLeadDetail = dispatchOnSuccess((lead) =>
+  api.util.updateQueryData('getLead', { leadId: lead.id }, () => lead),
+);
 
 export const {
   useCreateLeadMutation,
@@ -28,11 +34,8 @@ export const {
       updateLead: { invalidatesTags: getLeadChangeTags, onQueryStarted: storeLeadDetail },
       scheduleFollowUp: { invalidatesTags: getLeadChangeTags, onQueryStarted: storeLeadDetail },
       deleteLead: {
-        invalidatesTags: (_result, _error, { leadId }) => [
-          ...getChangeTags(TAGS.LEAD, leadId),
-          TAGS.CALL,
-          TAGS.MEETING,
-        ],
+        invalidatesTags: (_result, _error, { leadId }) => getLeadDeletionTags(leadId),
+        onQueryStarted: dispatchOnSuccess((_result, { leadId }) => evictLeadData(leadId)),
       },
     },
   })

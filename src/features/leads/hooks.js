@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
-import { useCachedListRow } from '../../api';
+import { isAccessRefused, useCachedListRow } from '../../api';
 import { useRole } from '../../app/sessionHooks';
 import { useDebouncedValue, useMutationFeedback } from '../../hooks';
 import { ROLES, ROUTES } from '../../navigation/routes';
@@ -16,8 +16,8 @@ const ARRIVAL_TINT_MS = 3000;
 export function useLead(leadId) {
   const query = useGetLeadQuery({ leadId });
   const row = useCachedListRow('listLeadPages', leadId);
-  const isGone = query.error?.status === 404;
-  return { query, lead: isGone ? undefined : (query.currentData ?? row) };
+
+  return { query, lead: isAccessRefused(query.error) ? undefined : (query.currentData ?? row) };
 }
 
 /** Holds the list's search and filters. New `routeParams`, from a dashboard counter, replace them. */

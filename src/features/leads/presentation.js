@@ -1,7 +1,6 @@
 import { DATE_RANGE_LABELS } from '../../utils/dateRanges';
 import { formatTime, formatTimeOrDate, getDayOffset } from '../../utils/dates';
 import { formatCount, formatNumber } from '../../utils/format';
-import { formatPhone } from '../../utils/phone';
 
 export const UNASSIGNED_LABEL = 'Unassigned';
 
@@ -9,10 +8,6 @@ export const LEAD_NOT_FOUND_PROPS = {
   notFoundTitle: 'This lead is no longer here',
   notFoundMessage: 'It was deleted or reassigned.',
 };
-
-export function getLeadTitle(lead, country) {
-  return lead.name || formatPhone(lead.phone, country);
-}
 
 /** Returns the text beside a list row's stage: what is happening now, else the last contact. */
 export function describeLeadActivity(lead, timeZone) {

@@ -62,11 +62,14 @@ function buildHeading(dayKey, meetings, { timeZone, now, isComplete }) {
  *
  * @param {object[]} meetings Ordered by start time.
  * @param {object} options
- * @param {string} [options.firstDayKey] Gets a heading even without meetings.
+ * @param {string} [options.firstDayKey] Gets a heading even without meetings. Earlier days,
+ *   which a result cached yesterday still has, are left out.
  * @param {boolean} [options.hasNextPage] The last day may have more meetings than are loaded.
  */
 export function buildAgendaItems(meetings, { firstDayKey, hasNextPage, timeZone, now }) {
-  const days = [...groupByDay(meetings, 'startsAt', timeZone)];
+  const days = [...groupByDay(meetings, 'startsAt', timeZone)].filter(
+    ([dayKey]) => !firstDayKey || dayKey >= firstDayKey,
+  );
   if (firstDayKey && days.length > 0 && days[0][0] > firstDayKey) {
     days.unshift([firstDayKey, []]);
   }

@@ -1,5 +1,5 @@
 import { meetingStatusTones } from '../../design-system';
-import { formatPhone } from '../../utils/phone';
+import { getFirstName } from '../../utils/names';
 
 const MILLISECONDS_PER_MINUTE = 60_000;
 const MAX_COUNTDOWN_MINUTES = 60;
@@ -15,10 +15,6 @@ const FAILURE_TEXTS = {
 };
 
 export const CLOCK_INTERVAL_MS = 15_000;
-
-export const getClientName = (lead, country) => lead.name || formatPhone(lead.phone, country);
-
-export const getFirstName = (name) => name.split(' ')[0];
 
 export const getDurationMinutes = ({ startsAt, endsAt }) =>
   (Date.parse(endsAt) - Date.parse(startsAt)) / MILLISECONDS_PER_MINUTE;

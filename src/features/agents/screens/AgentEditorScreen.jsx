@@ -1,6 +1,6 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { useCachedListRow } from '../../../api';
+import { isAccessRefused, useCachedListRow } from '../../../api';
 import { QueryView, Screen } from '../../../components';
 import {
   Button,
@@ -20,7 +20,7 @@ import { ActiveSwitch } from '../components/ActiveSwitch';
 import { AgentHero } from '../components/AgentHero';
 import { AgentMenu } from '../components/AgentMenu';
 import { AgentNotices } from '../components/AgentNotices';
-import { AGENT_NOT_FOUND_PROPS, isQueryRefused } from '../components/QueryGate';
+import { AGENT_NOT_FOUND_PROPS } from '../components/AgentGate';
 import { SectionList } from '../components/SectionList';
 import { getTestLabel } from '../presentation';
 
@@ -31,7 +31,7 @@ export function AgentEditorScreen() {
   const query = useGetAgentQuery({ agentId });
   const listRow = useCachedListRow('listAgentPages', agentId);
   const refreshControl = useRefreshControl(query);
-  const agent = isQueryRefused(query) ? undefined : (query.currentData ?? listRow);
+  const agent = isAccessRefused(query.error) ? undefined : (query.currentData ?? listRow);
   const openRoute = (routeName) => navigation.navigate(routeName, { agentId });
 
   const footer = agent && (

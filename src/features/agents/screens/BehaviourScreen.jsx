@@ -3,7 +3,7 @@ import { FormScreen } from '../../../components';
 import { InlineAlert } from '../../../design-system';
 import { ExampleField } from '../components/ExampleField';
 import { FieldsSkeleton } from '../components/FieldsSkeleton';
-import { AgentGate } from '../components/QueryGate';
+import { AgentGate } from '../components/AgentGate';
 import { TransferRulePreview } from '../components/TransferRulePreview';
 import { useAgentForm, useSaveAgent } from '../hooks/useAgentForm';
 import { behaviourSchema } from '../schemas';

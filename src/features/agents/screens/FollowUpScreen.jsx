@@ -9,7 +9,7 @@ import {
   Typography,
 } from '../../../design-system';
 import { FieldsSkeleton } from '../components/FieldsSkeleton';
-import { AgentGate } from '../components/QueryGate';
+import { AgentGate } from '../components/AgentGate';
 import { useAgentForm, useSaveAgent } from '../hooks/useAgentForm';
 import { describeFollowUp, formatDelay } from '../presentation';
 

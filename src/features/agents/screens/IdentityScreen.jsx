@@ -1,7 +1,7 @@
 import { FormScreen } from '../../../components';
 import { FieldsSkeleton } from '../components/FieldsSkeleton';
 import { IdentityFields } from '../components/IdentityFields';
-import { AgentGate } from '../components/QueryGate';
+import { AgentGate } from '../components/AgentGate';
 import { useAgentForm, useSaveAgent } from '../hooks/useAgentForm';
 import { identitySchema } from '../schemas';
 

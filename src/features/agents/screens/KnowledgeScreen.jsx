@@ -14,7 +14,7 @@ import {
 import { useIsOffline, useRefreshControl } from '../../../hooks';
 import { useListKnowledgeFilesQuery, useListUnansweredQuestionsQuery } from '../api';
 import { FileList } from '../components/FileList';
-import { AGENT_NOT_FOUND_PROPS, AgentGate } from '../components/QueryGate';
+import { AGENT_NOT_FOUND_PROPS, AgentGate } from '../components/AgentGate';
 import { UnansweredQuestions } from '../components/UnansweredQuestions';
 import { MAX_FILE_COUNT, MAX_FILE_SIZE_LABEL } from '../files';
 import { useFileUpload } from '../hooks/useFileUpload';

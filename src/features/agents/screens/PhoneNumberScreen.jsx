@@ -1,6 +1,6 @@
 import { useController } from 'react-hook-form';
 import { useOrganisation } from '../../../app/sessionHooks';
-import { FormScreen, Screen } from '../../../components';
+import { FormScreen, QueryGate, Screen } from '../../../components';
 import {
   EmptyView,
   FieldError,
@@ -13,7 +13,7 @@ import {
 } from '../../../design-system';
 import { formatPhone } from '../../../utils/phone';
 import { useListPhoneNumbersQuery } from '../api';
-import { AgentGate, QueryGate } from '../components/QueryGate';
+import { AgentGate } from '../components/AgentGate';
 import { useAgentForm, useSaveAgent } from '../hooks/useAgentForm';
 
 const TITLE = 'Phone number';

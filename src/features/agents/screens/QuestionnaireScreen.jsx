@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { FormScreen } from '../../../components';
 import { Button, EmptyView, SectionTitle, spacing, Typography } from '../../../design-system';
 import { useReplaceQuestionsMutation } from '../api';
-import { AgentGate } from '../components/QueryGate';
+import { AgentGate } from '../components/AgentGate';
 import { QuestionCard } from '../components/QuestionCard';
 import { useAgentForm } from '../hooks/useAgentForm';
 import { MAX_QUESTION_COUNT, questionnaireSchema } from '../schemas';

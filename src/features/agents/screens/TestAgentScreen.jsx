@@ -18,7 +18,7 @@ import { Composer } from '../components/Composer';
 import { ConversationSkeleton } from '../components/ConversationSkeleton';
 import { MessageScrollView } from '../components/MessageScrollView';
 import { PendingMessage } from '../components/PendingMessage';
-import { AGENT_NOT_FOUND_PROPS, AgentGate } from '../components/QueryGate';
+import { AGENT_NOT_FOUND_PROPS, AgentGate } from '../components/AgentGate';
 import { TestTurn } from '../components/TestTurn';
 import { useTestConversation } from '../hooks/useTestConversation';
 import { getTestLabel } from '../presentation';

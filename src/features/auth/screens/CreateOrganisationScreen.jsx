@@ -1,5 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,25 +7,23 @@ import { useDispatch } from 'react-redux';
 import * as yup from 'yup';
 import { applyErrorToForm } from '../../../api';
 import { loadAccount } from '../../../app/sessionActions';
-import { useAccount, useSignOut } from '../../../app/sessionHooks';
+import { OrganisationFields } from '../../../components';
 import {
   Button,
-  ControlledInput,
-  ControlledSelect,
-  ControlledWeeklyHours,
   FormScrollView,
   GradientHeader,
   InlineAlert,
+  PANEL_GAP,
   SCREEN_MARGIN,
   ScreenContainer,
-  SectionTitle,
   spacing,
   StickyFooter,
   Typography,
 } from '../../../design-system';
-import { getDeviceTimeZone, getTimeZoneOptions } from '../../../utils/timeZones';
+import { getDeviceTimeZone } from '../../../utils/timeZones';
 import { organisationFields } from '../../../utils/validation';
 import { useCreateOrganisationMutation } from '../api';
+import { JoinTeamSection } from '../components/JoinTeamSection';
 
 const DEFAULT_BUSINESS_HOURS = Object.fromEntries(
   ['mon', 'tue', 'wed', 'thu', 'fri'].map((dayKey) => [dayKey, ['09:00', '17:00']]),
@@ -36,11 +34,10 @@ const resolver = yupResolver(yup.object(organisationFields));
 export function CreateOrganisationScreen() {
   const dispatch = useDispatch();
   const insets = useSafeAreaInsets();
-  const account = useAccount();
-  const signOut = useSignOut();
+
   const [createOrganisation] = useCreateOrganisationMutation();
   const [deviceTimeZone] = useState(getDeviceTimeZone);
-  const timeZoneOptions = useMemo(() => getTimeZoneOptions(deviceTimeZone), [deviceTimeZone]);
+
   const form = useForm({
     defaultValues: { name: '', timezone: deviceTimeZone, businessHours: DEFAULT_BUSINESS_HOURS },
     resolver,
@@ -90,34 +87,9 @@ export function CreateOrganisationScreen() {
     <ScreenContainer header={header} footer={footer}>
       <FormScrollView>
         <View style={styles.fields}>
-          <ControlledInput
-            control={form.control}
-            name="name"
-            label="Organisation name"
-            icon="domain"
-            placeholder="Your business name"
-            hint="Your agent says this name on every call."
-            autoCapitalize="words"
-            autoComplete="organization"
-            enterKeyHint="done"
-          />
-          <ControlledSelect
-            control={form.control}
-            name="timezone"
-            label="Time zone"
-            icon="earth"
-            options={timeZoneOptions}
-            isSearchable
-          />
+          <OrganisationFields form={form} />
         </View>
-        <SectionTitle title="Business hours" detail="When your agent calls" />
-        <ControlledWeeklyHours control={form.control} name="businessHours" />
-        <View style={styles.account}>
-          <Typography variant="bodySmall" color="textTertiary" align="center">
-            Joining a team? Ask an administrator to invite {account?.email}, then sign in again.
-          </Typography>
-          <Button variant="text" size="small" label="Sign out" onPress={signOut} />
-        </View>
+        <JoinTeamSection />
       </FormScrollView>
     </ScreenContainer>
   );
@@ -125,6 +97,5 @@ export function CreateOrganisationScreen() {
 
 const styles = StyleSheet.create({
   header: { gap: spacing[4], paddingBottom: spacing[24], paddingHorizontal: SCREEN_MARGIN },
-  fields: { gap: spacing[16], paddingTop: spacing[16] },
-  account: { gap: spacing[4], paddingTop: spacing[8] },
+  fields: { gap: PANEL_GAP, paddingTop: spacing[16] },
 });

@@ -108,3 +108,21 @@ test('"Sign out" clears the keychain', async () => {
 
   await waitFor(() => expect(services.keychain.clearToken).toHaveBeenCalled());
 });
+
+test('checking for an invitation opens the organisation that sent it', async () => {
+  mockServer.onGet('/auth/session').reply(200, createAccount());
+  const { store } = renderNamedForm();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Check for an invitation' }));
+
+  await waitForOrganisation(store);
+});
+
+test('checking says so when there is no invitation', async () => {
+  mockServer.onGet('/auth/session').reply(200, createAccount({ memberships: [] }));
+  renderNamedForm();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Check for an invitation' }));
+
+  expect(await screen.findByText('No invitation has arrived yet.')).toBeOnTheScreen();
+});

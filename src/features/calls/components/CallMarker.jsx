@@ -1,5 +1,5 @@
 import { ConversationMarker } from '../../../design-system';
-import { joinDetails } from '../presentation';
+import { joinDetails } from '../../../utils/format';
 
 const MARKER_APPEARANCES = {
   answer_saved: { icon: 'check-circle', tone: 'teal', title: 'Answer saved' },

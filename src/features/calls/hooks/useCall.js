@@ -1,17 +1,17 @@
 import { useEffect } from 'react';
-import { useCachedListRow } from '../../../api';
+import { isAccessRefused, useCachedListRow } from '../../../api';
 import { useServices } from '../../../app/services';
 import { useGetCallQuery } from '../api';
 
 /**
- * Returns `{ query, call, isRefused }`. Until the query has data, `call` is the cached list row, which has no
- * `lines`. It is undefined when the server refuses the call.
+ * Returns `{ query, call, isRefused }`. Until the query has data, `call` is the cached list row,
+ * which has no `lines`. It is undefined when the server refuses the call.
  */
 export function useCall(callId) {
   const { audioCache } = useServices();
   const query = useGetCallQuery({ callId });
   const listRow = useCachedListRow('listCallPages', callId);
-  const isRefused = query.error?.status === 403 || query.error?.status === 404;
+  const isRefused = isAccessRefused(query.error);
 
   useEffect(() => {
     if (isRefused) {

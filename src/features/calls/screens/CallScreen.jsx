@@ -1,5 +1,6 @@
 import { useOrganisation } from '../../../app/sessionHooks';
 import { QueryView, Screen } from '../../../components';
+import { joinDetails } from '../../../utils/format';
 import { DIRECTION_LABELS } from '../components/callLabels';
 import { CallDetailSkeleton } from '../components/detail/CallDetailSkeleton';
 import { CallReview } from '../components/detail/CallReview';
@@ -8,7 +9,7 @@ import { LiveCall } from '../components/live/LiveCall';
 import { OpenLeadButton } from '../components/OpenLeadButton';
 import { useStreamedEntries } from '../hooks/liveTranscript';
 import { useCall } from '../hooks/useCall';
-import { formatStart, getCallerName, isUnanswered, joinDetails } from '../presentation';
+import { formatStart, getCallerName, isUnanswered } from '../presentation';
 
 /** Shows the live view until the call ends, then Call Detail, whichever route opened it. */
 export function CallScreen({ route }) {

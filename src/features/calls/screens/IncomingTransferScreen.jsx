@@ -16,19 +16,16 @@ import {
 } from '../../../design-system';
 import { useIsOffline } from '../../../hooks';
 import { ROUTES } from '../../../navigation/routes';
+import { joinDetails } from '../../../utils/format';
 import { SOURCE_LABELS } from '../../../utils/leadSources';
 import { ReasonCard, TransferBriefing } from '../components/transfer/TransferBriefing';
 import { TransferHeader } from '../components/transfer/TransferHeader';
 import { useCall } from '../hooks/useCall';
-import { getCallerName, getSecondaryPhone, joinDetails } from '../presentation';
+import { getCallerName, getSecondaryPhone } from '../presentation';
 import { getTransferState } from '../transferState';
 
-// The notification's text repeats the screen's title and status; these patterns remove both.
-const TITLE_PREFIX_PATTERN = /^Incoming transfer: /;
-const BODY_SUFFIX_PATTERN = /\. Your phone is about to ring\.$/;
-
 export function IncomingTransferScreen({ navigation, route }) {
-  const { callId, title = '', body = '' } = route.params;
+  const { callId, callerName = '', reason } = route.params;
   const { country } = useOrganisation();
   const haptics = useHaptics();
   const isOffline = useIsOffline();
@@ -56,12 +53,7 @@ export function IncomingTransferScreen({ navigation, route }) {
     }
     return (
       <>
-        {body ? (
-          <ReasonCard
-            heading="Why this is coming to you"
-            reason={body.replace(BODY_SUFFIX_PATTERN, '')}
-          />
-        ) : null}
+        {reason ? <ReasonCard heading="Why this is coming to you" reason={reason} /> : null}
         {isOffline && (
           <InlineAlert
             icon="cloud-off-outline"
@@ -84,7 +76,7 @@ export function IncomingTransferScreen({ navigation, route }) {
   const header = (
     <View style={isOffline && styles.headerAboveBanner}>
       <TransferHeader
-        name={call ? getCallerName(call, country) : title.replace(TITLE_PREFIX_PATTERN, '')}
+        name={call ? getCallerName(call, country) : callerName}
         details={
           call && joinDetails(getSecondaryPhone(call, country), SOURCE_LABELS[call.lead?.source])
         }

@@ -11,8 +11,8 @@ import { IncomingTransferScreen } from './IncomingTransferScreen';
 const CALL_URL = '/calls/call-1';
 const params = {
   callId: 'call-1',
-  title: 'Incoming transfer: Elena Marsh',
-  body: 'Asked for a person. Your phone is about to ring.',
+  callerName: 'Elena Marsh',
+  reason: 'Asked for a person',
 };
 
 const renderNotice = (options) =>

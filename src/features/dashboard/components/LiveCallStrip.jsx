@@ -15,7 +15,7 @@ import { useNow } from '../../../hooks';
 import { useOpenTab } from '../../../navigation/hooks';
 import { ROUTES } from '../../../navigation/routes';
 import { formatDuration } from '../../../utils/format';
-import { formatPhone } from '../../../utils/phone';
+import { getContactName } from '../../../utils/names';
 
 /** Shows the latest live `call`. With several, it opens Calls, which pins them all. */
 export function LiveCallStrip({ call, callCount }) {
@@ -30,7 +30,7 @@ export function LiveCallStrip({ call, callCount }) {
   const title = hasSeveralCalls
     ? `${callCount} calls in progress`
     : `${call.agentName} ${activity}`;
-  const callerName = call.leadName || formatPhone(call.phone, country) || 'Withheld number';
+  const callerName = getContactName({ name: call.leadName, phone: call.phone }, country);
   const progress = call.answeredAt
     ? formatDuration((now - Date.parse(call.answeredAt)) / 1000)
     : 'Ringing';

@@ -15,7 +15,7 @@ import {
 import { useOpenTab } from '../../../navigation/hooks';
 import { ROUTES } from '../../../navigation/routes';
 import { formatDay, formatInZone, formatTime } from '../../../utils/dates';
-import { formatPhone } from '../../../utils/phone';
+import { getContactName } from '../../../utils/names';
 
 const TIME_TILE_WIDTH = 58;
 
@@ -26,7 +26,7 @@ export function NextMeetings({ meetings }) {
   const { country, timezone } = useOrganisation();
 
   const renderMeeting = ({ id, lead, rep, startsAt }) => {
-    const title = lead.name || formatPhone(lead.phone, country);
+    const title = getContactName(lead, country);
     const subtitle = `${formatDay(startsAt, timezone)} · with ${rep.name}`;
     const timeTile = (
       <View style={styles.timeTile}>

@@ -57,6 +57,7 @@ export function DoNotCallScreen({ route }) {
         </View>
       )}
       <PagedList
+        key={search}
         query={query}
         renderItem={({ item }) => (
           <DoNotCallItem entry={item} onRemove={isAdmin ? setEntryToRemove : undefined} />

@@ -14,7 +14,8 @@ import {
   Typography,
 } from '../../../design-system';
 import { useIsOffline } from '../../../hooks';
-import { describeLeadActivity, getLeadTitle } from '../presentation';
+import { getContactName } from '../../../utils/names';
+import { describeLeadActivity } from '../presentation';
 import { StageBadge } from './StageBadge';
 
 /** Each callback receives `lead`. `isArrival` tints a lead that has just come in. */
@@ -22,7 +23,7 @@ export const LeadItem = memo(function LeadItem({ lead, isArrival, onOpen, onCall
   const styles = useStyles();
   const isOffline = useIsOffline();
   const { country, stageLabels, timezone } = useOrganisation();
-  const title = getLeadTitle(lead, country);
+  const title = getContactName(lead, country);
   const activity = describeLeadActivity(lead, timezone);
 
   const actions = isOffline

@@ -1,26 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { getErrorMessage } from '../../../api';
 import { useOrganisation, useRole } from '../../../app/sessionHooks';
-import {
-  ActionSheet,
-  ConfirmationDialog,
-  ToolbarButton,
-  useSnackbar,
-} from '../../../design-system';
+import { MutationDialog } from '../../../components';
+import { ActionSheet, ToolbarButton } from '../../../design-system';
 import { useIsOffline } from '../../../hooks';
 import { ROLES, ROUTES } from '../../../navigation/routes';
+import { getContactName } from '../../../utils/names';
 import { useDeleteLeadMutation } from '../api';
-import { getLeadTitle } from '../presentation';
 
 /** The header button of Lead Detail, with its menu and the confirmation of a deletion. */
 export function LeadMenu({ lead, onBookMeeting }) {
   const navigation = useNavigation();
-  const showSnackbar = useSnackbar();
   const isOffline = useIsOffline();
   const canDelete = useRole() !== ROLES.REP;
-  const title = getLeadTitle(lead, useOrganisation().country);
-  const [deleteLead, deletion] = useDeleteLeadMutation();
+  const title = getContactName(lead, useOrganisation().country);
+  const [deleteLead] = useDeleteLeadMutation();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [isConfirming, setIsConfirming] = useState(false);
 
@@ -39,19 +33,6 @@ export function LeadMenu({ lead, onBookMeeting }) {
     },
   ].filter(Boolean);
 
-  const closeConfirmation = () => {
-    setIsConfirming(false);
-    deletion.reset();
-  };
-
-  const confirmDeletion = async () => {
-    const { error } = await deleteLead({ leadId: lead.id });
-    if (!error) {
-      showSnackbar('Lead deleted', { type: 'success' });
-      navigation.goBack();
-    }
-  };
-
   return (
     <>
       <ToolbarButton
@@ -66,16 +47,16 @@ export function LeadMenu({ lead, onBookMeeting }) {
         title={title}
         actions={actions}
       />
-      <ConfirmationDialog
+      <MutationDialog
         isOpen={isConfirming}
-        onClose={closeConfirmation}
+        onClose={() => setIsConfirming(false)}
         title="Delete this lead?"
         message={`The recordings, transcripts and answers of ${title} are deleted too, and their meetings are cancelled. This can’t be undone.`}
         confirmLabel="Delete"
-        onConfirm={confirmDeletion}
+        onConfirm={() => deleteLead({ leadId: lead.id })}
+        successMessage="Lead deleted"
+        onSuccess={() => navigation.goBack()}
         isDestructive
-        isLoading={deletion.isLoading}
-        error={deletion.error && getErrorMessage(deletion.error)}
       />
     </>
   );

@@ -2,9 +2,10 @@ import { StyleSheet, View } from 'react-native';
 import { useOrganisation } from '../../../app/sessionHooks';
 import { Avatar, ScoreRing, spacing, Typography } from '../../../design-system';
 import { useIsCompactLayout } from '../../../hooks';
+import { joinDetails } from '../../../utils/format';
 import { SOURCE_LABELS } from '../../../utils/leadSources';
+import { getContactName } from '../../../utils/names';
 import { formatPhone } from '../../../utils/phone';
-import { getLeadTitle } from '../presentation';
 
 export function LeadSummary({ lead }) {
   const { country } = useOrganisation();
@@ -16,10 +17,10 @@ export function LeadSummary({ lead }) {
       {!isCompact && <Avatar name={lead.name} size={60} />}
       <View style={styles.text}>
         <Typography role="heading" variant="headlineMedium" numberOfLines={3} selectable>
-          {getLeadTitle(lead, country)}
+          {getContactName(lead, country)}
         </Typography>
         <Typography variant="bodySmall" color="textSecondary" selectable>
-          {details.filter(Boolean).join(' · ')}
+          {joinDetails(...details)}
         </Typography>
         {lead.email && (
           <Typography variant="bodySmall" color="textSecondary" selectable>

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useOrganisation } from '../../../app/sessionHooks';
-import { QueryView, Screen } from '../../../components';
+import { QueryGate } from '../../../components';
 import { formatPhone } from '../../../utils/phone';
 import { useUpdateLeadMutation } from '../api';
 import { LeadForm } from '../components/LeadForm';
@@ -12,14 +12,11 @@ const TITLE = 'Edit lead';
 export function EditLeadScreen({ route }) {
   const { query, lead } = useLead(route.params.leadId);
 
-  if (!lead) {
-    return (
-      <Screen title={TITLE}>
-        <QueryView query={query} {...LEAD_NOT_FOUND_PROPS} />
-      </Screen>
-    );
-  }
-  return <EditLeadForm lead={lead} />;
+  return (
+    <QueryGate title={TITLE} query={query} fallbackData={lead} {...LEAD_NOT_FOUND_PROPS}>
+      {() => <EditLeadForm lead={lead} />}
+    </QueryGate>
+  );
 }
 
 function EditLeadForm({ lead }) {

@@ -2,10 +2,11 @@ import { useState } from 'react';
 import { useMember, useOrganisation } from '../../../app/sessionHooks';
 import { BottomSheet, useSnackbar } from '../../../design-system';
 import { ROLES } from '../../../navigation/routes';
+import { getContactName } from '../../../utils/names';
 import { getTimeZoneName } from '../../../utils/timeZones';
 import { useListTeamQuery } from '../../team/api';
 import { useBookMeetingMutation } from '../api';
-import { describeClientChannel, getClientName } from '../presentation';
+import { describeClientChannel } from '../presentation';
 import { RepField } from './RepField';
 import { SlotForm } from './SlotForm';
 
@@ -18,7 +19,7 @@ export function BookMeetingSheet({ isOpen, lead, onClose }) {
       isOpen={isOpen}
       onClose={onClose}
       title="Book a meeting"
-      subtitle={`${getClientName(lead, country)} · 30 min · ${getTimeZoneName(timezone)}`}
+      subtitle={`${getContactName(lead, country)} · 30 min · ${getTimeZoneName(timezone)}`}
     >
       <BookingForm lead={lead} onBooked={onClose} />
     </BottomSheet>

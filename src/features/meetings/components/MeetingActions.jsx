@@ -1,12 +1,6 @@
 import { useState } from 'react';
-import { getErrorMessage } from '../../../api';
-import {
-  Button,
-  ButtonRow,
-  ConfirmationDialog,
-  StickyFooter,
-  useSnackbar,
-} from '../../../design-system';
+import { MutationDialog } from '../../../components';
+import { Button, ButtonRow, StickyFooter } from '../../../design-system';
 import { OFFLINE_REASON, useIsOffline } from '../../../hooks';
 import { useCancelMeetingMutation } from '../api';
 import { describeClientChannel } from '../presentation';
@@ -15,22 +9,10 @@ import { RescheduleSheet } from './RescheduleSheet';
 /** The footer of a meeting that can still change, with the sheets that it opens. */
 export function MeetingActions({ meeting }) {
   const isOffline = useIsOffline();
-  const showSnackbar = useSnackbar();
-  const [cancelMeeting, cancellation] = useCancelMeetingMutation();
+  const [cancelMeeting] = useCancelMeetingMutation();
   const [openSheet, setOpenSheet] = useState(null);
 
-  const closeSheet = () => {
-    setOpenSheet(null);
-    cancellation.reset();
-  };
-
-  const confirmCancellation = async () => {
-    const { error } = await cancelMeeting({ meetingId: meeting.id });
-    if (!error) {
-      showSnackbar('Meeting cancelled', { type: 'success' });
-      closeSheet();
-    }
-  };
+  const closeSheet = () => setOpenSheet(null);
 
   return (
     <>
@@ -51,7 +33,7 @@ export function MeetingActions({ meeting }) {
         </ButtonRow>
       </StickyFooter>
       <RescheduleSheet isOpen={openSheet === 'reschedule'} meeting={meeting} onClose={closeSheet} />
-      <ConfirmationDialog
+      <MutationDialog
         isOpen={openSheet === 'cancel'}
         onClose={closeSheet}
         title="Cancel this meeting?"
@@ -59,9 +41,8 @@ export function MeetingActions({ meeting }) {
         cancelLabel="Keep it"
         confirmLabel="Yes, cancel"
         isDestructive
-        isLoading={cancellation.isLoading}
-        error={cancellation.error && getErrorMessage(cancellation.error)}
-        onConfirm={confirmCancellation}
+        onConfirm={() => cancelMeeting({ meetingId: meeting.id })}
+        successMessage="Meeting cancelled"
       />
     </>
   );

@@ -12,7 +12,8 @@ import {
   Typography,
 } from '../../../design-system';
 import { formatDayAndTime, formatInZone } from '../../../utils/dates';
-import { getClientName, getDurationMinutes, getStatusBadge } from '../presentation';
+import { getContactName } from '../../../utils/names';
+import { getDurationMinutes, getStatusBadge } from '../presentation';
 
 const TIME_COLUMN_WIDTH = 52;
 const MIN_SINGLE_LINE_WIDTH = 360;
@@ -33,7 +34,7 @@ export const MeetingItem = memo(function MeetingItem({ meeting, onPress, countdo
   const { width, fontScale } = useWindowDimensions();
   const timeColumnWidth = useTimeColumnWidth();
   const isNarrow = width / fontScale < MIN_SINGLE_LINE_WIDTH;
-  const clientName = getClientName(meeting.lead, country);
+  const clientName = getContactName(meeting.lead, country);
   const badge = getStatusBadge(meeting);
   const isCancelled = meeting.status === 'cancelled';
   const [firstPattern, secondPattern] = hasDate ? ['MMM d', 'h:mm a'] : ['h:mm', 'a'];

@@ -3,8 +3,9 @@ import { useOrganisation, useRole, useTimeZone } from '../../../app/sessionHooks
 import { BottomSheet, useSnackbar } from '../../../design-system';
 import { ROLES } from '../../../navigation/routes';
 import { formatInZone, getDayKey } from '../../../utils/dates';
+import { getContactName } from '../../../utils/names';
 import { useRescheduleMeetingMutation } from '../api';
-import { describeClientChannel, getClientName } from '../presentation';
+import { describeClientChannel } from '../presentation';
 import { RepField } from './RepField';
 import { SlotForm } from './SlotForm';
 
@@ -17,7 +18,7 @@ export function RescheduleSheet({ isOpen, meeting, onClose }) {
       isOpen={isOpen}
       onClose={onClose}
       title="Reschedule"
-      subtitle={`${getClientName(meeting.lead, country)} · currently ${currentTime}`}
+      subtitle={`${getContactName(meeting.lead, country)} · currently ${currentTime}`}
     >
       <RescheduleForm meeting={meeting} onMoved={onClose} />
     </BottomSheet>

@@ -5,8 +5,8 @@ import { useTimeZone } from '../../../app/sessionHooks';
 import { Button, Icon, InlineAlert, spacing, Typography, useHaptics } from '../../../design-system';
 import { OFFLINE_REASON, useIsOffline } from '../../../hooks';
 import { formatInZone, getDayKey } from '../../../utils/dates';
+import { getFirstName } from '../../../utils/names';
 import { useListFreeSlotsQuery } from '../api';
-import { getFirstName } from '../presentation';
 import { findFreeDay, resolveSlot } from '../slots';
 import { DaySlots, DaySlotsSkeleton } from './DaySlots';
 

@@ -17,12 +17,13 @@ import {
 import { useNow, useRefreshControl } from '../../../hooks';
 import { ROUTES } from '../../../navigation/routes';
 import { formatDayAndTime } from '../../../utils/dates';
+import { getContactName } from '../../../utils/names';
 import { formatPhone } from '../../../utils/phone';
 import { useGetMeetingQuery } from '../api';
 import { MeetingActions } from '../components/MeetingActions';
 import { MeetingNotices } from '../components/MeetingNotices';
 import { MeetingSummary } from '../components/MeetingSummary';
-import { CLOCK_INTERVAL_MS, getClientName, isUpcoming } from '../presentation';
+import { CLOCK_INTERVAL_MS, isUpcoming } from '../presentation';
 
 export function MeetingDetailScreen({ navigation, route }) {
   const { meetingId } = route.params;
@@ -52,7 +53,7 @@ export function MeetingDetailScreen({ navigation, route }) {
           <ListCard separatorInset={MENU_ITEM_INSET}>
             <MenuItem
               leading={<Avatar name={lead.name} size={36} />}
-              title={getClientName(lead, country)}
+              title={getContactName(lead, country)}
               subtitle={contactDetails.filter(Boolean).join('\n') || 'Client'}
               onPress={canOpenLead ? openLead : undefined}
             />

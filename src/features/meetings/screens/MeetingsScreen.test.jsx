@@ -1,8 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createPage, mockServer, renderScreen, replyNever } from '../../../../test';
-import { createMeeting, MEETINGS_NOW } from '../../../../test/builders/meetings.mjs';
+import { createMeeting, MEETINGS_NOW, toInstant } from '../../../../test/builders/meetings.mjs';
 import { createTeam } from '../../../../test/builders/team.mjs';
 import { ROUTES } from '../../../navigation/routes';
+import { CLOCK_INTERVAL_MS } from '../presentation';
 import { MeetingsScreen } from './MeetingsScreen';
 
 const ROW_NAME = 'Tomorrow, 10:30 AM, Elena Marsh with Daniel Reyes, Confirmed';
@@ -142,4 +143,20 @@ test('keeps the agenda while offline', async () => {
 
   expect(screen.getByText('Offline')).toBeOnTheScreen();
   expect(await findRow()).toBeOnTheScreen();
+});
+
+test('offline the next morning, the saved agenda starts at the new day', async () => {
+  const earlierMeeting = createMeeting({ id: 'meeting-0', startsAt: toInstant(14, '16:00') });
+  mockMeetings(replyWith([earlierMeeting, createMeeting()]));
+  const { setOffline } = renderScreen(MeetingsScreen);
+  await findRow();
+  mockServer.reset();
+  mockServer.onGet().networkError();
+  setOffline(true);
+
+  jest.setSystemTime(Date.parse(toInstant(15, '08:00')));
+  await act(() => jest.advanceTimersByTimeAsync(CLOCK_INTERVAL_MS));
+
+  expect(screen.getByText('1 still to come')).toBeOnTheScreen();
+  expect(screen.queryByText('Yesterday')).toBeNull();
 });

@@ -1,17 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getErrorMessage } from '../../../api';
 import { useOrganisation } from '../../../app/sessionHooks';
+import { MutationDialog } from '../../../components';
 import {
-  ConfirmationDialog,
   CopyField,
   ListCard,
   MenuItem,
   PANEL_PADDING,
   SectionTitle,
   spacing,
-  useSnackbar,
 } from '../../../design-system';
 import { OFFLINE_REASON, useIsOffline } from '../../../hooks';
 import { ROUTES } from '../../../navigation/routes';
@@ -21,22 +19,8 @@ export function WebFormSettings() {
   const navigation = useNavigation();
   const { intakeUrl, intakeSecret } = useOrganisation();
   const isOffline = useIsOffline();
-  const showSnackbar = useSnackbar();
-  const [rotateSecret, rotation] = useRotateIntakeSecretMutation();
+  const [rotateSecret] = useRotateIntakeSecretMutation();
   const [isConfirming, setIsConfirming] = useState(false);
-
-  const closeDialog = () => {
-    setIsConfirming(false);
-    rotation.reset();
-  };
-
-  const confirmRotation = async () => {
-    const { error } = await rotateSecret();
-    if (!error) {
-      showSnackbar('Secret replaced. Copy it into your form.', { type: 'success' });
-      closeDialog();
-    }
-  };
 
   return (
     <>
@@ -62,16 +46,15 @@ export function WebFormSettings() {
           onPress={() => setIsConfirming(true)}
         />
       </ListCard>
-      <ConfirmationDialog
+      <MutationDialog
         isOpen={isConfirming}
         title="Replace the secret?"
         message="The current secret stops working at once. Your website’s form won’t deliver leads until you give it the new one."
         confirmLabel="Replace"
         isDestructive
-        isLoading={rotation.isLoading}
-        error={rotation.error && getErrorMessage(rotation.error)}
-        onConfirm={confirmRotation}
-        onClose={closeDialog}
+        onConfirm={() => rotateSecret()}
+        successMessage="Secret replaced. Copy it into your form."
+        onClose={() => setIsConfirming(false)}
       />
     </>
   );

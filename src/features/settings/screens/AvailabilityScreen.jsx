@@ -1,5 +1,4 @@
-import { QueryView, Screen } from '../../../components';
-import { SkeletonList } from '../../../design-system';
+import { QueryGate } from '../../../components';
 import { AvailabilityForm } from '../../team/components/AvailabilityForm';
 import { useGetProfileQuery, useUpdateProfileMutation } from '../api';
 
@@ -9,18 +8,15 @@ export function AvailabilityScreen() {
   const query = useGetProfileQuery();
   const [updateProfile] = useUpdateProfileMutation();
 
-  if (!query.data) {
-    return (
-      <Screen title={TITLE}>
-        <QueryView query={query} skeleton={<SkeletonList variant="grouped" />} />
-      </Screen>
-    );
-  }
   return (
-    <AvailabilityForm
-      title={TITLE}
-      member={query.data}
-      onSubmit={(values) => updateProfile({ patchedProfileChangeRequest: values }).unwrap()}
-    />
+    <QueryGate title={TITLE} query={query}>
+      {(profile) => (
+        <AvailabilityForm
+          title={TITLE}
+          member={profile}
+          onSubmit={(values) => updateProfile({ patchedProfileChangeRequest: values }).unwrap()}
+        />
+      )}
+    </QueryGate>
   );
 }

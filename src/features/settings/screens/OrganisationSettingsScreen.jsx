@@ -3,14 +3,8 @@ import { useMemo } from 'react';
 import { useForm } from 'react-hook-form';
 import * as yup from 'yup';
 import { useOrganisation } from '../../../app/sessionHooks';
-import { FormScreen } from '../../../components';
-import {
-  ControlledInput,
-  ControlledSelect,
-  ControlledWeeklyHours,
-  SectionTitle,
-} from '../../../design-system';
-import { getTimeZoneOptions } from '../../../utils/timeZones';
+import { FormScreen, OrganisationFields } from '../../../components';
+import { ControlledSelect } from '../../../design-system';
 import { organisationFields } from '../../../utils/validation';
 import { useUpdateOrganisationMutation } from '../api';
 import { getCountryOptions } from '../countries';
@@ -20,7 +14,7 @@ const resolver = yupResolver(yup.object({ ...organisationFields, country: yup.st
 export function OrganisationSettingsScreen() {
   const { name, timezone, country, businessHours } = useOrganisation();
   const [updateOrganisation] = useUpdateOrganisationMutation();
-  const timeZoneOptions = useMemo(() => getTimeZoneOptions(timezone), [timezone]);
+
   const countryOptions = useMemo(() => getCountryOptions(), []);
   const form = useForm({ defaultValues: { name, timezone, country, businessHours }, resolver });
 
@@ -33,36 +27,17 @@ export function OrganisationSettingsScreen() {
         updateOrganisation({ patchedOrganisationChangeRequest }).unwrap()
       }
     >
-      <ControlledInput
-        control={form.control}
-        name="name"
-        label="Organisation name"
-        icon="domain"
-        hint="Your agent says this name on every call."
-        autoCapitalize="words"
-        autoComplete="organization"
-        enterKeyHint="done"
-      />
-      <ControlledSelect
-        control={form.control}
-        name="timezone"
-        label="Time zone"
-        icon="earth"
-        hint="Everyone’s weekly hours are read in this zone."
-        options={timeZoneOptions}
-        isSearchable
-      />
-      <ControlledSelect
-        control={form.control}
-        name="country"
-        label="Country"
-        icon="flag-outline"
-        hint="For phone numbers without a country code."
-        options={countryOptions}
-        isSearchable
-      />
-      <SectionTitle title="Business hours" detail="When your agent calls" />
-      <ControlledWeeklyHours control={form.control} name="businessHours" />
+      <OrganisationFields form={form}>
+        <ControlledSelect
+          control={form.control}
+          name="country"
+          label="Country"
+          icon="flag-outline"
+          hint="For phone numbers without a country code."
+          options={countryOptions}
+          isSearchable
+        />
+      </OrganisationFields>
     </FormScreen>
   );
 }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { getErrorMessage } from '../../../api';
-import { ConfirmationDialog, ListCard, MenuItem, useSnackbar } from '../../../design-system';
+import { MutationDialog } from '../../../components';
+import { ListCard, MenuItem, useSnackbar } from '../../../design-system';
 import { formatCount } from '../../../utils/format';
 import { useRemoveMemberMutation } from '../api';
 
@@ -45,22 +45,13 @@ function describeRemoval({ reassignedLeadCount, movedMeetingCount, flaggedMeetin
 /** The row that removes `member` after a confirmation. `disabledReason` disables it. */
 export function MemberRemoval({ member, isCurrentUser, disabledReason, onRemoved }) {
   const showSnackbar = useSnackbar();
-  const [removeMember, removal] = useRemoveMemberMutation();
+  const [removeMember] = useRemoveMemberMutation();
   const [isConfirming, setIsConfirming] = useState(false);
   const { action, result, ...dialogTexts } = getWording(member, isCurrentUser);
 
-  const closeDialog = () => {
-    setIsConfirming(false);
-    removal.reset();
-  };
-
-  const confirmRemoval = async () => {
-    const { data } = await removeMember({ memberId: member.id });
-    if (data) {
-      showSnackbar([result, ...describeRemoval(data)].join(' '), { type: 'success' });
-      closeDialog();
-      onRemoved();
-    }
+  const reportRemoval = (counts) => {
+    showSnackbar([result, ...describeRemoval(counts)].join(' '), { type: 'success' });
+    onRemoved();
   };
 
   return (
@@ -75,14 +66,13 @@ export function MemberRemoval({ member, isCurrentUser, disabledReason, onRemoved
           onPress={() => setIsConfirming(true)}
         />
       </ListCard>
-      <ConfirmationDialog
+      <MutationDialog
         {...dialogTexts}
         isOpen={isConfirming}
         isDestructive
-        isLoading={removal.isLoading}
-        error={removal.error && getErrorMessage(removal.error)}
-        onConfirm={confirmRemoval}
-        onClose={closeDialog}
+        onConfirm={() => removeMember({ memberId: member.id })}
+        onSuccess={reportRemoval}
+        onClose={() => setIsConfirming(false)}
       />
     </>
   );

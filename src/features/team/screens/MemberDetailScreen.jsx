@@ -69,7 +69,7 @@ export function MemberDetailScreen({ navigation, route }) {
           <InlineAlert
             tone="blue"
             icon="email-fast-outline"
-            message="They join when they first sign in with this address."
+            message="They join when they next open Leadline with this address."
             actionLabel="Send the invitation again"
             onAction={canEditNow ? () => resendInvitation(member) : undefined}
           />

@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useServices } from '../../../../app/services';
+import { VirtualList } from '../../../../components';
 import { PANEL_GAP, SCREEN_MARGIN, SectionTitle, spacing } from '../../../../design-system';
 import { useRefreshControl } from '../../../../hooks';
 import { usePlayback } from '../../hooks/usePlayback';
@@ -100,7 +100,7 @@ export function CallReview({ call, query, startSec }) {
 
   return (
     <View style={styles.frame}>
-      <FlashList
+      <VirtualList
         ref={listRef}
         data={lines}
         keyExtractor={getLineKey}

@@ -14,7 +14,8 @@ import {
 } from '../../../../design-system';
 import { useIsCompactLayout } from '../../../../hooks';
 import { formatTime } from '../../../../utils/dates';
-import { getCallerName, joinDetails, listRowDetails } from '../../presentation';
+import { joinDetails } from '../../../../utils/format';
+import { getCallerName, listRowDetails } from '../../presentation';
 import { CALL_STATUS_LABELS, DIRECTION_LABELS } from '../callLabels';
 import { CallStatusBadge } from '../CallStatusBadge';
 import { GroupedRow } from '../GroupedRow';

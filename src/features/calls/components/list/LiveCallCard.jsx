@@ -11,8 +11,9 @@ import {
   spacing,
   Typography,
 } from '../../../../design-system';
+import { joinDetails } from '../../../../utils/format';
 import { useLatestLine } from '../../hooks/liveTranscript';
-import { getCallerName, joinDetails } from '../../presentation';
+import { getCallerName } from '../../presentation';
 import { CALL_STATUS_LABELS, DIRECTION_LABELS } from '../callLabels';
 import { CallStatusBadge } from '../CallStatusBadge';
 import { CallTimer } from '../CallTimer';

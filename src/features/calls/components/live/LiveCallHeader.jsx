@@ -10,8 +10,9 @@ import {
   StatusBadge,
   Typography,
 } from '../../../../design-system';
+import { joinDetails } from '../../../../utils/format';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
-import { getCallerName, getSecondaryPhone, joinDetails } from '../../presentation';
+import { getCallerName, getSecondaryPhone } from '../../presentation';
 import { DIRECTION_LABELS } from '../callLabels';
 import { CallStatusBadge } from '../CallStatusBadge';
 import { CallTimer } from '../CallTimer';
