@@ -141,7 +141,7 @@ defineScene('import-rows', async (page) => {
   await scrollToText(page, 'First rows');
 });
 
-defineMainScene('import-consent', async (page) => {
+defineScene('import-consent', async (page) => {
   await uploadFile(page, FILE);
   await page.getByRole('button', { name: 'Continue' }).click();
   await page.getByRole('switch').first().click();

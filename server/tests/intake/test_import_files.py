@@ -141,3 +141,11 @@ def test_workbook_that_unpacks_too_far_is_refused(upload_file, monkeypatch):
     monkeypatch.setattr(file_readers, "MAX_EXPANDED_BYTES", 1000)
 
     assert upload_file(SAVED_FILES["workbook"]).status_code == 413
+
+
+def test_workbook_that_declares_entities_is_refused(upload_file):
+    archive = io.BytesIO(SAVED_FILES["workbook"])
+    with zipfile.ZipFile(archive, "a") as writer:
+        writer.writestr("customXml/item.xml", '<!DOCTYPE a [<!ENTITY b "c">]><a>&b;</a>')
+
+    assert upload_file(archive.getvalue()).json()["error"] == "unreadable_file"

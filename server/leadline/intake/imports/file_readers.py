@@ -5,9 +5,11 @@ import re
 import time
 import zipfile
 from collections.abc import Iterator
+from contextlib import suppress
 from datetime import datetime
 from itertools import islice
 from typing import IO, Any
+from xml.parsers import expat
 
 from openpyxl import load_workbook
 
@@ -109,7 +111,7 @@ def read_workbook_rows(file: IO[bytes]) -> Iterator[Row]:
     """Yield the rows of the one visible sheet that holds a lead list."""
     deadline = time.monotonic() + WORKBOOK_TIMEOUT_SEC
     try:
-        check_workbook_size(file)
+        check_workbook(file)
         workbook = load_workbook(file, read_only=True, data_only=True, keep_links=False)
         sheets = [sheet for sheet in workbook.worksheets if sheet.sheet_state == "visible"]
         for row in iterate_sheet_rows(choose_sheet(sheets)):
@@ -125,18 +127,35 @@ def read_workbook_rows(file: IO[bytes]) -> Iterator[Row]:
         ) from error
 
 
-def check_workbook_size(file: IO[bytes]) -> None:
-    """Refuse an oversized workbook before the much slower XML parser sees it."""
+def check_workbook(file: IO[bytes]) -> None:
+    """Refuse an oversized or expanding workbook before the much slower XML parser sees it."""
     with zipfile.ZipFile(file) as archive:
         if sum(entry.file_size for entry in archive.infolist()) > MAX_EXPANDED_BYTES:
             raise TooLargeError(
                 "too_large", "This workbook unpacks to more than 200 MB. Save it as CSV."
             )
         for name in archive.namelist():
+            reject_doctype(archive.open(name))
             if name.startswith("xl/worksheets/") and (
                 count_filled_rows(archive.open(name)) > MAX_ROW_COUNT + HEAD_ROW_COUNT
             ):
                 raise TooManyRowsError
+
+
+def reject_doctype(part: IO[bytes]) -> None:
+    """Refuse XML that can declare entities. defusedxml would do so at twice the parse time."""
+
+    def raise_error(*arguments: object) -> None:
+        raise ValueError("A workbook part has a DOCTYPE declaration")
+
+    element_names = []
+    parser = expat.ParserCreate()
+    parser.StartDoctypeDeclHandler = raise_error
+    parser.StartElementHandler = lambda name, attributes: element_names.append(name)
+    # A declaration precedes the first element. ExpatError means that the part is not XML.
+    with part, suppress(expat.ExpatError):
+        while not element_names and (chunk := part.read(MEGABYTE)):
+            parser.Parse(chunk)
 
 
 def count_filled_rows(sheet_xml: IO[bytes]) -> int:
