@@ -54,6 +54,7 @@ class FaultRun:
         with self.traffic:
             self.kill_first_processes()
             self.cut_redis(Mode.RESET, self.release_backlogs)
+            self.wait_for_backlogs()
             self.cut_postgres(Mode.RESET)
             self.cut_smtp(Mode.RESET)
             self.cut_redis(Mode.HANG)
@@ -79,6 +80,11 @@ class FaultRun:
             " next_call_at = now() - interval '1 hour' WHERE phone = ANY(%s)",
             [self.large_backlog + self.small_backlog],
         )
+
+    def wait_for_backlogs(self):
+        """The next fault would interrupt the scheduler, and so change the order of the calls."""
+        for phone in self.large_backlog + self.small_backlog:
+            self.wait_for_row("SELECT 1 FROM calls_call WHERE phone = %s", phone)
 
     def kill_first_processes(self):
         self.wait_for_row(
