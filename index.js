@@ -10,7 +10,7 @@ import { createDeviceServices } from './src/device';
 
 const deviceServices = createDeviceServices();
 
-/** The props are build configuration, passed by MainActivity.kt and AppDelegate.swift. */
+/** The props are build configuration, passed by MainActivity.kt and SceneDelegate.swift. */
 function Root({ serverUrl, appVersion }) {
   const services = useMemo(
     () => ({ ...deviceServices, serverUrl: serverUrl.replace(/\/+$/, ''), appVersion }),
