@@ -1,5 +1,6 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { format, parse } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parse } from 'date-fns/parse';
 import { Platform } from 'react-native';
 
 import {
@@ -20,7 +21,7 @@ const REFERENCE_DATE = new Date(2025, 0, 15);
  *
  * @param {import('../app/services').TimePickerProps} props
  */
-export function TimePicker({ value, onChange, accessibilityLabel, isDark, disabled = false }) {
+export function TimePicker({ value, onChange, accessibilityLabel, isDark }) {
   const styles = useStyles();
   const date = parse(value, TIME_FORMAT, REFERENCE_DATE);
   const pickerProps = {
@@ -36,7 +37,6 @@ export function TimePicker({ value, onChange, accessibilityLabel, isDark, disabl
         display="compact"
         themeVariant={isDark ? 'dark' : 'light'}
         accessibilityLabel={accessibilityLabel}
-        disabled={disabled}
       />
     );
   }
@@ -45,13 +45,10 @@ export function TimePicker({ value, onChange, accessibilityLabel, isDark, disabl
   return (
     <PressableScale
       aria-label={`${accessibilityLabel}, ${timeLabel}`}
-      disabled={disabled}
       onPress={() => DateTimePickerAndroid.open(pickerProps)}
       style={styles.button}
     >
-      <Typography variant="metricSmall" color={disabled ? 'textTertiary' : 'textPrimary'}>
-        {timeLabel}
-      </Typography>
+      <Typography variant="metricSmall">{timeLabel}</Typography>
     </PressableScale>
   );
 }

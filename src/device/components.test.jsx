@@ -1,7 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import Video from 'react-native-video';
 
 import { Audio } from './Audio';
@@ -36,6 +36,36 @@ describe('Audio', () => {
     const { source } = getLatestProps(Video);
     screen.rerender(<Audio uri={uri} paused />);
     expect(getLatestProps(Video).source).toBe(source);
+  });
+
+  test('does not change the rate while paused', () => {
+    render(<Audio uri={uri} paused rate={1.5} />);
+    screen.rerender(<Audio uri={uri} paused rate={2} />);
+    expect(getLatestProps(Video).rate).toBe(1.5);
+  });
+
+  test('resumes at the rate chosen while paused', () => {
+    render(<Audio uri={uri} paused rate={1.5} />);
+    screen.rerender(<Audio uri={uri} paused={false} rate={2} />);
+    expect(getLatestProps(Video).rate).toBe(2);
+  });
+
+  const emitAppState = (appState) => AppState.addEventListener.mock.lastCall[1](appState);
+  const emitAudioFocus = (hasAudioFocus) =>
+    getLatestProps(Video).onAudioFocusChanged({ hasAudioFocus });
+
+  test.each([
+    ['headphones are removed', 1, () => getLatestProps(Video).onAudioBecomingNoisy()],
+    ['audio focus is lost', 1, () => emitAudioFocus(false)],
+    ['audio focus is gained', 0, () => emitAudioFocus(true)],
+    ['the app becomes inactive', 1, () => emitAppState('inactive')],
+    ['the app enters the background', 1, () => emitAppState('background')],
+    ['the app becomes active', 0, () => emitAppState('active')],
+  ])('when %s, reports %i interruptions', (_event, expectedCount, emitEvent) => {
+    const onInterruption = jest.fn();
+    render(<Audio uri={uri} paused={false} onInterruption={onInterruption} />);
+    act(emitEvent);
+    expect(onInterruption).toHaveBeenCalledTimes(expectedCount);
   });
 
   test('seeks the player', () => {

@@ -1,5 +1,12 @@
 import { mkdir, TemporaryDirectoryPath, writeFile } from '@dr.pogodin/react-native-fs';
-import { errorCodes, pick, saveDocuments, types } from '@react-native-documents/picker';
+import {
+  errorCodes,
+  keepLocalCopy,
+  pick,
+  saveDocuments,
+  types,
+} from '@react-native-documents/picker';
+import { Platform } from 'react-native';
 
 import { getFileUri, removePath } from './files';
 
@@ -24,6 +31,24 @@ async function ignoreCancellation(dialogPromise) {
   }
 }
 
+/**
+ * Android takes an upload's length from `InputStream.available()`, which is wrong for a
+ * `content://` URI that a provider streams. The iOS picker already returns a local copy.
+ */
+async function getUploadUri({ uri, name }) {
+  if (Platform.OS !== 'android') {
+    return uri;
+  }
+  const [copy] = await keepLocalCopy({
+    files: [{ uri, fileName: 'upload' }],
+    destination: 'cachesDirectory',
+  });
+  if (copy.status !== 'success') {
+    throw new Error(`Copying ${name} to the cache directory failed: ${copy.copyError}`);
+  }
+  return copy.localUri;
+}
+
 /** @type {import('../app/services').DocumentPicker} */
 export const documentPicker = {
   async pickDocument({ extensions }) {
@@ -33,8 +58,9 @@ export const documentPicker = {
     if (!documents) {
       return null;
     }
-    const [{ uri, size, type }] = documents;
+    const [{ size, type }] = documents;
     const name = documents[0].name ?? 'document';
+    const uri = await getUploadUri(documents[0]);
     // Android's networking layer rejects a file part without a content type.
     return { name, size, type, formPart: { uri, name, type: type ?? 'application/octet-stream' } };
   },

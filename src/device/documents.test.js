@@ -1,4 +1,5 @@
-import { pick, saveDocuments, types } from '@react-native-documents/picker';
+import { keepLocalCopy, pick, saveDocuments, types } from '@react-native-documents/picker';
+import { Platform } from 'react-native';
 
 import { files } from '../../test/fakeFileSystem';
 import { documentPicker, fileExporter } from './documents';
@@ -7,11 +8,14 @@ jest.mock('@dr.pogodin/react-native-fs', () => require('../../test/fakeFileSyste
 jest.mock('@react-native-documents/picker', () => ({
   errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
   types: { pdf: 'application/pdf', csv: ['text/csv', 'text/comma-separated-values'] },
+  keepLocalCopy: jest.fn(),
   pick: jest.fn(),
   saveDocuments: jest.fn(),
 }));
 
 const CANCELLATION = Object.assign(new Error('canceled'), { code: 'OPERATION_CANCELED' });
+
+afterEach(() => jest.restoreAllMocks());
 
 describe('pickDocument', () => {
   const document = {
@@ -37,6 +41,23 @@ describe('pickDocument', () => {
   test('gives a file of unknown type a generic content type', async () => {
     pick.mockResolvedValue([{ ...document, type: null }]);
     expect((await pickPdf()).formPart.type).toBe('application/octet-stream');
+  });
+
+  test('uploads a local copy on Android', async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    pick.mockResolvedValue([document]);
+    keepLocalCopy.mockResolvedValue([{ status: 'success', localUri: 'file:///caches/upload' }]);
+    expect((await pickPdf()).formPart).toMatchObject({
+      uri: 'file:///caches/upload',
+      name: document.name,
+    });
+  });
+
+  test('rejects when Android cannot copy the file', async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    pick.mockResolvedValue([document]);
+    keepLocalCopy.mockResolvedValue([{ status: 'error', copyError: 'not downloaded' }]);
+    await expect(pickPdf()).rejects.toThrow('not downloaded');
   });
 
   test('resolves to null on cancellation', async () => {
