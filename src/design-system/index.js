@@ -8,23 +8,17 @@ export {
   radii,
   spacing,
 } from './tokens/geometry';
-export { durations, timings } from './tokens/motion';
+export { durations } from './tokens/motion';
 export {
   callStatusTones,
   meetingStatusTones,
   speakerTones,
   stageTones,
 } from './tokens/statusTones';
-export {
-  LARGE_TEXT_FONT_SCALE,
-  MAX_FONT_SCALE,
-  fontFamilies,
-  textVariants,
-} from './tokens/typography';
+export { LARGE_TEXT_FONT_SCALE, fontFamilies } from './tokens/typography';
 
 export { createThemedStyles } from './theme/createThemedStyles';
 export { ThemeProvider, useHaptics, useTheme } from './theme/ThemeProvider';
-export { darkTheme, lightTheme } from './theme/themes';
 export { useAnnouncement } from './theme/useAnnouncement';
 export { useIsLargeText } from './theme/useIsLargeText';
 export { useLoopProgress } from './theme/useLoopProgress';
@@ -68,15 +62,13 @@ export {
 } from './components/input/controlledFields';
 export { ChipRow, FilterChip } from './components/input/FilterChip';
 export { FieldError, FormField, useFieldFrameStyle } from './components/input/FormField';
-export { FormInput, PhoneInput } from './components/input/FormInput';
+export { FormInput } from './components/input/FormInput';
 export { OptionItem } from './components/input/OptionItem';
 export { SearchInput } from './components/input/SearchInput';
 export { SegmentedControl } from './components/input/SegmentedControl';
-export { SelectCard, SelectField } from './components/input/SelectField';
+export { SelectCard } from './components/input/SelectField';
 export { SlotGrid } from './components/input/SlotGrid';
-export { Stepper } from './components/input/Stepper';
 export { SwitchItem } from './components/input/SwitchItem';
-export { WeeklyHoursEditor } from './components/input/WeeklyHoursEditor';
 export { WeekStrip } from './components/input/WeekStrip';
 
 export { ActionSheet } from './components/modals/ActionSheet';
@@ -84,6 +76,7 @@ export { BottomSheet } from './components/modals/BottomSheet';
 export { ConfirmationDialog } from './components/modals/ConfirmationDialog';
 export { FilterModal } from './components/modals/FilterModal';
 export { OptionPicker } from './components/modals/OptionPicker';
+export { SheetProvider } from './components/modals/SheetProvider';
 export { Snackbar, useSnackbar } from './components/modals/Snackbar';
 
 export { ConnectivityBanner } from './components/feedback/ConnectivityBanner';

@@ -7,10 +7,10 @@ import { spacing } from '../../tokens/geometry';
 export const IsInButtonRowContext = createContext(false);
 
 /** Buttons side by side. They stack at large text sizes, or when their labels do not fit. */
-export function ButtonRow({ style, children }) {
+export function ButtonRow({ children }) {
   const isLargeText = useIsLargeText();
   return (
-    <View style={[styles.row, style]}>
+    <View style={styles.row}>
       {Children.toArray(children).map((button) => (
         <View key={button.key} style={isLargeText ? styles.stackedCell : styles.cell}>
           <IsInButtonRowContext value>{button}</IsInButtonRowContext>

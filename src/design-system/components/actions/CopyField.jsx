@@ -13,7 +13,7 @@ import { ToolbarButton } from './ToolbarButton';
 const SECRET_MASK = '••••••••••••';
 
 /** A read-only value with a copy button. With `isSecret`, the value is masked until revealed. */
-export function CopyField({ label, value, isSecret = false, hint, style }) {
+export function CopyField({ label, value, isSecret = false, hint }) {
   const styles = useStyles();
   const { clipboard } = useDeviceServices();
   const showSnackbar = useSnackbar();
@@ -26,7 +26,7 @@ export function CopyField({ label, value, isSecret = false, hint, style }) {
   }
 
   return (
-    <FormField label={label} hint={hint} style={style}>
+    <FormField label={label} hint={hint}>
       <View style={styles.row}>
         <View style={[styles.valueFrame, isSecret && styles.secretFrame]}>
           <Typography

@@ -3,9 +3,9 @@ import { radii, SCREEN_MARGIN, spacing } from '../../tokens/geometry';
 import { Button } from './Button';
 
 /** Floats over the bottom corner of its parent. Pad the list under it by FLOATING_BUTTON_CLEARANCE. */
-export function FloatingActionButton({ icon = 'plus', style, ...buttonProps }) {
+export function FloatingActionButton({ style, ...buttonProps }) {
   const styles = useStyles();
-  return <Button icon={icon} style={[styles.button, style]} {...buttonProps} />;
+  return <Button icon="plus" style={[styles.button, style]} {...buttonProps} />;
 }
 
 const useStyles = createThemedStyles(({ elevation }) => ({

@@ -5,24 +5,16 @@ import { textVariants } from '../../tokens/typography';
 import { Typography } from '../structure/Typography';
 
 /** A button that is only text, with its hit area extended to the minimum target size. */
-export function TextLink({
-  label,
-  onPress,
-  tone = 'violet',
-  disabled = false,
-  accessibilityLabel = label,
-  style,
-}) {
+export function TextLink({ label, onPress, tone = 'violet', accessibilityLabel = label, style }) {
   return (
     <Pressable
       role="button"
       aria-label={accessibilityLabel}
       onPress={onPress}
-      disabled={disabled}
       hitSlop={getHitSlop(textVariants.labelMedium.lineHeight)}
       style={({ pressed }) => [style, pressed && styles.pressed]}
     >
-      <Typography variant="labelMedium" color="textTertiary" tone={disabled ? undefined : tone}>
+      <Typography variant="labelMedium" tone={tone}>
         {label}
       </Typography>
     </Pressable>

@@ -5,9 +5,9 @@ import { Icon } from '../structure/Icon';
 import { Typography } from '../structure/Typography';
 
 /** An event between two messages, such as a saved answer or a transfer. */
-export function ConversationMarker({ icon = 'check-circle', tone = 'teal', label, style }) {
+export function ConversationMarker({ icon = 'check-circle', tone = 'teal', label }) {
   return (
-    <View style={[styles.row, style]}>
+    <View style={styles.row}>
       <Icon name={icon} size={15} tone={tone} />
       <Typography variant="labelSmall" tone={tone} style={styles.label}>
         {label}

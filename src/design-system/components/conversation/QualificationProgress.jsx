@@ -14,7 +14,6 @@ export function QualificationProgress({
   title = 'Qualifying',
   isExpanded = false,
   onToggle,
-  style,
 }) {
   const summary =
     totalCount > 0 ? `${answeredCount} of ${totalCount} answered` : 'No qualifying questions';
@@ -29,7 +28,7 @@ export function QualificationProgress({
     <Container
       accessible
       aria-label={`${title}, ${summary}, score ${score}`}
-      style={[styles.row, style]}
+      style={styles.row}
       {...toggleProps}
     >
       <ScoreRing score={score} size={onToggle ? 46 : 40} />

@@ -4,9 +4,9 @@ import { spacing } from '../../tokens/geometry';
 import { Typography } from '../structure/Typography';
 
 /** @param {{items: string[]}} props */
-export function BulletList({ items, style }) {
+export function BulletList({ items }) {
   return (
-    <View role="list" style={[styles.list, style]}>
+    <View role="list" style={styles.list}>
       {items.map((item, index) => (
         <View key={index} role="listitem" style={styles.item}>
           <Typography aria-hidden variant="titleSmallBold" tone="violet">

@@ -25,13 +25,12 @@ export function DecorativeWaveform({
   color = 'onPrimary',
   tone,
   isAnimated = false,
-  style,
 }) {
   const backgroundColor = useForegroundColor({ color, tone });
   const progress = useLoopProgress(isAnimated);
 
   return (
-    <View aria-hidden style={[styles.row, { height, gap: barGap }, style]}>
+    <View aria-hidden style={[styles.row, { height, gap: barGap }]}>
       {Array.from({ length: barCount }, (_, index) => {
         const barStyle = [
           styles.bar,

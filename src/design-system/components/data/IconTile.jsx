@@ -4,7 +4,7 @@ import { useTheme } from '../../theme/ThemeProvider';
 import { radii } from '../../tokens/geometry';
 import { Icon } from '../structure/Icon';
 
-export function IconTile({ icon, tone = 'violet', size = 36, isRound = false, style }) {
+export function IconTile({ icon, tone = 'violet', size = 36, isRound = false }) {
   const { tones } = useTheme();
   const tileStyle = {
     width: size,
@@ -14,7 +14,7 @@ export function IconTile({ icon, tone = 'violet', size = 36, isRound = false, st
   };
 
   return (
-    <View style={[styles.tile, tileStyle, style]}>
+    <View style={[styles.tile, tileStyle]}>
       <Icon name={icon} size={Math.round(size * (isRound ? 0.5 : 0.55))} tone={tone} />
     </View>
   );

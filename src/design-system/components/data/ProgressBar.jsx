@@ -9,10 +9,10 @@ import { timings } from '../../tokens/motion';
 const BAR_HEIGHT = 6;
 
 /** @param {{progress: number}} props `progress` runs from 0 to 1. */
-export function ProgressBar({ progress, tone = 'violet', accessibilityLabel = 'Progress', style }) {
+export function ProgressBar({ progress, accessibilityLabel = 'Progress', style }) {
   const styles = useStyles();
-  const { tones } = useTheme();
-  const percentage = Math.round(Math.min(1, Math.max(0, progress)) * 100);
+  // `progress` is NaN for 0 of 0, and the native `aria-valuenow` takes integers only.
+  const percentage = Math.round(Math.min(1, Math.max(0, progress || 0)) * 100);
   const animatedPercentage = useDerivedValue(() => withTiming(percentage, timings.medium));
   const fillStyle = useAnimatedStyle(() => ({ width: `${animatedPercentage.get()}%` }));
 
@@ -26,7 +26,7 @@ export function ProgressBar({ progress, tone = 'violet', accessibilityLabel = 'P
       aria-valuenow={percentage}
       style={[styles.track, style]}
     >
-      <Animated.View style={[styles.fill, { backgroundColor: tones[tone].graphic }, fillStyle]} />
+      <Animated.View style={[styles.fill, fillStyle]} />
     </View>
   );
 }
@@ -59,14 +59,14 @@ export function SegmentedProgress({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, tones }) => ({
   track: {
     height: BAR_HEIGHT,
     overflow: 'hidden',
     borderRadius: radii.full,
     backgroundColor: colors.surfaceMuted,
   },
-  fill: { height: BAR_HEIGHT, borderRadius: radii.full },
+  fill: { height: BAR_HEIGHT, borderRadius: radii.full, backgroundColor: tones.violet.graphic },
   segments: { flexDirection: 'row', gap: spacing[4] },
   segment: { flex: 1, height: BAR_HEIGHT, borderRadius: radii.full },
 }));

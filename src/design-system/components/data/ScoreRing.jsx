@@ -7,7 +7,7 @@ import { Typography } from '../structure/Typography';
 const MAX_SCORE = 100;
 
 /** A score from 0 to 100 inside a ring, which turns teal when full. */
-export function ScoreRing({ score, size = 40, style }) {
+export function ScoreRing({ score, size = 40 }) {
   const { colors, tones } = useTheme();
   const strokeWidth = size * 0.09;
   const center = size / 2;
@@ -20,7 +20,7 @@ export function ScoreRing({ score, size = 40, style }) {
       accessible
       role="img"
       aria-label={`Score ${score}`}
-      style={[styles.frame, { width: size, height: size }, style]}
+      style={[styles.frame, { width: size, height: size }]}
     >
       <View style={styles.ring}>
         <Svg width={size} height={size}>

@@ -8,17 +8,12 @@ import { Icon } from '../structure/Icon';
 import { Typography } from '../structure/Typography';
 
 /** A full-width row under the header. Render it only while the connection is down. */
-export function ConnectivityBanner({
-  title = 'Offline',
-  message,
-  icon = 'cloud-off-outline',
-  style,
-}) {
+export function ConnectivityBanner({ title = 'Offline', message, icon = 'cloud-off-outline' }) {
   const styles = useStyles();
   useAnnouncement(title);
 
   return (
-    <View accessible role="status" style={[styles.banner, style]}>
+    <View accessible role="status" style={styles.banner}>
       <Icon name={icon} size={18} tone="amber" />
       <Typography variant="bodySmall" tone="amber" style={styles.title}>
         {title}

@@ -3,7 +3,6 @@ import { EmptyView } from './EmptyView';
 export function NoMatchesView({
   message = 'Nothing fits this search and these filters.',
   onClear,
-  style,
 }) {
   return (
     <EmptyView
@@ -14,7 +13,6 @@ export function NoMatchesView({
       actionLabel="Clear filters"
       actionVariant="tonal"
       onAction={onClear}
-      style={style}
     />
   );
 }
@@ -26,7 +24,6 @@ export function ErrorView({
   message = 'Something went wrong. Please try again.',
   onRetry,
   isRetrying,
-  style,
 }) {
   return (
     <EmptyView
@@ -38,7 +35,6 @@ export function ErrorView({
       actionIcon="refresh"
       onAction={onRetry}
       isActionLoading={isRetrying}
-      style={style}
     />
   );
 }
@@ -57,17 +53,16 @@ export function OfflineView(errorViewProps) {
 }
 
 /** `message` says who has access. */
-export function AccessDeniedView({ title = 'You don’t have access', message, onBack, style }) {
+export function AccessDeniedView({ message, onBack }) {
   return (
     <EmptyView
       icon="lock-outline"
       tone="grey"
-      title={title}
+      title="You don’t have access"
       message={message}
       actionLabel="Go back"
       actionVariant="tonal"
       onAction={onBack}
-      style={style}
     />
   );
 }
@@ -76,7 +71,6 @@ export function NotFoundView({
   title = 'No longer available',
   message = 'It was deleted, or you no longer have access to it.',
   onBack,
-  style,
 }) {
   return (
     <EmptyView
@@ -87,7 +81,6 @@ export function NotFoundView({
       actionLabel="Go back"
       actionVariant="tonal"
       onAction={onBack}
-      style={style}
     />
   );
 }

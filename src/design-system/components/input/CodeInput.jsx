@@ -17,10 +17,7 @@ export function CodeInput({
   onChangeText,
   onComplete,
   error,
-  disabled = false,
   length = 6,
-  accessibilityLabel = `${length}-digit code`,
-  style,
   ...textInputProps
 }) {
   const { colors } = useTheme();
@@ -40,7 +37,7 @@ export function CodeInput({
   }
 
   return (
-    <FormField error={error} style={style}>
+    <FormField error={error}>
       <View>
         <View aria-hidden style={styles.boxes}>
           {Array.from({ length }, (_, index) => (
@@ -49,17 +46,15 @@ export function CodeInput({
               digit={value[index]}
               isFocused={isFocused && index === activeIndex}
               hasError={Boolean(error)}
-              disabled={disabled}
             />
           ))}
         </View>
         <BaseTextInput
-          aria-label={accessibilityLabel}
+          aria-label={`${length}-digit code`}
           value={value}
           onChangeText={handleChangeText}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          readOnly={disabled}
           inputMode="numeric"
           autoComplete="one-time-code"
           caretHidden

@@ -14,12 +14,10 @@ const VERTICAL_HIT_SLOP = { top: getHitSlop(CHIP_HEIGHT), bottom: getHitSlop(CHI
 export function FilterChip({
   label,
   count,
-  icon,
   isSelected = false,
   onPress,
   onRemove,
   disabled = false,
-  style,
 }) {
   const styles = useStyles();
   const haptics = useHaptics();
@@ -47,10 +45,8 @@ export function FilterChip({
         isFilled && styles.selected,
         onRemove && styles.removable,
         disabled && styles.disabled,
-        style,
       ]}
     >
-      {icon && <Icon name={icon} size={16} {...foreground} />}
       <Typography variant="labelMedium" numberOfLines={1} style={styles.label} {...foreground}>
         {label}
       </Typography>

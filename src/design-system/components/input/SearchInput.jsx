@@ -12,7 +12,6 @@ export function SearchInput({
   value,
   onChangeText,
   placeholder = 'Search',
-  accessibilityLabel = placeholder,
   style,
   ...textInputProps
 }) {
@@ -24,7 +23,7 @@ export function SearchInput({
       <Icon name="magnify" size={22} color="textTertiary" />
       <BaseTextInput
         role="searchbox"
-        aria-label={accessibilityLabel}
+        aria-label={placeholder}
         value={value}
         onChangeText={onChangeText}
         onFocus={() => setIsFocused(true)}

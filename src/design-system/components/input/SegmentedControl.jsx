@@ -19,7 +19,6 @@ export function SegmentedControl({
   onChange,
   accessibilityLabel,
   disabled = false,
-  style,
 }) {
   const styles = useStyles();
   const haptics = useHaptics();
@@ -44,7 +43,7 @@ export function SegmentedControl({
       role="tablist"
       aria-label={accessibilityLabel}
       onLayout={(event) => setTrackWidth(event.nativeEvent.layout.width)}
-      style={[styles.track, disabled && styles.dimmed, style]}
+      style={[styles.track, disabled && styles.dimmed]}
     >
       {selectedIndex >= 0 && (
         <Animated.View style={[styles.thumb, { width: segmentWidth }, thumbStyle]} />

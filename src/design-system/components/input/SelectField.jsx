@@ -8,26 +8,16 @@ import { joinLabelParts } from '../structure/RowText';
 import { Typography } from '../structure/Typography';
 import { FormField, useFieldFrameStyle } from './FormField';
 
+const PLACEHOLDER = 'Choose';
+
 /** A form field that shows `valueLabel` and opens a picker through `onPress`. */
-export function SelectField({
-  label,
-  valueLabel,
-  placeholder = 'Choose',
-  onPress,
-  error,
-  hint,
-  icon,
-  isOptional,
-  disabled = false,
-  style,
-}) {
-  const frameStyle = useFieldFrameStyle({ hasError: Boolean(error), disabled });
+export function SelectField({ label, valueLabel, onPress, error, hint, icon }) {
+  const frameStyle = useFieldFrameStyle({ hasError: Boolean(error) });
   return (
-    <FormField label={label} isOptional={isOptional} error={error} hint={hint} style={style}>
+    <FormField label={label} error={error} hint={hint}>
       <PressableScale
-        aria-label={joinLabelParts(label, valueLabel || placeholder)}
+        aria-label={joinLabelParts(label, valueLabel || PLACEHOLDER)}
         onPress={onPress}
-        disabled={disabled}
         style={frameStyle}
       >
         {icon && <Icon name={icon} color="textTertiary" />}
@@ -36,9 +26,9 @@ export function SelectField({
           numberOfLines={1}
           style={styles.value}
         >
-          {valueLabel || placeholder}
+          {valueLabel || PLACEHOLDER}
         </Typography>
-        {!disabled && <Icon name="chevron-down" color="textTertiary" />}
+        <Icon name="chevron-down" color="textTertiary" />
       </PressableScale>
     </FormField>
   );

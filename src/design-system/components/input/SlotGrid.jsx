@@ -10,7 +10,7 @@ import { Typography } from '../structure/Typography';
 const CELL_PADDING = 4;
 
 /** @param {{slots: {key: string, label: string, accessibilityLabel?: string}[]}} props */
-export function SlotGrid({ title, slots, selectedKey, onSelect, style }) {
+export function SlotGrid({ title, slots, selectedKey, onSelect }) {
   const styles = useStyles();
   const haptics = useHaptics();
   const cellWidth = useIsLargeText() ? '50%' : '25%';
@@ -21,7 +21,7 @@ export function SlotGrid({ title, slots, selectedKey, onSelect, style }) {
   }
 
   return (
-    <View style={[styles.section, style]}>
+    <View style={styles.section}>
       {title ? (
         <Typography variant="labelMedium" color="textSecondary">
           {title}

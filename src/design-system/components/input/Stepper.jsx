@@ -7,46 +7,35 @@ import { menuItemStyles } from '../structure/MenuItem';
 import { RowText } from '../structure/RowText';
 import { Typography } from '../structure/Typography';
 
-/** A ListCard row that changes `value` by `step`, between `min` and `max`. */
-export function Stepper({
-  label,
-  subtitle,
-  value,
-  min = 0,
-  max = Infinity,
-  step = 1,
-  formatValue = String,
-  onChange,
-  disabled = false,
-  style,
-}) {
+/** A ListCard row that changes `value` by one, between `min` and `max`. */
+export function Stepper({ label, subtitle, value, min = 0, max = Infinity, onChange }) {
   const haptics = useHaptics();
 
   function changeValue(delta) {
     haptics.triggerSelection();
-    onChange(Math.min(max, Math.max(min, value + delta)));
+    onChange(value + delta);
   }
 
   return (
-    <View style={[menuItemStyles.row, styles.row, style]}>
+    <View style={[menuItemStyles.row, styles.row]}>
       <View style={styles.text}>
-        <RowText title={label} subtitle={subtitle} disabled={disabled} />
+        <RowText title={label} subtitle={subtitle} />
       </View>
       <View style={styles.controls}>
         <ToolbarButton
           icon="minus"
           label={`Decrease ${label}`}
-          disabled={disabled || value <= min}
-          onPress={() => changeValue(-step)}
+          disabled={value <= min}
+          onPress={() => changeValue(-1)}
         />
         <Typography variant="metricMedium" align="center" aria-live="polite" style={styles.value}>
-          {formatValue(value)}
+          {value}
         </Typography>
         <ToolbarButton
           icon="plus"
           label={`Increase ${label}`}
-          disabled={disabled || value >= max}
-          onPress={() => changeValue(step)}
+          disabled={value >= max}
+          onPress={() => changeValue(1)}
         />
       </View>
     </View>

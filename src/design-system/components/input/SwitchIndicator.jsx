@@ -15,7 +15,7 @@ const TRACK_PADDING = 2;
 const THUMB_SIZE = 26;
 const THUMB_TRAVEL = TRACK_WIDTH - THUMB_SIZE - TRACK_PADDING * 2;
 
-/** The picture of a switch. The row around it takes the press and the `switch` role. */
+/** The track and thumb of a switch. The row around it takes the press and the `switch` role. */
 export function SwitchIndicator({ isOn, disabled = false }) {
   const styles = useStyles();
   const { outlineStrong, primary } = useTheme().colors;

@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { useHaptics } from '../../theme/ThemeProvider';
@@ -21,9 +22,10 @@ const STRIP_PADDING = 5;
  * @param {{key: string, weekday: string, dayOfMonth: string | number, accessibilityLabel?: string, markerCount?: number, disabled?: boolean}[]} props.days
  * @param {'card' | 'muted'} [props.variant] `muted` is for use inside a sheet.
  */
-export function WeekStrip({ days, selectedKey, onSelect, variant = 'card', style }) {
+export function WeekStrip({ days, selectedKey, onSelect, variant = 'card' }) {
   const styles = useStyles();
   const haptics = useHaptics();
+  const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef(null);
   const [viewportWidth, setViewportWidth] = useState(0);
   const isScrollable = days.length > DAYS_PER_WEEK;
@@ -32,8 +34,8 @@ export function WeekStrip({ days, selectedKey, onSelect, variant = 'card', style
 
   useEffect(() => {
     const centeredOffset = (selectedIndex + 0.5) * dayWidth - viewportWidth / 2;
-    scrollViewRef.current?.scrollTo({ x: Math.max(0, centeredOffset) });
-  }, [selectedIndex, dayWidth, viewportWidth]);
+    scrollViewRef.current?.scrollTo({ x: Math.max(0, centeredOffset), animated: !isMotionReduced });
+  }, [selectedIndex, dayWidth, viewportWidth, isMotionReduced]);
 
   function selectDay(day) {
     haptics.triggerSelection();
@@ -51,7 +53,7 @@ export function WeekStrip({ days, selectedKey, onSelect, variant = 'card', style
   ));
 
   return (
-    <View style={[styles.strip, styles[variant], style]}>
+    <View style={[styles.strip, styles[variant]]}>
       {isScrollable ? (
         <ScrollView
           ref={scrollViewRef}

@@ -29,14 +29,7 @@ const MIN_SINGLE_LINE_WIDTH = 375;
  * @param {Record<string, [string, string]>} props.value `HH:mm` times by day; a missing day is closed.
  * @param {Record<string, string>} [props.errors] Messages by day.
  */
-export function WeeklyHoursEditor({
-  value,
-  onChange,
-  errors = {},
-  disabled = false,
-  closedLabel = 'Closed',
-  style,
-}) {
+export function WeeklyHoursEditor({ value, onChange, errors = {}, closedLabel = 'Closed' }) {
   function changeDay(day, hours) {
     const nextValue = { ...value, [day]: hours };
     if (!hours) {
@@ -46,7 +39,7 @@ export function WeeklyHoursEditor({
   }
 
   return (
-    <ListCard style={style}>
+    <ListCard>
       {Object.entries(DAY_NAMES).map(([day, dayName]) => (
         <DayRow
           key={day}
@@ -54,7 +47,6 @@ export function WeeklyHoursEditor({
           hours={value[day]}
           initialHours={Object.values(value)[0] ?? DEFAULT_HOURS}
           error={errors[day]}
-          disabled={disabled}
           closedLabel={closedLabel}
           onChange={(hours) => changeDay(day, hours)}
         />
@@ -63,7 +55,7 @@ export function WeeklyHoursEditor({
   );
 }
 
-function DayRow({ dayName, hours, initialHours, error, disabled, closedLabel, onChange }) {
+function DayRow({ dayName, hours, initialHours, error, closedLabel, onChange }) {
   const { haptics } = useDeviceServices();
   const isLargeText = useIsLargeText();
   const isNarrow = useWindowDimensions().width < MIN_SINGLE_LINE_WIDTH;
@@ -82,15 +74,14 @@ function DayRow({ dayName, hours, initialHours, error, disabled, closedLabel, on
           role="switch"
           aria-label={dayName}
           aria-checked={isOpen}
-          disabled={disabled}
           onPress={toggleDay}
           style={styles.toggle}
         >
-          <SwitchIndicator isOn={isOpen} disabled={disabled} />
+          <SwitchIndicator isOn={isOpen} />
           <Typography variant="titleSmall">{isStacked ? dayName : dayName.slice(0, 3)}</Typography>
         </Pressable>
         {isOpen ? (
-          <TimeRange dayName={dayName} hours={hours} disabled={disabled} onChange={onChange} />
+          <TimeRange dayName={dayName} hours={hours} onChange={onChange} />
         ) : (
           <Typography color="textTertiary">{closedLabel}</Typography>
         )}
@@ -101,7 +92,7 @@ function DayRow({ dayName, hours, initialHours, error, disabled, closedLabel, on
 }
 
 // A time picker has no 24:00, so midnight as the end time stands for the end of the day.
-function TimeRange({ dayName, hours: [startTime, endTime], disabled, onChange }) {
+function TimeRange({ dayName, hours: [startTime, endTime], onChange }) {
   const { TimePicker } = useDeviceServices();
   const { isDark } = useTheme();
 
@@ -111,7 +102,6 @@ function TimeRange({ dayName, hours: [startTime, endTime], disabled, onChange })
         accessibilityLabel={`${dayName} start time`}
         value={startTime}
         onChange={(time) => onChange([time, endTime])}
-        disabled={disabled}
         isDark={isDark}
       />
       <Typography aria-hidden color="textTertiary">
@@ -121,7 +111,6 @@ function TimeRange({ dayName, hours: [startTime, endTime], disabled, onChange })
         accessibilityLabel={`${dayName} end time`}
         value={endTime === END_OF_DAY ? START_OF_DAY : endTime}
         onChange={(time) => onChange([startTime, time === START_OF_DAY ? END_OF_DAY : time])}
-        disabled={disabled}
         isDark={isDark}
       />
     </View>

@@ -49,15 +49,7 @@ export function ControlledStepper({ control, name, ...stepperProps }) {
   return <Stepper value={field.value} onChange={field.onChange} {...stepperProps} />;
 }
 
-export function ControlledSelect({
-  control,
-  name,
-  label,
-  options,
-  isSearchable,
-  searchPlaceholder,
-  ...selectProps
-}) {
+export function ControlledSelect({ control, name, label, options, isSearchable, ...selectProps }) {
   const { field, fieldState } = useController({ control, name });
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const selectedOption = options.find((option) => option.value === field.value);
@@ -79,21 +71,20 @@ export function ControlledSelect({
         value={field.value}
         onSelect={field.onChange}
         isSearchable={isSearchable}
-        searchPlaceholder={searchPlaceholder}
       />
     </>
   );
 }
 
 /** Shows an error at the path `name.day` under that day, and one at `name` under the editor. */
-export function ControlledWeeklyHours({ control, name, style, ...editorProps }) {
+export function ControlledWeeklyHours({ control, name, ...editorProps }) {
   const { field, fieldState } = useController({ control, name });
   const errorsByDay = Object.fromEntries(
     Object.keys(field.value).map((day) => [day, fieldState.error?.[day]?.message]),
   );
 
   return (
-    <View style={[styles.weeklyHours, style]}>
+    <View style={styles.weeklyHours}>
       <WeeklyHoursEditor
         value={field.value}
         onChange={field.onChange}

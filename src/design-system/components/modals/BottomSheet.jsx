@@ -1,34 +1,59 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { createThemedStyles } from '../../theme/createThemedStyles';
 import { SCREEN_MARGIN, spacing } from '../../tokens/geometry';
 import { SheetHeader, SheetModal } from './SheetModal';
 
 /**
- * A sheet as tall as its content, scrolling beyond the screen's height.
+ * A sheet as tall as its content. Beyond the available height, `children` scroll and `footer`
+ * stays in view.
  *
- * `children` render in a portal: they see only the contexts above BottomSheetModalProvider, so
- * pass them the screen's `navigation` or form `control` as props.
+ * Both render in a portal: they see only the contexts above SheetProvider, so pass them the
+ * screen's `navigation` or form `control` as props.
  */
-export function BottomSheet({ isOpen, onClose, title, subtitle, footer, children }) {
-  const insets = useSafeAreaInsets();
+export function BottomSheet({ isOpen, onClose, ...contentProps }) {
   if (!isOpen) {
     return null;
   }
   return (
     <SheetModal onClose={onClose}>
+      <SheetContent onClose={onClose} {...contentProps} />
+    </SheetModal>
+  );
+}
+
+// The sheet takes its height from the scroll content alone, so the content reserves the footer's
+// height and the footer overlaps that space.
+function SheetContent({ onClose, title, subtitle, footer, children }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const bottomPadding = Math.max(insets.bottom, spacing[16]);
+
+  return (
+    <>
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View
           onAccessibilityEscape={onClose}
-          style={[styles.content, { paddingBottom: Math.max(insets.bottom, spacing[16]) }]}
+          style={[styles.content, { paddingBottom: footer ? footerHeight : bottomPadding }]}
         >
           <SheetHeader title={title} subtitle={subtitle} />
           {children}
-          {footer}
         </View>
       </BottomSheetScrollView>
-    </SheetModal>
+      {footer ? (
+        <View
+          onAccessibilityEscape={onClose}
+          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          style={[styles.footer, { marginTop: -footerHeight, paddingBottom: bottomPadding }]}
+        >
+          {footer}
+        </View>
+      ) : null}
+    </>
   );
 }
 
@@ -38,6 +63,12 @@ export const sheetStyles = {
   row: { paddingHorizontal: SCREEN_MARGIN },
 };
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   content: { gap: spacing[16], paddingHorizontal: SCREEN_MARGIN },
-});
+  footer: {
+    gap: spacing[12],
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingTop: spacing[16],
+    backgroundColor: colors.surfaceRaised,
+  },
+}));

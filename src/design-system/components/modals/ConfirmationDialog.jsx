@@ -17,9 +17,8 @@ export function ConfirmationDialog({
   isLoading = false,
   error,
 }) {
-  return (
-    <BottomSheet isOpen={isOpen} onClose={onClose} title={title}>
-      {message ? <Typography color="textSecondary">{message}</Typography> : null}
+  const footer = (
+    <>
       {error ? <InlineAlert tone="red" message={error} /> : null}
       <ButtonRow>
         <Button
@@ -36,6 +35,12 @@ export function ConfirmationDialog({
           isLoading={isLoading}
         />
       </ButtonRow>
+    </>
+  );
+
+  return (
+    <BottomSheet isOpen={isOpen} onClose={onClose} title={title} footer={footer}>
+      {message ? <Typography color="textSecondary">{message}</Typography> : null}
     </BottomSheet>
   );
 }

@@ -15,21 +15,17 @@ import { BottomSheet } from './BottomSheet';
  * @param {{key: string, title: string, options: {value: unknown, label: string}[]}[]} props.groups
  * @param {Record<string, unknown>} props.value The applied value by group key; undefined for none.
  */
-export function FilterModal({ isOpen, onClose, title = 'Filters', groups, value, onApply }) {
-  function applyFilters(filters) {
-    onClose();
-    onApply(filters);
-  }
-
-  return (
-    <BottomSheet isOpen={isOpen} onClose={onClose} title={title}>
-      <FilterForm groups={groups} initialFilters={value} onApply={applyFilters} />
-    </BottomSheet>
-  );
+export function FilterModal({ isOpen, ...sheetProps }) {
+  return isOpen ? <FilterSheet {...sheetProps} /> : null;
 }
 
-function FilterForm({ groups, initialFilters, onApply }) {
-  const [filters, setFilters] = useState(initialFilters);
+function FilterSheet({ onClose, groups, value, onApply }) {
+  const [filters, setFilters] = useState(value);
+
+  function applyFilters(nextFilters) {
+    onClose();
+    onApply(nextFilters);
+  }
 
   function toggleOption(groupKey, optionValue) {
     setFilters({
@@ -39,11 +35,18 @@ function FilterForm({ groups, initialFilters, onApply }) {
   }
 
   function clearFilters() {
-    onApply({ ...filters, ...Object.fromEntries(groups.map(({ key }) => [key, undefined])) });
+    applyFilters({ ...filters, ...Object.fromEntries(groups.map(({ key }) => [key, undefined])) });
   }
 
+  const footer = (
+    <ButtonRow>
+      <Button variant="tonal" label="Clear" onPress={clearFilters} />
+      <Button label="Apply" onPress={() => applyFilters(filters)} />
+    </ButtonRow>
+  );
+
   return (
-    <>
+    <BottomSheet isOpen onClose={onClose} title="Filters" footer={footer}>
       {groups.map((group) => (
         <View key={group.key} style={styles.group}>
           <Typography role="heading" variant="labelMedium" color="textSecondary">
@@ -61,16 +64,11 @@ function FilterForm({ groups, initialFilters, onApply }) {
           </View>
         </View>
       ))}
-      <ButtonRow style={styles.buttons}>
-        <Button variant="tonal" label="Clear" onPress={clearFilters} />
-        <Button label="Apply" onPress={() => onApply(filters)} />
-      </ButtonRow>
-    </>
+    </BottomSheet>
   );
 }
 
 const styles = StyleSheet.create({
   group: { gap: spacing[8] },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing[8] },
-  buttons: { marginTop: spacing[8] },
 });

@@ -58,6 +58,7 @@ export function OptionPicker({
     return (
       <SheetModal onClose={onClose} snapPoints={SEARCHABLE_SNAP_POINTS}>
         <SearchableOptions
+          onClose={onClose}
           title={title}
           subtitle={subtitle}
           options={options}
@@ -88,12 +89,20 @@ function getMatchingOptions(options, query, selectedValue) {
   ];
 }
 
-function SearchableOptions({ title, subtitle, options, value, placeholder, renderOption }) {
+function SearchableOptions({
+  onClose,
+  title,
+  subtitle,
+  options,
+  value,
+  placeholder,
+  renderOption,
+}) {
   const insets = useSafeAreaInsets();
   const [query, setQuery] = useState('');
 
   return (
-    <>
+    <View onAccessibilityEscape={onClose} style={styles.searchable}>
       <View style={styles.header}>
         <SheetHeader title={title} subtitle={subtitle} />
         <SearchInput value={query} onChangeText={setQuery} placeholder={placeholder} />
@@ -111,11 +120,12 @@ function SearchableOptions({ title, subtitle, options, value, placeholder, rende
           </Typography>
         }
       />
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  searchable: { flex: 1 },
   header: { gap: spacing[12], paddingHorizontal: SCREEN_MARGIN, paddingBottom: spacing[8] },
   empty: { padding: spacing[32] },
 });

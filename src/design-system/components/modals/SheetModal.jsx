@@ -8,6 +8,7 @@ import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radii, spacing } from '../../tokens/geometry';
 import { timings } from '../../tokens/motion';
 import { Typography } from '../structure/Typography';
+import { useSheetRegistration } from './SheetProvider';
 
 /**
  * A bottom sheet that is presented while it is mounted; the library animates it out on unmount.
@@ -31,6 +32,7 @@ export function SheetModal({ onClose, snapPoints, children }) {
   }, []);
 
   useAndroidBack(onClose);
+  useSheetRegistration();
 
   // The sheet renders above the navigator, so it would cover a screen opened by a notification.
   useEffect(() => navigation?.addListener('blur', () => onClose()), [navigation, onClose]);

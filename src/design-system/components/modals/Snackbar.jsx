@@ -1,5 +1,7 @@
 import { useCallback } from 'react';
-import { AccessibilityInfo, Pressable, View } from 'react-native';
+import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
@@ -15,6 +17,7 @@ const SHORT_VISIBILITY_MS = 3000;
 const LONG_VISIBILITY_MS = 6000;
 /** Clears a tab bar or a sticky footer. */
 const BOTTOM_CLEARANCE = 88;
+const NO_ANIMATION = { type: 'timing', duration: 0 };
 
 // The snackbar is dark in both themes.
 const ICONS = {
@@ -33,19 +36,33 @@ const TOAST_CONFIG = { success: renderSnackbar, error: renderSnackbar, info: ren
 
 /** Displays the messages of `useSnackbar`. Render it once, above everything else. */
 export function Snackbar() {
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // The library avoids the keyboard on iOS only, and an edge-to-edge Android window never resizes.
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+
   return (
-    <Toast
-      config={TOAST_CONFIG}
-      position="bottom"
-      bottomOffset={insets.bottom + BOTTOM_CLEARANCE}
-    />
+    <View
+      style={[
+        StyleSheet.absoluteFill,
+        styles.overlay,
+        { bottom: Math.max(keyboardHeight, insets.bottom) },
+      ]}
+    >
+      <Toast
+        config={TOAST_CONFIG}
+        position="bottom"
+        bottomOffset={BOTTOM_CLEARANCE}
+        avoidKeyboard={false}
+      />
+    </View>
   );
 }
 
 /** Returns `showSnackbar(message, {type, actionLabel, onAction})`; `type` is success, error or info. */
 export function useSnackbar() {
   const haptics = useHaptics();
+  const isMotionReduced = useReducedMotion();
 
   return useCallback(
     (message, { type = 'success', actionLabel, onAction } = {}) => {
@@ -58,9 +75,10 @@ export function useSnackbar() {
         text1: message,
         props: { actionLabel, onAction },
         visibilityTime: type === 'error' || onAction ? LONG_VISIBILITY_MS : SHORT_VISIBILITY_MS,
+        animationConfig: isMotionReduced ? NO_ANIMATION : undefined,
       });
     },
-    [haptics],
+    [haptics, isMotionReduced],
   );
 }
 
@@ -76,7 +94,7 @@ function SnackbarContent({ type, message, isVisible, actionLabel, onAction }) {
     <View
       role="status"
       aria-hidden={!isVisible}
-      style={[styles.snackbar, !onAction && styles.passThrough]}
+      style={[styles.snackbar, !(isVisible && onAction) && styles.passThrough]}
     >
       <Icon name={ICONS[type].name} style={{ color: ICONS[type].color }} />
       <Typography variant="labelMedium" style={styles.message}>
@@ -98,6 +116,7 @@ function SnackbarContent({ type, message, isVisible, actionLabel, onAction }) {
 }
 
 const useStyles = createThemedStyles(({ isDark, elevation }) => ({
+  overlay: { pointerEvents: 'box-none' },
   snackbar: {
     alignSelf: 'stretch',
     flexDirection: 'row',

@@ -1,5 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { BackHandler, Platform } from 'react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { BackHandler, Platform, ScrollView, Text } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import Toast from 'react-native-toast-message';
 
 import { ROUTES } from '../../../navigation/routes';
 import { renderScreen } from '../../../../test/renderScreen';
@@ -9,6 +11,7 @@ import { BottomSheet } from './BottomSheet';
 import { ConfirmationDialog } from './ConfirmationDialog';
 import { FilterModal } from './FilterModal';
 import { OptionPicker } from './OptionPicker';
+import { SheetProvider } from './SheetProvider';
 import { useSnackbar } from './Snackbar';
 
 afterEach(() => jest.restoreAllMocks());
@@ -36,6 +39,12 @@ describe('BottomSheet', () => {
     expect(onClose).toHaveBeenCalledTimes(1);
   });
 
+  test('keeps its footer outside the scrolling content', () => {
+    renderComponent(<BottomSheet isOpen footer={<Button label="Save" />} />);
+    expect(screen.getByRole('button', { name: 'Save' })).toBeOnTheScreen();
+    expect(within(screen.UNSAFE_getByType(ScrollView)).queryByText('Save')).toBeNull();
+  });
+
   test('consumes Android back and closes', () => {
     const handlers = captureBackHandlers();
     const onClose = jest.fn();
@@ -52,6 +61,30 @@ describe('BottomSheet', () => {
     renderComponent(<BottomSheet isOpen onClose={jest.fn()} />);
     screen.rerender(<BottomSheet isOpen={false} onClose={jest.fn()} />);
     expect(handlers.size).toBe(0);
+  });
+});
+
+describe('SheetProvider on Android', () => {
+  const createScreen = ({ isSheetOpen }) => (
+    <SheetProvider>
+      <Text>Screen content</Text>
+      <BottomSheet isOpen={isSheetOpen} onClose={jest.fn()} />
+    </SheetProvider>
+  );
+
+  beforeEach(() => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+  });
+
+  test('hides the screen from TalkBack while a sheet is open', () => {
+    renderComponent(createScreen({ isSheetOpen: true }));
+    expect(screen.queryByText('Screen content')).toBeNull();
+  });
+
+  test('exposes the screen again after the sheet closes', () => {
+    renderComponent(createScreen({ isSheetOpen: true }));
+    screen.rerender(createScreen({ isSheetOpen: false }));
+    expect(screen.getByText('Screen content')).toBeOnTheScreen();
   });
 });
 
@@ -139,6 +172,12 @@ describe('Snackbar', () => {
   test('gives haptic feedback of its type', () => {
     const { haptics } = showSnackbarWith({ type: 'error' });
     expect(haptics.triggerNotification).toHaveBeenCalledWith('error');
+  });
+
+  test('stays above the keyboard', () => {
+    useKeyboardState.mockImplementationOnce((select) => select({ isVisible: true, height: 300 }));
+    showSnackbarWith({ type: 'error' });
+    expect(screen.UNSAFE_getByType(Toast).parent).toHaveStyle({ bottom: 300 });
   });
 
   test('runs its action', () => {

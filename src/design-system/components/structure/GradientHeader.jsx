@@ -36,12 +36,12 @@ function getRingGeometry(radius) {
 }
 
 /** A full-width gradient under the status bar, whose icons turn light while the screen is focused. */
-export function GradientHeader({ hasRings = false, style, children }) {
+export function GradientHeader({ hasRings = false, children }) {
   const styles = useStyles();
   const isScreenFocused = useIsScreenFocused();
 
   return (
-    <View style={[styles.header, style]}>
+    <View style={styles.header}>
       {isScreenFocused && <StatusBar barStyle="light-content" />}
       <GradientFill />
       {hasRings &&

@@ -6,10 +6,10 @@ import { spacing } from '../../tokens/geometry';
 import { Typography } from './Typography';
 
 /** The white logo tile, for use on the gradient. */
-export function Logo({ size = 44, hasWordmark = false, style }) {
+export function Logo({ size = 44, hasWordmark = false }) {
   const { colors } = useTheme();
   return (
-    <View accessible role="img" aria-label="Leadline" style={[styles.row, style]}>
+    <View accessible role="img" aria-label="Leadline" style={styles.row}>
       <Svg width={size} height={size} viewBox="0 0 48 48">
         <Rect width={48} height={48} rx={14} fill={colors.onPrimary} />
         <Path

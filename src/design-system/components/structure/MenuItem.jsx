@@ -5,34 +5,35 @@ import { IconTile } from '../data/IconTile';
 import { Icon } from './Icon';
 import { PressableRow } from './PressableRow';
 import { joinLabelParts, RowText } from './RowText';
-import { Typography } from './Typography';
 
 const ICON_TILE_SIZE = 36;
 
 /** The separator inset that aligns with the title of a MenuItem that has an icon. */
 export const MENU_ITEM_INSET = PANEL_PADDING + ICON_TILE_SIZE + spacing[12];
 
-/** A row of a ListCard. `leading` replaces the icon; `value` (text) and `trailing` precede the chevron. */
+/** A row of a ListCard. `leading` replaces the icon; `trailing` precedes the chevron. */
 export function MenuItem({
   title,
   subtitle,
   icon,
   tone = 'violet',
   leading,
-  value,
   trailing,
   onPress,
   isDestructive = false,
   disabled = false,
   hasChevron = Boolean(onPress) && !isDestructive,
-  accessibilityLabel = joinLabelParts(title, subtitle, value),
+  accessibilityLabel = joinLabelParts(title, subtitle),
   style,
   ...rowProps
 }) {
   const enabledTone = isDestructive ? 'red' : tone;
+  // Grouping a static row would hide its `trailing` content, which can be a button.
+  const isGrouped = Boolean(onPress) || !trailing;
 
   return (
     <PressableRow
+      accessible={isGrouped}
       aria-label={onPress ? accessibilityLabel : undefined}
       onPress={onPress}
       disabled={disabled}
@@ -49,11 +50,6 @@ export function MenuItem({
         tone={isDestructive ? 'red' : undefined}
         disabled={disabled}
       />
-      {value ? (
-        <Typography color="textSecondary" align="right" style={menuItemStyles.value}>
-          {value}
-        </Typography>
-      ) : null}
       {trailing}
       {hasChevron && !disabled && <Icon name="chevron-right" color="textTertiary" />}
     </PressableRow>
@@ -69,5 +65,4 @@ export const menuItemStyles = StyleSheet.create({
     paddingHorizontal: PANEL_PADDING,
     paddingVertical: 10,
   },
-  value: { maxWidth: '55%' },
 });

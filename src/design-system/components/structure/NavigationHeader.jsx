@@ -24,16 +24,13 @@ export function NavigationHeader({
   actions,
   center,
   isOnGradient = false,
-  style,
 }) {
   const insets = useSafeAreaInsets();
   const isLarge = variant === 'large';
   const align = isLarge ? undefined : 'center';
 
   return (
-    <View
-      style={[styles.header, { paddingTop: Math.max(insets.top + spacing[4], spacing[12]) }, style]}
-    >
+    <View style={[styles.header, { paddingTop: Math.max(insets.top + spacing[4], spacing[12]) }]}>
       {(onBack || !isLarge) && (
         <View style={styles.side}>
           {onBack && (

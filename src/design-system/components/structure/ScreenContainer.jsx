@@ -11,18 +11,20 @@ export function useFooterHeight() {
 }
 
 /** The frame of every screen. `header` and `footer` pad the safe-area insets themselves. */
-export function ScreenContainer({ header, banner, footer, style, children }) {
+export function ScreenContainer({ header, banner, footer, children }) {
   const styles = useStyles();
   const [footerHeight, setFooterHeight] = useState(0);
 
   return (
-    <View style={[styles.screen, style]}>
+    <View style={styles.screen}>
       {header}
       {banner}
       <FooterHeightContext value={footer ? footerHeight : 0}>
         <View style={styles.content}>{children}</View>
       </FooterHeightContext>
       {footer ? (
+        // Any prop but `onLayout` would stop this view from being flattened, and a footer that the
+        // keyboard has moved out of its bounds would then get no touches.
         <View onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>{footer}</View>
       ) : null}
     </View>

@@ -27,7 +27,7 @@ export function ScreenScrollView({ contentContainerStyle, ...scrollViewProps }) 
 }
 
 /** A ScreenScrollView that keeps the focused field above the keyboard and the screen's footer. */
-export function FormScrollView({ contentContainerStyle, ...scrollViewProps }) {
+export function FormScrollView(scrollViewProps) {
   const contentPadding = useContentPadding();
   const footerHeight = useFooterHeight();
   return (
@@ -35,7 +35,7 @@ export function FormScrollView({ contentContainerStyle, ...scrollViewProps }) {
       bottomOffset={footerHeight + FOCUSED_FIELD_CLEARANCE}
       keyboardDismissMode={Platform.select({ ios: 'interactive', android: 'on-drag' })}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, styles.form, contentPadding, contentContainerStyle]}
+      contentContainerStyle={[styles.content, styles.form, contentPadding]}
       {...scrollViewProps}
     />
   );

@@ -2,9 +2,9 @@ import { View } from 'react-native';
 
 import { createThemedStyles } from '../../theme/createThemedStyles';
 
-export function Separator({ inset = 0, style }) {
+export function Separator({ inset = 0 }) {
   const styles = useStyles();
-  return <View style={[styles.line, { marginStart: inset }, style]} />;
+  return <View style={[styles.line, { marginStart: inset }]} />;
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({

@@ -6,7 +6,7 @@ import { SCREEN_MARGIN, spacing } from '../../tokens/geometry';
 import { Typography } from './Typography';
 
 /** A screen's main actions, above the home indicator or the keyboard. `note` explains them. */
-export function StickyFooter({ note, style, children }) {
+export function StickyFooter({ note, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const paddingBottom = Math.max(insets.bottom, spacing[12]);
@@ -14,7 +14,7 @@ export function StickyFooter({ note, style, children }) {
   return (
     <KeyboardStickyView
       offset={{ opened: paddingBottom - spacing[12] }}
-      style={[styles.footer, { paddingBottom }, style]}
+      style={[styles.footer, { paddingBottom }]}
     >
       {note ? (
         <Typography variant="bodySmall" color="textSecondary" align="center">
