@@ -12,6 +12,7 @@ from leadline.agents.services import lock_agent, publish_agent_change
 from leadline.core.errors import ApplicationError, ConflictError, TooLargeError
 from leadline.core.request_size import MAX_KNOWLEDGE_FILE_BYTES
 from leadline.core.task_queue import enqueue_task
+from leadline.core.uploads import get_upload_name
 from leadline.knowledge.models import KnowledgeFile, KnowledgeFileStatus, UnansweredQuestion
 
 MAX_FILE_COUNT = 20
@@ -22,7 +23,7 @@ PROCESS_TASK_NAME = "leadline.knowledge.tasks.process_file"
 @transaction.atomic
 def add_file(*, agent: Agent, file_id: UUID, upload: UploadedFile) -> KnowledgeFile:
     """Store `upload` for a worker to read. A repeated `file_id` returns the stored file."""
-    file_name = " ".join(str(upload.name).split())
+    file_name = get_upload_name(upload)
     if get_extension(file_name) not in EXTENSIONS:
         raise ApplicationError("unsupported_file_type", "Upload a PDF, TXT or DOCX file.")
     if (upload.size or 0) > MAX_KNOWLEDGE_FILE_BYTES:

@@ -68,6 +68,18 @@ def test_empty_file_is_refused(client, agent):
     assert upload_file(client, agent, content=b"").json()["message"] == "This file is empty."
 
 
+@pytest.mark.parametrize(
+    ("sent_name", "expected_name"),
+    [
+        ("Caf%C3%A9%20prices.txt", "Café prices.txt"),
+        ("50% off.txt", "50% off.txt"),
+        ("Terms%00.txt", "Terms.txt"),
+    ],
+)
+def test_percent_encoded_file_name_is_decoded(client, agent, sent_name, expected_name):
+    assert upload_file(client, agent, name=sent_name).json()["fileName"] == expected_name
+
+
 def test_file_name_does_not_choose_the_storage_path(client, agent, file_storage):
     file_id = upload_file(client, agent, "../../outside.txt").json()["id"]
 
