@@ -1,6 +1,7 @@
-from functools import lru_cache
+import threading
 from uuid import UUID
 
+from cachetools import LRUCache, cached
 from django.db.models import QuerySet
 
 from leadline.agents.models import Agent
@@ -8,7 +9,9 @@ from leadline.conversation.retrieval import KnowledgeIndex, Passage
 from leadline.core.errors import NotFoundError
 from leadline.knowledge.models import KnowledgeFile, KnowledgeFileStatus, UnansweredQuestion
 
-CACHED_INDEX_COUNT = 16
+# Bounds the cached indexes of a process by their text, at about 5 bytes of memory a character.
+MAX_CACHED_CHARACTER_COUNT = 40_000_000
+MIN_INDEX_CHARACTER_COUNT = 20_000
 
 
 def list_files(agent: Agent) -> QuerySet[KnowledgeFile]:
@@ -39,7 +42,13 @@ def load_knowledge_index(agent_id: UUID) -> KnowledgeIndex:
     return build_index(frozenset(ready_files.values_list("id", flat=True)))
 
 
-@lru_cache(maxsize=CACHED_INDEX_COUNT)
+def measure_index(index: KnowledgeIndex) -> int:
+    """Return the cache size of `index`. The largest index still fits, by evicting all others."""
+    return min(max(index.character_count, MIN_INDEX_CHARACTER_COUNT), MAX_CACHED_CHARACTER_COUNT)
+
+
+# With `condition`, threads that need the same index wait for one build.
+@cached(LRUCache(MAX_CACHED_CHARACTER_COUNT, measure_index), condition=threading.Condition())
 def build_index(file_ids: frozenset[UUID]) -> KnowledgeIndex:
     documents: dict[str, list[Passage]] = {}
     files = KnowledgeFile.objects.filter(id__in=file_ids).order_by("-created_at")

@@ -26,6 +26,11 @@ from leadline.providers.language_model import LanguageModel
 from leadline.voice.model_interpretation import interpret_with_model
 from leadline.voice.model_phrasing import Phrasing
 
+# How long a product question waits for an index that is still being built.
+KNOWLEDGE_TIMEOUT_SECONDS = 3
+
+PendingKnowledge = asyncio.Future[KnowledgeIndex | None]
+
 
 class ActionExecutor(Protocol):
     async def execute(self, action: Action) -> ActionResult | None:
@@ -76,7 +81,7 @@ class Dialogue:
         configuration: CallConfiguration,
         executor: ActionExecutor,
         *,
-        knowledge: KnowledgeIndex | None = None,
+        knowledge: KnowledgeIndex | PendingKnowledge | None = None,
         language_model: LanguageModel | None = None,
         state: ConversationState | None = None,
         clock: Callable[[], datetime] = lambda: datetime.now(UTC),
@@ -152,13 +157,23 @@ class Dialogue:
                 turn.discard()
 
     async def _interpret(self, utterance: Utterance, state: ConversationState) -> EngineInput:
-        configuration, knowledge = self.configuration, self._knowledge
-        built_in = understand_utterance(configuration, state, utterance, self._clock(), knowledge)
+        configuration, now = self.configuration, self._clock()
+        knowledge = self._get_loaded_knowledge()
+        built_in = understand_utterance(configuration, state, utterance, now, knowledge)
+        if built_in.questions and knowledge is None and isinstance(self._knowledge, asyncio.Future):
+            await asyncio.wait([self._knowledge], timeout=KNOWLEDGE_TIMEOUT_SECONDS)
+            knowledge = self._get_loaded_knowledge()
+            built_in = understand_utterance(configuration, state, utterance, now, knowledge)
         if built_in.is_certain or self._language_model is None:
             return built_in
         return await interpret_with_model(
             self._language_model, configuration, state, utterance, built_in, knowledge
         )
+
+    def _get_loaded_knowledge(self) -> KnowledgeIndex | None:
+        if isinstance(self._knowledge, asyncio.Future):
+            return self._knowledge.result() if self._knowledge.done() else None
+        return self._knowledge
 
     async def _run_steps(self, state: ConversationState, event: EngineInput) -> tuple[Step, ...]:
         steps = [run_step(self.configuration, state, event, self._clock())]

@@ -15,7 +15,6 @@ from leadline.conversation import actions, events
 from leadline.conversation.highlights import build_highlights
 from leadline.conversation.payment import redact_card_numbers
 from leadline.conversation.question_labels import get_question_label
-from leadline.conversation.retrieval import KnowledgeIndex
 from leadline.leads.do_not_call import add_do_not_call_entry
 from leadline.leads.models import DoNotCallReason
 from leadline.providers.errors import ProviderError
@@ -23,7 +22,7 @@ from leadline.providers.language_model import LanguageModel
 from leadline.providers.telephony import TelephonyProvider, TransferResult
 from leadline.voice.call_setup import CallSetup
 from leadline.voice.database import OUTAGE_ERRORS, Database, WriteQueue
-from leadline.voice.dialogue import Dialogue
+from leadline.voice.dialogue import Dialogue, PendingKnowledge
 from leadline.voice.live_transcript import LiveTranscript
 from leadline.voice.playback import Playback
 
@@ -51,7 +50,7 @@ class CallExecutor:
         writes: WriteQueue,
         transcript: LiveTranscript,
         playback: Playback,
-        knowledge: KnowledgeIndex | None,
+        knowledge: PendingKnowledge | None,
         language_model: LanguageModel | None,
     ) -> None:
         self.dialogue = Dialogue(

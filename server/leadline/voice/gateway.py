@@ -21,6 +21,7 @@ from leadline.providers.language_model import get_language_model
 from leadline.providers.telephony import CallConnection, InboundCall, TelephonyProvider
 from leadline.voice.call_setup import CallSetup, set_up_inbound_call, set_up_outbound_call
 from leadline.voice.database import OUTAGE_ERRORS, Database
+from leadline.voice.knowledge import KnowledgeLoader
 from leadline.voice.session import CallSession, collect_recording, hang_up_call
 
 logger = logging.getLogger(__name__)
@@ -41,6 +42,7 @@ class Gateway:
         self._gateway_id = gateway_id
         self._reconcile_interval_sec = reconcile_interval_sec
         self._database = Database()
+        self._knowledge_loader = KnowledgeLoader(self._database)
         self._language_model = get_language_model()
         self._tasks: dict[UUID, asyncio.Task[None]] = {}
         self._sessions: dict[UUID, CallSession] = {}
@@ -156,6 +158,7 @@ class Gateway:
             setup,
             provider=self._provider,
             database=self._database,
+            knowledge=self._knowledge_loader.start_load(setup.call.agent_id),
             language_model=self._language_model,
         )
         self._sessions[setup.call.id] = session

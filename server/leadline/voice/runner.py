@@ -12,13 +12,12 @@ from leadline.conversation import events
 from leadline.conversation.actions import Outcome
 from leadline.conversation.highlights import build_highlights
 from leadline.conversation.prompts import build_opening, list_fault_prompts, list_fixed_prompts
-from leadline.conversation.retrieval import KnowledgeIndex
 from leadline.conversation.state import Topic
 from leadline.providers import telephony
 from leadline.providers.language_model import LanguageModel
 from leadline.voice.call_setup import CallSetup
 from leadline.voice.database import Database, WriteQueue
-from leadline.voice.dialogue import PreparedTurn
+from leadline.voice.dialogue import PendingKnowledge, PreparedTurn
 from leadline.voice.executor import CallExecutor
 from leadline.voice.live_transcript import LiveTranscript
 from leadline.voice.playback import Playback
@@ -48,7 +47,7 @@ class CallRunner:
         provider: telephony.TelephonyProvider,
         database: Database,
         writes: WriteQueue,
-        knowledge: KnowledgeIndex | None = None,
+        knowledge: PendingKnowledge | None = None,
         language_model: LanguageModel | None = None,
     ) -> None:
         self.transcript = LiveTranscript(setup.call, database)

@@ -16,13 +16,12 @@ from leadline.calls.lifecycle import (
 )
 from leadline.calls.models import CallFailure, CallStatus
 from leadline.calls.recordings import store_recording
-from leadline.conversation.retrieval import KnowledgeIndex
-from leadline.knowledge.selectors import load_knowledge_index
 from leadline.providers.errors import ProviderError
 from leadline.providers.language_model import LanguageModel
 from leadline.providers.telephony import CallConnection, DialResult, TelephonyProvider
 from leadline.voice.call_setup import CallSetup
-from leadline.voice.database import OUTAGE_ERRORS, Database, WriteQueue
+from leadline.voice.database import Database, WriteQueue
+from leadline.voice.dialogue import PendingKnowledge
 from leadline.voice.highlights import create_highlights
 from leadline.voice.runner import CallRunner
 
@@ -48,12 +47,14 @@ class CallSession:
         *,
         provider: TelephonyProvider,
         database: Database,
+        knowledge: PendingKnowledge,
         language_model: LanguageModel | None,
     ) -> None:
         self._setup = setup
         self._call_id = setup.call.id
         self._provider = provider
         self._database = database
+        self._knowledge = knowledge
         self._language_model = language_model
         self._writes = WriteQueue(database)
         self._connection: asyncio.Future[CallConnection] = asyncio.Future()
@@ -106,7 +107,6 @@ class CallSession:
         return replace(ending, status=CallStatus.FAILED, failure=CallFailure.INTERRUPTED)
 
     async def _connect_and_converse(self) -> CallEnding:
-        knowledge_task = asyncio.create_task(self._load_knowledge())
         if not self._setup.configuration.is_inbound:
             result = await self._place_call()
             if result != DialResult.ANSWERED:
@@ -120,7 +120,7 @@ class CallSession:
             provider=self._provider,
             database=self._database,
             writes=self._writes,
-            knowledge=await knowledge_task,
+            knowledge=self._knowledge,
             language_model=self._language_model,
         )
         await self._runner.run_conversation(
@@ -138,12 +138,6 @@ class CallSession:
         except ProviderError:
             logger.warning("The provider refused call %s", self._call_id)
             return DialResult.PROVIDER_FAULT
-
-    async def _load_knowledge(self) -> KnowledgeIndex | None:
-        try:
-            return await self._database.run_once(load_knowledge_index, self._setup.call.agent_id)
-        except OUTAGE_ERRORS:
-            return None
 
     async def _improve_highlights(self, runner: CallRunner) -> None:
         lines = [(line.speaker, line.text) for line in runner.transcript.lines]

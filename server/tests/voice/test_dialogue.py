@@ -1,3 +1,6 @@
+import asyncio
+from dataclasses import replace
+
 from leadline.conversation.actions import FindFreeSlots
 from leadline.conversation.events import KeyPressed, Utterance
 from tests.conversation.businesses import SOLAR, SOLAR_ANSWERS
@@ -45,3 +48,19 @@ async def test_answer_keeps_its_second_in_recording():
     call = await run_call(SOLAR, "Yes", Utterance("I do", at_second=42))
 
     assert call.executor.actions[0].answer.at_second == 42
+
+
+async def test_call_does_not_wait_for_pending_index():
+    call = await run_call(replace(SOLAR, knowledge=asyncio.Future()), "Yes", "I do")
+
+    assert call.answers == {"home": "Yes"}
+
+
+async def test_product_question_waits_for_pending_index():
+    pending = asyncio.Future()
+    call = await run_call(replace(SOLAR, knowledge=pending), "Yes")
+    asyncio.get_running_loop().call_soon(pending.set_result, SOLAR.knowledge)
+
+    await call.play("How long is the warranty?")
+
+    assert "25 years" in call.last_reply

@@ -51,6 +51,7 @@ class KnowledgeIndex:
         self._passages = [
             (source, passage) for source, passages in documents.items() for passage in passages
         ]
+        self.character_count = sum(len(passage["text"]) for _, passage in self._passages)
         postings: dict[str, array[int]] = defaultdict(lambda: array("i"))
         heading_postings: dict[str, array[int]] = defaultdict(lambda: array("i"))
         vocabulary = set()
