@@ -109,13 +109,17 @@ class Phrase(Enum):
     )
     EXPLAIN_DURATION = ("It only takes a couple of minutes.", "We're nearly there.")
     EXPLAIN_PURPOSE = ("It helps the team work out what would suit you.", "It's only for the team.")
+    EXCUSE_QUESTION = ("Sorry, I don't have that in front of me.", "Apologies for asking again.")
+    EXPLAIN_QUOTE = ("The team needs a few details to price it.",)
     EXPLAIN_MEETING = (
         "It's a 30-minute meeting with someone from our team, to go over what you need.",
         "You'd have half an hour with one of our team.",
     )
     EXPLAIN_TIME_ZONE = ("I give all times in {zone}.",)
+    ADOPT_TIME_ZONE = ("I'll use {zone}.",)
     EXPLAIN_RECORDING = ("Yes, it's recorded. I can turn that off if you like.",)
     EXPLAIN_SENDING = ("I can't send anything myself, but I've noted that for the team.",)
+    PASS_ON_REQUEST = ("I'll pass that on to the team.",)
     CONFIRM_PRESENCE = ("Yes, I'm here.", "I can hear you.")
     SMALL_TALK = ("I'm doing well, thanks for asking.", "All good here, thank you.")
     RECORDING_DISCARDED = (
@@ -191,6 +195,8 @@ class Phrase(Enum):
         "Just to check, would you like us to stop calling you?",
         "Should we stop calling this number?",
     )
+    CONFIRM_WRONG_NUMBER = ("Sorry, have I reached the wrong number?", "Is this a wrong number?")
+    CONDOLENCE = ("I'm very sorry for your loss. We won't call this number again. Goodbye.",)
     OPTED_OUT = ("Understood. We won't call you again. Goodbye.",)
     WRONG_NUMBER = ("I'm sorry for the mix-up. We won't call this number again. Goodbye.",)
     NOT_INTERESTED = ("I understand. Thanks for your time. Goodbye.",)

@@ -3,12 +3,20 @@
 from dataclasses import dataclass, field, replace
 from datetime import datetime
 from typing import Any
+from zoneinfo import ZoneInfo
 
 from leadline.conversation.actions import EndCall, Marker, MarkerType, Outcome, Request, Write
 from leadline.conversation.configuration import CallConfiguration
 from leadline.conversation.phrases import Phrase
 from leadline.conversation.prompts import render_variant
-from leadline.conversation.state import ConversationState, Note, NoteKind, Topic, get_call_result
+from leadline.conversation.state import (
+    ConversationState,
+    Note,
+    NoteKind,
+    Topic,
+    get_call_result,
+    get_spoken_zone,
+)
 
 MAX_NOTE_LENGTH = 200
 
@@ -41,6 +49,10 @@ class Reply:
     markers: list[Marker] = field(default_factory=list)
     request: Request | None = None
     adaptable_sentence: str = ""
+
+    @property
+    def zone(self) -> ZoneInfo:
+        return get_spoken_zone(self.configuration, self.state)
 
     def update(self, **changes: Any) -> None:
         self.state = replace(self.state, **changes)

@@ -153,6 +153,7 @@ class ConversationState:
 
     has_person_spoken: bool = False
     is_recording_discarded: bool = False
+    is_opt_out_unconfirmed: bool = False
     caller_name: str = ""
     phone: str = ""
     dictated_digits: str = ""
@@ -261,6 +262,9 @@ def get_call_result(configuration: CallConfiguration, state: ConversationState) 
     outcome = state.outcome or Outcome.INCOMPLETE
     if state.meeting_at and outcome in (Outcome.INCOMPLETE, Outcome.CALLBACK):
         outcome = Outcome.MEETING_BOOKED
+    if state.is_opt_out_unconfirmed and outcome == Outcome.INCOMPLETE:
+        # The customer may have asked for calls to stop, so the lead is not dialled again.
+        return CallResult(Outcome.NOT_INTERESTED, is_contact=True, is_finished=True)
     is_contact = state.has_person_spoken and outcome != Outcome.VOICEMAIL
     is_finished = is_contact and (
         state.is_finished or bool(state.meeting_at) or not list_open_questions(configuration, state)

@@ -27,6 +27,7 @@ REPLIES = {
     Topic.CALLBACK_TIME: ["Tomorrow at 3 PM", "In an hour"],
     Topic.PERSON_OFFER: ["No, thanks", "Yes, please"],
     Topic.OPT_OUT_CONFIRMATION: ["No", "Yes"],
+    Topic.WRONG_NUMBER_CONFIRMATION: ["No", "Yes"],
     Topic.ANYTHING_ELSE: ["No, thanks", ASK_PRICE, ASK_PERSON],
 }
 

@@ -19,7 +19,12 @@ from leadline.conversation.interpreter import Intent
 from leadline.conversation.phrases import Phrase
 from leadline.conversation.retrieval import KnowledgeIndex
 from leadline.conversation.spoken_forms import format_date_time
-from leadline.conversation.state import ConversationState, Expectation, get_expectation
+from leadline.conversation.state import (
+    ConversationState,
+    Expectation,
+    get_expectation,
+    get_spoken_zone,
+)
 from leadline.conversation.transfer_rules import RuleKind, parse_transfer_rules
 from leadline.conversation.understanding.answers import read_answer
 from leadline.conversation.understanding.types import (
@@ -100,6 +105,7 @@ async def interpret_with_model(
 ) -> Understanding:
     """Return `fallback` with the model's reading added, or unchanged if that is not valid."""
     expectation = get_expectation(configuration, state)
+    zone = get_spoken_zone(configuration, state)
     rules = [
         rule.line
         for rule in parse_transfer_rules(configuration.transfer_rules)
@@ -111,9 +117,7 @@ async def interpret_with_model(
         {
             "agent_said": state.last_prompt,
             "question": expectation.question.text if expectation.question else None,
-            "offered_slots": [
-                format_date_time(slot, configuration.zone) for slot in expectation.slots
-            ],
+            "offered_slots": [format_date_time(slot, zone) for slot in expectation.slots],
             "customer_said": fallback.text,
         },
         Interpretation,

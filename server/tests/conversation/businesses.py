@@ -100,5 +100,21 @@ PAYROLL = Business(
     ),
 )
 
+# Created with only the defaults, so every question has the answer type text.
+MOVERS = Business(
+    CallConfiguration(
+        business_name="Two Rivers Moving",
+        agent_name="Jo",
+        time_zone="America/Denver",
+        lead_name="Maria Lopez",
+        questions=(
+            Question("destination", "Where are you moving to?"),
+            Question("date", "When are you moving?"),
+            Question("packing", "Do you need packing?"),
+        ),
+    ),
+    create_index({}),
+)
+
 # Accepts the call and answers each of SOLAR's questions, which leads to the meeting offer.
 SOLAR_ANSWERS = ("Yes", "I do", "About 180 dollars", "Ten years", "In the spring")

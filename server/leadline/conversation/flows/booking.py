@@ -84,7 +84,7 @@ def handle_free_slots(reply: Reply, slots: tuple[datetime, ...]) -> None:
     state = reply.state
     booking = state.booking or Booking()
     bookable = tuple(slot for slot in slots if slot > reply.now)
-    offered, is_preferred = slot_offers.choose_slots(bookable, booking, reply.configuration.zone)
+    offered, is_preferred = slot_offers.choose_slots(bookable, booking, reply.zone)
     is_transfer_fallback = _is_waiting_for_person(reply) and booking.search_count == 1
     if not offered and is_transfer_fallback:
         requests.request_callback(reply, ScheduleCallback(None, is_for_person=True))
@@ -105,12 +105,13 @@ def handle_free_slots(reply: Reply, slots: tuple[datetime, ...]) -> None:
 
 
 def handle_meeting_booked(reply: Reply, representative_name: str) -> None:
-    state, zone = reply.state, reply.configuration.zone
+    state, zone = reply.state, reply.zone
     slot = get_selected_slot(state)
     time, name = format_relative_time(slot, reply.now, zone), get_first_name(representative_name)
     phrase = Phrase.MOVED if state.meeting_at else Phrase.BOOKED_WITH if name else Phrase.BOOKED
     reply.make_repeatable(reply.say(phrase, time=time, name=name))
-    reply.markers.append(Marker(MarkerType.MEETING_BOOKED, format_date_time(slot, zone)))
+    detail = format_date_time(slot, reply.configuration.zone)
+    reply.markers.append(Marker(MarkerType.MEETING_BOOKED, detail))
     reply.update(booking=None, meeting_at=slot, representative_name=representative_name)
     if _is_waiting_for_person(reply):
         # Someone who asked for a person is not taken back to the questionnaire.
@@ -121,7 +122,7 @@ def handle_meeting_booked(reply: Reply, representative_name: str) -> None:
 
 def handle_booking_refused(reply: Reply) -> None:
     """Offer the slots nearest to the one that was refused."""
-    slot = get_selected_slot(reply.state).astimezone(reply.configuration.zone)
+    slot = get_selected_slot(reply.state).astimezone(reply.zone)
     refused = TimeExpression(date=slot.date(), time=slot.time())
     reply.say(Phrase.SLOT_TAKEN)
     start_booking(reply, TimeReply(preference=refused, exclusions=(refused,)))

@@ -60,7 +60,7 @@ def handle_callback_offer_reply(reply: Reply, understanding: Understanding) -> b
 
 
 def handle_callback_scheduled(reply: Reply, scheduled_at: datetime | None) -> None:
-    callback, zone = reply.state.callback or ScheduleCallback(None), reply.configuration.zone
+    callback, zone = reply.state.callback or ScheduleCallback(None), reply.zone
     if callback.is_for_person:
         reply.say(Phrase.CALLBACK_BY_PERSON)
     elif scheduled_at is None or callback.at is None:
@@ -69,7 +69,7 @@ def handle_callback_scheduled(reply: Reply, scheduled_at: datetime | None) -> No
         is_as_requested = abs(scheduled_at - callback.at) <= TIME_TOLERANCE
         phrase = Phrase.CALLBACK_AT if is_as_requested else Phrase.CALLBACK_AT_NEAREST
         reply.say(phrase, time=format_relative_time(scheduled_at, reply.now, zone))
-    detail = format_date_time(scheduled_at, zone) if scheduled_at else ""
+    detail = format_date_time(scheduled_at, reply.configuration.zone) if scheduled_at else ""
     reply.markers.append(Marker(MarkerType.CALLBACK_SCHEDULED, detail))
     reply.update(callback=ScheduleCallback(scheduled_at, callback.is_for_person))
     reply.say_goodbye(Outcome.CALLBACK)
@@ -102,7 +102,7 @@ def _choose_time_in_range(preference: TimeExpression) -> time:
 
 
 def _schedule(reply: Reply, preference: TimeExpression | None) -> None:
-    local_now = reply.now.astimezone(reply.configuration.zone)
+    local_now = reply.now.astimezone(reply.zone)
     is_for_person = (
         reply.state.topic == Topic.CALLBACK_OFFER
         or reply.state.transfer_trigger == TransferTrigger.REQUEST

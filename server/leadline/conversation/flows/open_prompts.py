@@ -2,17 +2,21 @@
 
 import re
 
+from leadline.conversation.actions import Outcome
 from leadline.conversation.flows import agenda, callback, requests
+from leadline.conversation.interpreter import normalize_text
 from leadline.conversation.phrases import Phrase
 from leadline.conversation.prompts import build_opening
 from leadline.conversation.reply import Reply
 from leadline.conversation.state import NoteKind, Topic
-from leadline.conversation.understanding.answers import clean_statement
+from leadline.conversation.understanding.opening import WILLING
+from leadline.conversation.understanding.text_answers import clean_statement
 from leadline.conversation.understanding.types import Understanding
 
 MIN_REMARK_WORDS = 4
 THANKS = re.compile(r"\b(?:thanks?|cheers|good|set|nothing)\b", re.IGNORECASE)
 CLOSING_THANKS = re.compile(r"(?:\w+,? )?thank", re.IGNORECASE)
+PLAN = re.compile(r"\b(?:i am|we are) (?:\w+ )?(?:mov|buy|sell|plann|look|hop|start|open)ing\b")
 INVERTED_OPENING = re.compile(r"\b(?:bad time|busy|do you mind|interrupting)\b", re.IGNORECASE)
 
 
@@ -26,8 +30,13 @@ def handle_opening_reply(reply: Reply, understanding: Understanding) -> bool:
     opening_question = "" if is_reworded else build_opening(reply.configuration).question
     is_willing = understanding.yes_no
     if is_willing is not None and INVERTED_OPENING.search(opening_question):
-        is_willing = not is_willing or "go ahead" in understanding.text.lower()
-    if opening_question.lower().startswith("how"):
+        is_willing = not is_willing or bool(WILLING.search(normalize_text(understanding.text)))
+    if Phrase.EXPLAIN_SENDING in understanding.asides and reply.state.repeat_count:
+        # A second "Just email me" declines the call, also when it starts with "Yeah".
+        reply.sentences.clear()
+        reply.say(Phrase.PASS_ON_REQUEST)
+        reply.say_goodbye(Outcome.NOT_INTERESTED)
+    elif opening_question.lower().startswith("how"):
         # "How are you?" has no wrong answer, and "Great" would not suit every one.
         reply.acknowledge(Phrase.ACKNOWLEDGE_REMARK)
         agenda.ask_next(reply)
@@ -36,7 +45,7 @@ def handle_opening_reply(reply: Reply, understanding: Understanding) -> bool:
         agenda.ask_next(reply)
     elif is_willing is False and "interested" in opening_question:
         requests.end_as_not_interested(reply)
-    elif is_willing is False or understanding.time.preference:
+    elif is_willing is False or (understanding.time.preference and not _is_plan(understanding)):
         callback.start_callback(reply, understanding)
     else:
         return False
@@ -88,6 +97,7 @@ def handle_anything_else_reply(reply: Reply, understanding: Understanding) -> bo
 
 def handle_opt_out_confirmation_reply(reply: Reply, understanding: Understanding) -> bool:
     if understanding.yes_no is False:
+        reply.update(is_opt_out_unconfirmed=False)
         reply.acknowledge(Phrase.ACKNOWLEDGE)
         agenda.ask_next(reply)
     elif understanding.yes_no or understanding.is_possible_opt_out or reply.state.repeat_count:
@@ -97,8 +107,24 @@ def handle_opt_out_confirmation_reply(reply: Reply, understanding: Understanding
     return True
 
 
+def handle_wrong_number_confirmation_reply(reply: Reply, understanding: Understanding) -> bool:
+    if understanding.yes_no:
+        requests.end_as_wrong_number(reply)
+    elif understanding.yes_no is False or reply.state.repeat_count:
+        reply.acknowledge(Phrase.ACKNOWLEDGE)
+        reply.ask(Topic.OPENING, Phrase.ASK_GOOD_TIME)
+    else:
+        return False
+    return True
+
+
 def invite_more_questions(reply: Reply) -> None:
     reply.ask(Topic.HELP, Phrase.ASK_MORE_QUESTIONS)
+
+
+def _is_plan(understanding: Understanding) -> bool:
+    """Return whether a time belongs to a plan, as in "We're moving next month", not to a call."""
+    return bool(PLAN.search(normalize_text(understanding.text)))
 
 
 def _note_remark(reply: Reply, understanding: Understanding) -> None:

@@ -56,7 +56,8 @@ def handle_question_reply(reply: Reply, understanding: Understanding) -> bool:
 def clarify_question(reply: Reply, question: Question, understanding: Understanding) -> None:
     if not reply.use_retry():
         _skip_question(reply, question)
-    elif understanding.yes_no and question.answer_type == AnswerType.YES_NO:
+    elif understanding.yes_no and not is_remark(understanding):
+        # A bare "Okay" shows that the question was not heard.
         agenda.ask_again(reply)
     elif is_remark(understanding) and question.answer_type == AnswerType.YES_NO:
         reply.adaptable_sentence = reply.say(Phrase.ACKNOWLEDGE_REMARK)[0]

@@ -73,3 +73,9 @@ def record_opt_out(reply: Reply, dictated_phone: str = "") -> None:
 def end_as_not_interested(reply: Reply) -> None:
     reply.say(Phrase.NOT_INTERESTED)
     reply.end_call(None if reply.state.meeting_at else Outcome.NOT_INTERESTED)
+
+
+def end_as_wrong_number(reply: Reply, phrase: Phrase = Phrase.WRONG_NUMBER) -> None:
+    reply.writes.append(AddToDoNotCallList(is_wrong_number=True))
+    reply.say(phrase)
+    reply.end_call(Outcome.WRONG_NUMBER)

@@ -25,7 +25,7 @@ SEARCH_MARGIN = timedelta(days=3)
 def search_slots(reply: Reply, booking: Booking) -> None:
     starts_from = reply.now + MINIMUM_NOTICE
     if booking.preference and booking.preference.date:
-        day_start = datetime.combine(booking.preference.date, time.min, reply.configuration.zone)
+        day_start = datetime.combine(booking.preference.date, time.min, reply.zone)
         starts_from = max(starts_from, day_start - SEARCH_MARGIN)
     searching = replace(
         booking, offered_slots=(), selected_slot=None, search_count=booking.search_count + 1
@@ -68,7 +68,7 @@ def choose_slots(
 
 def resume_booking(reply: Reply) -> None:
     """Speak the prompt of the booking's current stage."""
-    booking, zone = reply.state.booking, reply.configuration.zone
+    booking, zone = reply.state.booking, reply.zone
     if booking and booking.selected_slot:
         slot = booking.selected_slot
         spoken = f"{format_date_time(slot, zone)} {format_zone(slot, zone)}"

@@ -3,7 +3,6 @@
 from collections.abc import Callable
 
 from leadline.conversation.actions import (
-    AddToDoNotCallList,
     DiscardRecording,
     Marker,
     MarkerType,
@@ -31,7 +30,7 @@ from leadline.conversation.state import (
     TransferTrigger,
     get_current_question,
 )
-from leadline.conversation.understanding.answers import clean_statement
+from leadline.conversation.understanding.text_answers import clean_statement
 from leadline.conversation.understanding.types import Understanding
 
 MAX_UNCLEAR_COUNT = 3
@@ -49,6 +48,7 @@ HANDLERS: dict[Topic, Callable[[Reply, Understanding], bool]] = {
     Topic.CALLBACK_TIME: callback.handle_callback_time_reply,
     Topic.PERSON_OFFER: transfer.handle_person_offer_reply,
     Topic.OPT_OUT_CONFIRMATION: open_prompts.handle_opt_out_confirmation_reply,
+    Topic.WRONG_NUMBER_CONFIRMATION: open_prompts.handle_wrong_number_confirmation_reply,
     Topic.ANYTHING_ELSE: open_prompts.handle_anything_else_reply,
     **dict.fromkeys(BOOKING_TOPICS, booking.handle_booking_reply),
 }
@@ -67,6 +67,7 @@ def respond_to_turn(reply: Reply, understanding: Understanding) -> None:
     elif previous.topic in (Topic.CONNECTING, Topic.SCREENING):
         agenda.open_call(reply)
     elif understanding.is_possible_opt_out and previous.topic != Topic.OPT_OUT_CONFIRMATION:
+        reply.update(is_opt_out_unconfirmed=True)
         reply.ask(Topic.OPT_OUT_CONFIRMATION, Phrase.CONFIRM_OPT_OUT)
     elif understanding.command == Intent.REPEAT_REQUEST and not (
         understanding.answers or understanding.asides or understanding.questions
@@ -114,6 +115,10 @@ def _repeat(reply: Reply, sentences: tuple[str, ...]) -> None:
 def _record_details(reply: Reply, understanding: Understanding) -> None:
     if understanding.has_payment_details:
         reply.say(Phrase.REFUSE_PAYMENT)
+    if understanding.time_zone:
+        reply.update(stated_time_zone=understanding.time_zone)
+        if Phrase.EXPLAIN_TIME_ZONE not in understanding.asides:
+            reply.say(Phrase.ADOPT_TIME_ZONE, zone=format_zone(reply.now, reply.zone))
     if understanding.name and understanding.name != reply.state.caller_name:
         caller_details.save_name(reply, understanding.name)
     if understanding.answers:
@@ -132,7 +137,7 @@ def _record_details(reply: Reply, understanding: Understanding) -> None:
 
 
 def _answer_questions(reply: Reply, understanding: Understanding) -> None:
-    meeting_at, zone = reply.state.meeting_at, reply.configuration.zone
+    meeting_at, zone = reply.state.meeting_at, reply.zone
     for aside in understanding.asides:
         time = format_date_time(meeting_at, zone) if meeting_at else ""
         reply.make_repeatable(reply.say(aside, time=time, zone=format_zone(reply.now, zone)))
@@ -156,13 +161,14 @@ def _follow_command(reply: Reply, understanding: Understanding) -> bool:
     state, command = reply.state, understanding.command
     is_booking = state.topic in BOOKING_TOPICS
     if command == Intent.WRONG_NUMBER:
-        reply.writes.append(AddToDoNotCallList(is_wrong_number=True))
-        reply.say(Phrase.WRONG_NUMBER)
-        reply.end_call(Outcome.WRONG_NUMBER)
+        phrase = Phrase.CONDOLENCE if understanding.is_lead_deceased else Phrase.WRONG_NUMBER
+        requests.end_as_wrong_number(reply, phrase)
     elif command == Intent.REQUEST_HUMAN:
         transfer.request_person(reply)
     elif command == Intent.CALLBACK_REQUEST:
         callback.start_callback(reply, understanding)
+    elif understanding.is_possible_wrong_number and not reply.has_said(Phrase.CONFIRM_WRONG_NUMBER):
+        reply.ask(Topic.WRONG_NUMBER_CONFIRMATION, Phrase.CONFIRM_WRONG_NUMBER)
     elif understanding.is_meeting_cancellation:
         booking.cancel_meeting(reply)
     elif command == Intent.NOT_INTERESTED and state.topic != Topic.ANYTHING_ELSE:

@@ -17,6 +17,7 @@ from .intents import Intent, IntentPrediction, classify_intent
 from .normalization import normalize_text
 from .quantities import Quantity, parse_quantities, parse_quantity
 from .time_expressions import TimeExpression, parse_time_expression
+from .time_zones import parse_time_zone
 
 __all__ = [
     "Greeting",
@@ -40,6 +41,7 @@ __all__ = [
     "parse_quantities",
     "parse_quantity",
     "parse_time_expression",
+    "parse_time_zone",
     "parse_yes_no",
     "split_clauses",
 ]

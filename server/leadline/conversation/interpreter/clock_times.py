@@ -74,6 +74,7 @@ _POINTS = [
         rf"\b_date_ +{_CLOCK}",
         rf"(?<!the )(?<!that )(?<!this )(?<![a-z]er )(?<![\dael]st )(?<!2nd )(?<!3rd ){_CLOCK}"
         r"(?= +(?:on +)?_date_| (?:works|is (?:fine|good|better)|would|sounds))",
+        rf"{_CLOCK}(?= (?:eastern|central|mountain|pacific|[ecmp][sd]?t|gmt|utc|\w+ time)\b)",
         rf"^(?:(?:yes|yeah|no|okay|ok|then|the(?! 1\b)) )*{_CLOCK}(?: please| then| 1)?$",
     ]
 ]

@@ -24,7 +24,8 @@ _NON_NAME_WORDS = frozenset(
     now of ok okay on one or our pardon pass person please private rather ready really repeat right
     say she skip so someone sorry speaking spelled stop sure talk thank thanks that that's the
     there they this to today tomorrow too trying urgent very wait want was we what what's when
-    where which who who's why with wondering would wrong yeah yep yes you your""".split()  # noqa: SIM905
+    where which who who's why with wondering would wrong yeah yep yes you your
+    monday tuesday wednesday thursday friday saturday sunday""".split()  # noqa: SIM905
 )
 _MAX_NAME_WORD_COUNT = 4
 

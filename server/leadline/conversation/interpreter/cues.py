@@ -13,7 +13,8 @@ _REFUSAL = re.compile(
     r"|(?:will|am) not (?:be )?(?:say|tell|answer|shar|giv|disclos|discuss)"
     r"|(?:none of|not) your (?:\w+ )?(?:business|concern)|no comment|next question"
     r"|(?:is|too|bit|of) (?:private|personal|confidential)$|skip (?:that|this|it)"
-    r"|^(?:skip|pass)(?: please)?$|pass on (?:that|this) (?:one|question)|decline to)"
+    r"|^(?:skip|pass|next|move on|whatever|i said no)(?: please)?$"
+    r"|pass on (?:that|this) (?:one|question)|decline to)"
 )
 _DONT_KNOW = re.compile(
     r"\b(?:(?:do|would) not (?:really |actually |even |quite |exactly )?(?:know|remember|recall)"
@@ -21,6 +22,7 @@ _DONT_KNOW = re.compile(
     r"|not (?:really |too |so |quite |entirely |exactly |totally |\w+ percent )?(?:sure|certain)"
     r"|(?:can|could) not (?:really )?(?:remember|recall|say|tell you)|hard to (?:say|tell)"
     r"|not (?:yet |really )?(?:decided|thought about)|(?:have|need) to (?:check|look|find out)"
+    r"|(?:^|have to |need to )ask my \w+$|my \w+ (?:would know|knows)$"
     r"|beats me|who knows|i forget|i forgot|^(?:maybe|perhaps|possibly|(?:it |that )?depends)$)\b"
 )
 _CORRECTION = re.compile(
@@ -41,8 +43,10 @@ _BACKCHANNEL = re.compile(
     r"|great|good|go on|makes sense|huh|aha|interesting)(?: |$)){0,3}"
 )
 _HOLD_REQUEST = re.compile(
-    r"\b(?:(?:hold|hang) on|bear with me|let me (?:just )?(?:check|think|see|look|grab|get|find)"
-    r"|(?:^|just |give me |wait )(?:a|one) (?:second|sec|moment|minute)(?: please)?$|^wait$)\b"
+    r"\b(?:(?:hold|hang) on|(?:do not|before you) hang up|wait a (?:second|sec|moment|minute)"
+    r"|bear with me|let me (?:just )?(?:check|think|see|look|grab|get|find)"
+    r"|(?:^|just |give me |wait )(?:a|one) (?:second|sec|moment|minute)(?: please)?$|^wait$"
+    r"|(?:good|tough|hard) question$|a (?:tough|hard) one$)\b"
 )
 
 _POSITIVE_IDIOM = re.compile(

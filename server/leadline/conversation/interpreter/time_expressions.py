@@ -51,6 +51,8 @@ _REWRITES = [
         (r"(?<=[a-z])'s\b|\b1:1\b|\b1 on 1\b|\bgood (?:morning|afternoon|evening|night)\b", ""),
         (r"\b(?:tmrw?|tmw|tomm?)\b(?= at| morning| afternoon|$)|\btmrw\b", "tomorrow"),
         (r"\btonite\b", "tonight"),
+        (r"\bafter (?:the|this) weekend\b", "monday"),
+        (r"\bnot tomorrow,? (?:but )?the day after\b(?! tomorrow)", "day after tomorrow"),
         (r"\b(?:a )?couple(?: of)?\b", "2"),
         (r"\ba few\b", "3"),
         (r"\b(?:a )?fortnight\b", "2 weeks"),

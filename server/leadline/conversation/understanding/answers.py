@@ -4,10 +4,7 @@ import re
 
 from leadline.conversation.configuration import AnswerType, CallConfiguration, Question
 from leadline.conversation.interpreter import (
-    is_backchannel,
     is_correction,
-    is_dont_know,
-    is_hold_request,
     is_refusal,
     normalize_text,
     parse_quantity,
@@ -18,6 +15,7 @@ from leadline.conversation.understanding.numbers import (
     has_matching_unit,
     read_number_answer,
 )
+from leadline.conversation.understanding.text_answers import clean_statement, read_text_answer
 from leadline.conversation.understanding.yes_no import (
     get_key_terms,
     read_direct_yes_no,
@@ -25,20 +23,19 @@ from leadline.conversation.understanding.yes_no import (
     read_volunteered_yes_no,
 )
 
-MAX_ANSWER_LENGTH = 300
 SEGMENT_BOUNDARY = re.compile(
     r",\s+|\s+(?=(?:and|but|plus)\s+(?:i|we|my|our|it|the|there|they)\b)"
     r"|(?<!\band)(?<!\bbut)\s+(?=(?:my|our) (?:\w+ ){1,3}(?:is|are)\b)",
-    re.IGNORECASE,
-)
-LEADING_FILLER = re.compile(
-    r"^(?:(?:um+|uh+|oh|well|so|and|but|okay|hmm+|actually|sorry|hi|hello|hey)\b[\s,.]*)+",
     re.IGNORECASE,
 )
 EXPLICIT_CORRECTION = re.compile(
     r"\b(?:meant|make that|misspoke|mistake|wrong|scratch|wait|i said|no sorry|sorry no)\b"
 )
 BEFORE_REVISION = re.compile(r"^.*\b(?:meant|make that|scratch that|but|more like)\b[\s,]*")
+REPLACEMENT = re.compile(
+    r"^(?:(?:no|wait|sorry|it'?s|it is|i meant|i said)\b[\s,]*)*(?P<new>.+?),? not (?P<old>.+)$",
+    re.IGNORECASE,
+)
 DEFINITION = re.compile(r"\b(?:my|our|the) (?:\w+ ){1,3}(?:is|are)\b|\bhave an? .* of\b", re.I)
 TIMELINE_QUESTION = re.compile(r"^when\b|\bhow soon\b|\btime ?(?:line|frame)\b", re.IGNORECASE)
 TIMELINE_ANSWER = re.compile(
@@ -56,6 +53,8 @@ def extract_answers(
     configuration: CallConfiguration, state: ConversationState, statements: list[str]
 ) -> dict[str, str]:
     """Return the values that `statements` give, by question ID."""
+    if replacement := _match_replacement(configuration, state, " ".join(statements)):
+        return replacement
     current = get_current_question(configuration, state)
     others = [question for question in configuration.questions if question != current]
     values: dict[str, str] = {}
@@ -93,30 +92,12 @@ def read_answer(question: Question, text: str) -> str | None:
     if question.answer_type == AnswerType.NUMBER:
         return read_number_answer(question, text)
     if question.answer_type == AnswerType.TEXT:
-        return _read_text_answer(question, text)
+        return read_text_answer(question, text)
     return read_direct_yes_no(question, text)
 
 
 def is_need_question(question: Question) -> bool:
     return question.answer_type == AnswerType.TEXT and bool(NEED_QUESTION.search(question.text))
-
-
-def clean_statement(text: str) -> str:
-    text = LEADING_FILLER.sub("", text.strip()).strip(" ,.!")[:MAX_ANSWER_LENGTH]
-    return text[:1].upper() + text[1:]
-
-
-def _read_text_answer(question: Question, text: str) -> str | None:
-    word_count = len(normalize_text(text).split())
-    is_evasive = is_refusal(text) or (
-        (is_dont_know(text) or is_hold_request(text)) and word_count <= 6
-    )
-    if is_evasive or not word_count:
-        return None
-    is_open = re.search(r"\b(?:what|how|when|where|which|who|why|or)\b", question.text.lower())
-    if is_open and (is_backchannel(text) or normalize_text(text) in ("no", "nope", "hello")):
-        return None
-    return clean_statement(text) or text.strip(" ,.!")
 
 
 def _match_volunteered_answer(
@@ -158,8 +139,24 @@ def _read_volunteered_answer(question: Question, segment: str) -> str | None:
         # "Our budget is 20k" names the whole subject of "What is your budget?".
         is_defined = shared_terms == get_key_terms(question) and DEFINITION.search(segment)
         is_match = len(shared_terms) >= 2 or is_defined or _is_timeline_answer(question, segment)
-        return _read_text_answer(question, segment) if is_match else None
+        return read_text_answer(question, segment) if is_match else None
     return read_volunteered_yes_no(question, segment)
+
+
+def _match_replacement(
+    configuration: CallConfiguration, state: ConversationState, text: str
+) -> dict[str, str]:
+    """Apply "It's Tucson, not Phoenix" to the text answer that holds "Phoenix"."""
+    match = REPLACEMENT.match(clean_statement(text))
+    if match is None or state.booking or not extract_terms(match["old"]):
+        return {}
+    old_words = re.compile(rf"\b{re.escape(match['old'])}\b", re.IGNORECASE)
+    for answer in reversed(state.answers):
+        question = configuration.get_question(answer.question_id)
+        if question and question.answer_type == AnswerType.TEXT and old_words.search(answer.value):
+            revised = old_words.sub(lambda _: match["new"], answer.value, count=1)
+            return {question.id: clean_statement(revised)}
+    return {}
 
 
 def _match_correction(
@@ -171,13 +168,13 @@ def _match_correction(
         return {}
     if current and _score_relevance(current, text) >= 2:
         return {}
-    for position, answer in enumerate(reversed(state.answers[-2:])):
+    for age, answer in enumerate(reversed(state.answers[-2:])):
         question = configuration.get_question(answer.question_id)
         if question is None:
             continue
         is_numeric = parse_quantity(answer.value) is not None
         is_text = question.answer_type == AnswerType.TEXT
-        if position and not is_numeric:
+        if age and not is_numeric:
             continue
         # "Actually, no" can equally be the reply to the current prompt.
         if current:

@@ -15,7 +15,7 @@ from leadline.conversation.state import (
     get_current_question,
 )
 from leadline.conversation.understanding import cues
-from leadline.conversation.understanding.answers import read_answer
+from leadline.conversation.understanding.answers import is_need_question, read_answer
 from leadline.conversation.understanding.intents import classify_in_context
 from leadline.conversation.understanding.times import read_time_reply
 from leadline.conversation.understanding.types import COMMAND_INTENTS
@@ -39,12 +39,11 @@ class Clauses:
 
 
 def sort_clauses(
-    configuration: CallConfiguration, state: ConversationState, text: str, now: datetime
+    configuration: CallConfiguration, state: ConversationState, text: str, local_now: datetime
 ) -> Clauses:
     clauses = Clauses()
     commands = set()
     texts = interpreter.split_clauses(text)
-    local_now = now.astimezone(configuration.zone)
     for clause in texts:
         normalized = normalize_text(clause)
         intent = classify_in_context(configuration, state, clause)
@@ -103,6 +102,9 @@ def _list_asides(
         return [Phrase.IDENTIFY]
     if configuration.is_inbound:
         asides = [Phrase.IDENTIFY if aside == Phrase.EXPLAIN_CALL else aside for aside in asides]
+    question = get_current_question(configuration, state)
+    if question and not is_need_question(question) and cues.PRICE_DEMAND.search(normalized):
+        return [Phrase.EXPLAIN_QUOTE]
     if not asides and intent == Intent.ASK_IF_BOT:
         return [Phrase.ADMIT_AI]
     return asides

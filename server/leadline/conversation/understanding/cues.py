@@ -15,7 +15,8 @@ ASIDES = (
         Phrase.EXPLAIN_CALL,
         r"\bwhy (?:are|did) you call|\bwhat is (?:this|it)(?: call)?(?: all)? (?:about|regarding)"
         r"|\b(?:how|where) did you get (?:my|this)|\bwhat do you want$|\bis this a (?:scam|sales)"
-        r"|\bwhat are you (?:calling|selling)"
+        r"|\bwhat are you (?:calling|selling)|\b(?:direct|route) your call|\bwhat is up$"
+        r"|\bdepends (?:on )?what it is"
         r"|\b(?:never|not|not remember) "
         r"(?:ask\w* for (?:this|a call)|(?:fill|sign)\w* (?:up|in|out))",
     ),
@@ -41,6 +42,11 @@ ASIDES = (
         r"|\bjust (?:email|text) me",
     ),
     (Phrase.EXPLAIN_TIME_ZONE, r"\btime ?zone\b|\bis that (?:my|your|\w+ern|pacific) time"),
+    (
+        Phrase.EXCUSE_QUESTION,
+        r"\b(?:put|wrote|filled|entered) (?:\w+ ){1,3}(?:on|in) (?:the|your) (?:form|website)$"
+        r"|\b(?:already told you(?: guys| that)*|told you (?:\w+ )?already)$",
+    ),
     (Phrase.CONFIRM_PRESENCE, r"\bcan you hear me|\b(?:are you|anyone|anybody) (?:still )?there"),
     (Phrase.SMALL_TALK, r"\bhow are you(?: doing)?(?: today)?$|\bhow is it going|\band you$"),
 )
@@ -83,6 +89,13 @@ MEETING_CANCELLATION = re.compile(
 EXISTING_MEETING = re.compile(
     r"\b(?:cancel|reschedule|move|change|confirm) (?:my|our) (?:\w+ )?"
     r"(?:meeting|appointment|booking|demo)|\b(?:when|what time) is my (?:meeting|appointment)"
+)
+PRICE_DEMAND = re.compile(r"\b(?:give me|want|need|like) (?:a|an|the) (?:price|quote|estimate)$")
+COMPLAINT = re.compile(
+    r"\b(?:(?:make|have|file) a complaint|to complain|(?:can not|unable to) (?:log|sign) ?in"
+    r"|(?:you|your \w+) (?:\w+ )?(?:broke|damaged|overcharged|scratched|never showed)"
+    r"|charged (?:me )?twice|want (?:a refund|my money back)"
+    r"|(?:nobody|no one) (?:has |ever )?(?:called|got(?:ten)?|rang) (?:me |us )?back)\b"
 )
 MEETING_RECALL = re.compile(
     r"\b(?:when|what time|what day) (?:is|was) (?:that|it|the meeting|my \w+)(?: again)?$"

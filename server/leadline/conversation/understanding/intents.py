@@ -7,7 +7,12 @@ All patterns apply to normalised text.
 import re
 
 from leadline.conversation.configuration import AnswerType, CallConfiguration, Question
-from leadline.conversation.interpreter import Intent, classify_intent, normalize_text
+from leadline.conversation.interpreter import (
+    Intent,
+    classify_intent,
+    is_hold_request,
+    normalize_text,
+)
 from leadline.conversation.retrieval import extract_terms
 from leadline.conversation.state import (
     BOOKING_TOPICS,
@@ -16,22 +21,40 @@ from leadline.conversation.state import (
     get_current_question,
 )
 from leadline.conversation.understanding.answers import TIMELINE_QUESTION
+from leadline.conversation.understanding.opening import classify_opening_reply
 
 MAX_SHORT_REPLY_WORDS = 4
 # The prompts of these topics are open enough for any wording of an intent to count.
 OPEN_TOPICS = frozenset({Topic.OPENING, Topic.HELP, Topic.ANYTHING_ELSE, Topic.CALLBACK_TIME})
 
-POLITE_REJECTION = re.compile(r"(?:no )?(?:no|i am (?:good|all set)|we are good) thank(?:s| you)")
-LEAD_ABSENT = re.compile(
-    r"\b(?:he|she) is (?:not (?:home|in|available|around)|at work|out|busy|away|asleep|sleeping)\b"
+NEED_GONE = re.compile(
+    r"\balready (?:found|hired|chose|picked|booked|signed with|went with|bought from)"
+    r" (?:another|a different|someone|somebody)\b"
+    r"|\b(?:went|going|gone) with (?:another|some\w+ else)"
+    r"|\b(?:do not|no longer) need (?:it|this|that|you|one|your \w+) any ?more\b"
+    r"|\bno longer (?:need (?:it|this|that|you)|interested|looking)\b"
+)
+LEAVING = re.compile(
+    r"\b(?:i|we) (?:\w+ )?(?:have|got|need) to (?:go|run|hang up|jump off)"
+    r"(?:$| (?:now|sorry|my|the (?:baby|kids)|some\w+|i am)\b)"
+)
+APPOINTMENT_REQUEST = re.compile(
+    r"\b(?:you|someone|anyone) (?:\w+ )?(?:see (?:me|us)|(?:fit|squeeze|get) (?:me|us) in)\b"
 )
 CALL_ME = re.compile(r"^(?:(?:no|please|just|can you|could you) )*(?:call|ring|phone) (?:me|us)\b")
 MISTAKEN_ENQUIRY = re.compile(r"\b(?:form|signed up|clicked)\b.*\bby (?:mistake|accident)")
 QUESTION_RECALL = re.compile(r"\bwhat (?:was|is) (?:the|your) (?:\w+ )?question")
-THIRD_PARTY = re.compile(r"\b(?:to|with) my (?:wife|husband|partner|spouse|boss|team|manager)\b")
+THIRD_PARTY = re.compile(
+    r"\b(?:to|with) my (?:wife|husband|partner|spouse|boss|team|manager)\b|^human resources"
+)
 PHONE_CALL = re.compile(r"\b(?:call|ring|phone|driving|try (?:me|again))\b")
 MEETING = re.compile(r"\b(?:book|schedule|meeting|meet|appointment|demo\w*|consultation|visit)\b")
-FAREWELL = re.compile(r"\b(?:\w*bye|(?:have|got|need) to (?:go|run)|hang(?:ing)? up)\b")
+FAREWELL = re.compile(r"\b(?:\w*bye|(?:have|got|need) to (?:go|run)|hang(?:ing)? up)(?: \w+){0,2}$")
+CLOSING = re.compile(
+    r"\b(?:that is (?:all|it|everything)|take care|see you|talk (?:to you )?(?:later|soon)"
+    r"|have a (?:\w+ ){1,2}(?:day|one|night|evening|weekend)|good ?night|(?:am|are) done)"
+    r"(?: \w+){0,3}$"
+)
 WRONG_NUMBER = re.compile(r"\b(?:wrong|this) number\b")
 
 
@@ -41,12 +64,14 @@ def classify_in_context(
     """Return the intent of `text`, or OTHER where it is uncertain or better read as a reply."""
     prediction, normalized = classify_intent(text), normalize_text(text)
     intent = prediction.intent if prediction.is_certain else Intent.OTHER
-    if state.topic == Topic.OPENING and POLITE_REJECTION.fullmatch(normalized):
+    if intent != Intent.OPT_OUT:
+        intent = classify_opening_reply(configuration, state, text) or intent
+    if MISTAKEN_ENQUIRY.search(normalized) or NEED_GONE.search(normalized):
         return Intent.NOT_INTERESTED
-    if state.topic == Topic.OPENING and LEAD_ABSENT.search(normalized):
+    if state.topic == Topic.QUESTION and LEAVING.search(normalized) and "bye" not in normalized:
         return Intent.CALLBACK_REQUEST
-    if MISTAKEN_ENQUIRY.search(normalized):
-        return Intent.NOT_INTERESTED
+    if APPOINTMENT_REQUEST.search(normalized):
+        return Intent.BOOK_MEETING
     if QUESTION_RECALL.search(normalized):
         return Intent.REPEAT_REQUEST
     if CALL_ME.search(normalized) and state.topic not in (Topic.NAME, Topic.PHONE_NUMBER):
@@ -82,11 +107,15 @@ def _is_reply(
                 question is not None and bool(TIMELINE_QUESTION.search(question.text))
             )
             is_answer = is_time_expected or _shares_term(question, text)
-            return is_answer and not PHONE_CALL.search(text)
+            if is_hold_request(text) and not PHONE_CALL.search(text):
+                return True
+            is_restriction = state.topic in BOOKING_TOPICS and "not call" in text
+            return is_restriction or (is_answer and not PHONE_CALL.search(text))
         case Intent.GOODBYE:
             is_closing = state.topic in OPEN_TOPICS - {Topic.OPENING}
             is_assent = is_short or state.topic in BOOKING_TOPICS or text.startswith("ye")
-            return not is_closing and is_assent and not FAREWELL.search(text)
+            is_answer = is_assent or (question is not None and not CLOSING.search(text))
+            return not is_closing and is_answer and not FAREWELL.search(text)
         case Intent.NOT_INTERESTED if not is_open:
             return _is_partial_rejection(state, question, text)
     return False

@@ -1,9 +1,17 @@
 """Turns a spoken quantity into the stored answer to a number question."""
 
+import math
 import re
 
-from leadline.conversation.configuration import Question
-from leadline.conversation.interpreter import Quantity, normalize_text, parse_quantity
+from leadline.conversation.configuration import AnswerType, Question
+from leadline.conversation.interpreter import (
+    Quantity,
+    normalize_text,
+    parse_quantities,
+    parse_quantity,
+)
+from leadline.conversation.interpreter.numerals import convert_numerals, split_corrections
+from leadline.conversation.qualification import NumberRange, parse_accepted_answer
 
 CURRENCY_SYMBOLS = {"dollar": "$", "pound": "£", "euro": "€"}
 DAYS_PER_UNIT = {"day": 1, "week": 7, "month": 30, "year": 360}
@@ -22,6 +30,13 @@ WORDED_COUNTS = (
     (re.compile(r"\bbrand new\b"), 0),
     (re.compile(r"\b(?:just|only) (?:me|myself)$"), 1),
 )
+# "40 full time and 15 part time" adds up; "3 locations, 20 each" is asked again.
+PARTIAL_COUNT = re.compile(r"\d+ (?:full|part)[ -]tim|\bplus\b|\band another\b")
+PER_GROUP = re.compile(
+    r"\d+ (?:\w+ ){0,2}(?:each|apiece|per (?:location|site|store|office|team))\b"
+)
+# Against an accepted answer this large, "three fifty" means 350,000.
+MIN_BOUND_FOR_ELIDED_SCALE = 20_000
 
 
 def is_money_question(question: Question) -> bool:
@@ -44,14 +59,17 @@ def has_matching_unit(question: Question, quantity: Quantity) -> bool:
 def read_number_answer(question: Question, text: str) -> str | None:
     """Return the value that `text` gives for `question`, or None if it gives no such number."""
     normalized = normalize_text(text)
-    quantity = parse_quantity(NOT_A_COUNT.sub("", text))
+    counted_text = NOT_A_COUNT.sub("", text)
+    quantity = parse_quantity(counted_text)
     if quantity is None:
         counts = (count for pattern, count in WORDED_COUNTS if pattern.search(normalized))
         count = next(counts, None)
         return None if count is None else _format_number(question, count, None)
-    if _has_conflicting_unit(question, quantity):
+    quantity = _choose_quantity(question, quantity, counted_text)
+    if quantity is None or _has_conflicting_unit(question, quantity):
         return None
     factor, unit = _get_conversion(question, quantity, normalized)
+    factor *= _get_elided_scale(question, quantity)
     value = _format_number(question, quantity.value * factor, unit)
     if quantity.upper_value is not None:
         value += f" to {_format_number(question, quantity.upper_value * factor, unit)}"
@@ -80,6 +98,40 @@ def compare_with_threshold(question: Question, text: str) -> bool | None:
     if UPPER_BOUND.search(wording) or "within" in wording:
         return quantity.value < threshold.value
     return None
+
+
+def _choose_quantity(question: Question, first: Quantity, text: str) -> Quantity | None:
+    """Return the answer among the quantities of `text`, or None if it is ambiguous."""
+    revised = split_corrections(text.lower())[-1]
+    quantities = parse_quantities(revised)
+    if len(quantities) < 2:
+        return first
+    if "how many" not in question.text.lower():
+        return next((item for item in quantities if has_matching_unit(question, item)), first)
+    converted = convert_numerals(revised)
+    if PER_GROUP.search(converted):
+        return None
+    if PARTIAL_COUNT.search(converted) and not re.search(r"total|altogether|of them", converted):
+        return Quantity(sum(item.value for item in quantities), unit=first.unit)
+    # In "3 locations and 60 employees", the count is the one followed by the question's noun.
+    noun = re.search(r"how many (\w+)", question.text.lower())
+    named = noun and re.search(rf"(\d+) {noun[1]}", converted)
+    return next((item for item in quantities if named and item.value == int(named[1])), first)
+
+
+def _get_elided_scale(question: Question, quantity: Quantity) -> int:
+    """Return the multiplier that brings a bare amount nearest to the accepted answer's bound."""
+    if quantity.unit or not 0 < quantity.value < 1000 or not is_money_question(question):
+        return 1
+    accepted = parse_accepted_answer(AnswerType.NUMBER, question.accepted_answer)
+    if not isinstance(accepted, NumberRange):
+        return 1
+    bound = float(accepted.minimum if accepted.minimum.is_finite() else accepted.maximum)
+    if bound < MIN_BOUND_FOR_ELIDED_SCALE:
+        return 1
+    return min(
+        (1, 1000, 1_000_000), key=lambda scale: abs(math.log(quantity.value * scale / bound))
+    )
 
 
 def _has_conflicting_unit(question: Question, quantity: Quantity) -> bool:

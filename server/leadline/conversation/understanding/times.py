@@ -3,6 +3,7 @@
 import re
 from dataclasses import replace
 from datetime import datetime, time, timedelta
+from zoneinfo import ZoneInfo
 
 from leadline.conversation.interpreter import (
     TimeExpression,
@@ -10,29 +11,29 @@ from leadline.conversation.interpreter import (
     parse_choice,
     parse_quantity,
     parse_time_expression,
+    parse_time_zone,
 )
+from leadline.conversation.spoken_forms import format_zone
 from leadline.conversation.state import Booking
+from leadline.conversation.understanding.availability import (
+    UNSUITABLE,
+    read_boundary,
+    read_exclusions,
+)
 from leadline.conversation.understanding.types import TimeReply
 
 SEGMENT_BOUNDARY = re.compile(
-    r"[,;?!]\s+|(?<![ap]\.m)\.\s+|\s+(?=(?:but|so|how about|what about|except|maybe|can we)\b)"
+    r"[,;?!]\s+|(?<![ap]\.m)\.\s+|\s+(?=(?:but|so|though|(?:how|what) about|except|maybe|can we)\b)"
+    r"|(?<=day)\s+(?=not (?:this|next|\w+day)\b)"
     r"|(?<=t work)\s+(?!for)",
     re.IGNORECASE,
-)
-UNSUITABLE = re.compile(
-    r"\b(?:not(?! (?:until|till|before|after|mind|sure|know))|busy(?! (?:until|till))|away|except"
-    r"|no good|is out|(?<!not )bad|too (?:early|late|soon)|i (?:am at )?work|out of town"
-    r"|anything but)\b"
-)
-# The date parser ignores a time that is ruled out, so these words are removed first.
-NEGATING_WORDS = re.compile(
-    r"\b(?:\w+n['’]?t|not|cannot|no|busy|except|but|bad|out|too|work|instead of)\b", re.IGNORECASE
 )
 NAMED_DAY = re.compile(r"day\b|\btomorrow\b|\bweek\b|\d(?:st|nd|rd|th)\b")
 ANY_TIME = re.compile(
     r"\b(?:any ?time|whenever|any day|flexible|earliest|soonest|as soon as|first available"
     r"|right (?:now|away))\b"
 )
+ANY_TIME_BUT = re.compile(r"\bany ?(?:time|day) (?:but|other than|apart from)\b", re.IGNORECASE)
 OTHER_OPTIONS = re.compile(
     r"\bwhat (?:\w+ ){0,2}(?:do you have|have you got|(?:is|are) (?:available|free|open))"
     r"|\b(?:any|some)thing else|\bother (?:times?|options?|slots?)\b"
@@ -41,7 +42,21 @@ OTHER_DAY = re.compile(r"\b(?:another|different|other) day\b|\blater (?:in the|t
 LATER = re.compile(r"\blater\b(?! one)|\btoo (?:early|soon)\b")
 EARLIER = re.compile(r"\b(?:earlier|sooner)\b(?! one)|\btoo late\b")
 SAME_TIME = re.compile(r"\bsame time\b")
+SLOT_ORDINAL = re.compile(r"(?:the )?(?:1st|2nd)(?: one| please)*")
+ZONE_QUESTION = re.compile(r"\b(?:is|was) (?:that|it|this)\b|\bare (?:those|these|you)\b")
+ARIZONA = "America/Phoenix"
 MAX_BARE_HOUR_WORDS = 5
+
+
+def read_time_zone(text: str, zone: ZoneInfo, now: datetime) -> str:
+    """Return the IANA key of the zone that `text` names, or "" if that is already `zone`."""
+    key = parse_time_zone(text)
+    if key is None or ZONE_QUESTION.search(normalize_text(text)):
+        return ""
+    # Arizona is also "Mountain", and Australia has its own "Eastern" and "Central".
+    is_same_name = key != ARIZONA and format_zone(now, ZoneInfo(key)) == format_zone(now, zone)
+    is_homonym = zone.key.startswith("Australia/") and key.startswith("America/")
+    return "" if key == zone.key or is_same_name or is_homonym else key
 
 
 def read_time_reply(text: str, local_now: datetime, booking: Booking | None) -> TimeReply:
@@ -51,21 +66,28 @@ def read_time_reply(text: str, local_now: datetime, booking: Booking | None) -> 
     slots = (booking.selected_slot,) if booking.selected_slot else booking.offered_slots
     local_slots = [slot.astimezone(local_now.tzinfo) for slot in slots]
 
-    segments = SEGMENT_BOUNDARY.split(text)
+    segments = SEGMENT_BOUNDARY.split(ANY_TIME_BUT.sub("except", text))
+    if boundary := read_boundary(segments, local_now):
+        return boundary
     unsuitable = [segment for segment in segments if UNSUITABLE.search(normalize_text(segment))]
     suitable_text = " ".join(segment for segment in segments if segment not in unsuitable)
-    ruled_out = (NEGATING_WORDS.sub("", segment) for segment in unsuitable)
-    exclusions = tuple(filter(None, (parse_time_expression(part, local_now) for part in ruled_out)))
-    # Said on a Tuesday, "not Tuesday" is parsed as next week's, and also rules out today.
-    if TimeExpression(local_now.date() + timedelta(days=7)) in exclusions:
-        exclusions += (TimeExpression(local_now.date()),)
+    exclusions = read_exclusions(unsuitable, local_now)
     if local_slots and OTHER_DAY.search(normalized):
         return TimeReply(exclusions=tuple(TimeExpression(slot.date()) for slot in local_slots))
 
-    preference = parse_time_expression(suitable_text, local_now)
+    remaining = [
+        slot for slot in local_slots if not any(part.contains(slot) for part in exclusions)
+    ]
+    if exclusions and len(remaining) == 1 and re.search(r"\bthe other\b", normalized):
+        return TimeReply(slot=slots[local_slots.index(remaining[0])])
+
+    is_day_after = re.search(r"\btomorrow\b.*\bthe day after$", normalized)
+    preference = parse_time_expression(
+        "the day after tomorrow" if is_day_after else suitable_text, local_now
+    )
     # "The second" is also a date, but after an offer it is the second slot.
     is_ordinal = preference is None or not (preference.time or NAMED_DAY.search(normalized))
-    if is_ordinal and booking.offered_slots:
+    if (is_ordinal or SLOT_ORDINAL.fullmatch(normalized)) and booking.offered_slots:
         index = parse_choice(text, len(booking.offered_slots))
         if index is not None:
             return TimeReply(slot=booking.offered_slots[index])

@@ -50,6 +50,7 @@ class Understanding:
     Attributes:
         command: One of COMMAND_INTENTS, or None.
         asides: Replies to questions about the call itself, such as "Who is this?".
+        time_zone: IANA zone that the customer named, in which `time` is expressed, or "".
         transfer_reason: Set when the utterance meets a transfer rule.
         is_reluctant: Resembles a wish to end the call, without being a clear one.
         is_cancellation: Withdraws from the booking in progress: "Never mind".
@@ -66,12 +67,15 @@ class Understanding:
     questions: tuple[ProductQuestion, ...] = ()
     asides: tuple[Phrase, ...] = ()
     time: TimeReply = TimeReply()
+    time_zone: str = ""
     name: str = ""
     digits: str = ""
     need: str = ""
     objection: str = ""
     transfer_reason: str = ""
     is_possible_opt_out: bool = False
+    is_possible_wrong_number: bool = False
+    is_lead_deceased: bool = False
     is_reluctant: bool = False
     is_salutation: bool = False
     is_refusal: bool = False

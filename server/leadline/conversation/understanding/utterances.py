@@ -3,9 +3,10 @@
 import re
 from dataclasses import replace
 from datetime import datetime
+from zoneinfo import ZoneInfo
 
 from leadline.conversation import interpreter
-from leadline.conversation.configuration import Answer, CallConfiguration
+from leadline.conversation.configuration import Answer, CallConfiguration, Question
 from leadline.conversation.events import Utterance
 from leadline.conversation.interpreter import Greeting, Intent, normalize_text
 from leadline.conversation.payment import has_payment_details
@@ -16,17 +17,27 @@ from leadline.conversation.state import (
     ConversationState,
     Topic,
     get_current_question,
+    get_spoken_zone,
     list_open_questions,
 )
 from leadline.conversation.transfer_rules import find_raised_topic
 from leadline.conversation.understanding import cues
 from leadline.conversation.understanding.answers import (
-    clean_statement,
     extract_answers,
     is_need_question,
 )
 from leadline.conversation.understanding.clauses import Clauses, sort_clauses
-from leadline.conversation.understanding.times import read_time_reply
+from leadline.conversation.understanding.opening import (
+    is_lead_deceased,
+    is_possible_wrong_number,
+    is_willing_to_talk,
+)
+from leadline.conversation.understanding.text_answers import (
+    clean_statement,
+    is_distraction,
+    read_text_answer,
+)
+from leadline.conversation.understanding.times import read_time_reply, read_time_zone
 from leadline.conversation.understanding.types import ProductQuestion, TimeReply, Understanding
 
 MAX_UTTERANCE_LENGTH = 1000
@@ -77,19 +88,24 @@ def understand_utterance(
     if has_payment_details(text):
         return replace(understanding, has_payment_details=True)
 
-    clauses = sort_clauses(configuration, state, text, now)
+    zone = get_spoken_zone(configuration, state)
+    clauses = sort_clauses(configuration, state, text, now.astimezone(zone))
+    time_zone = read_time_zone(" ".join(clauses.time_texts), zone, now)
+    local_now = now.astimezone(ZoneInfo(time_zone) if time_zone else zone)
     statement = " ".join(clauses.statements)
+    is_willing = is_willing_to_talk(configuration, state, text)
     understanding = replace(
         understanding,
         command=clauses.command,
-        yes_no=interpreter.parse_yes_no(statement),
+        yes_no=is_willing or interpreter.parse_yes_no(statement),
         answers=_find_answers(configuration, state, clauses, utterance.at_second),
         questions=tuple(
             ProductQuestion(question, _look_up(state, question, knowledge))
             for question in clauses.questions[:MAX_QUESTIONS_PER_TURN]
         ),
         asides=tuple(dict.fromkeys(clauses.asides)),
-        time=_read_time(configuration, state, clauses, now),
+        time=_read_time(state, clauses, local_now),
+        time_zone=time_zone,
         name=_read_name(configuration, state, clauses, text),
         digits=_read_digits(state, statement),
         need=_find_statement(cues.NEED, clauses.statements),
@@ -97,12 +113,15 @@ def understand_utterance(
         transfer_reason=_find_transfer_reason(configuration, state, clauses, normalized),
         is_possible_opt_out=prediction.intent == Intent.OPT_OUT
         and not understanding.is_recording_objection,
+        is_possible_wrong_number=is_possible_wrong_number(configuration, state, text),
+        is_lead_deceased=is_lead_deceased(configuration, text),
         is_reluctant=prediction.intent in (Intent.CALLBACK_REQUEST, Intent.NOT_INTERESTED)
         and len(normalized.split()) >= MIN_REASON_WORDS,
         is_salutation=bool(cues.SALUTATION.fullmatch(normalized)),
         is_refusal=interpreter.is_refusal(text),
         is_unknown=interpreter.is_dont_know(statement),
-        is_hold_request=interpreter.is_hold_request(text) and not cues.OBJECTION.search(normalized),
+        is_hold_request=(interpreter.is_hold_request(text) or is_distraction(text))
+        and not cues.OBJECTION.search(normalized),
         is_question_announced=clauses.is_question_announced,
         is_cancellation=bool(cues.CANCELLATION.search(normalize_text(statement))),
         is_meeting_cancellation=clauses.is_meeting_cancellation,
@@ -154,7 +173,7 @@ def _find_answers(
     open_questions = list_open_questions(configuration, state)
     question = next(filter(is_need_question, open_questions), None)
     is_asked = state.topic == Topic.HELP or question == current
-    if question and is_asked and (need := _find_reason_for_call(clauses)):
+    if question and is_asked and (need := _find_reason_for_call(question, clauses)):
         values.setdefault(question.id, need)
     stored = {answer.question_id: answer.value for answer in state.answers}
     return tuple(
@@ -164,25 +183,21 @@ def _find_answers(
     )
 
 
-def _find_reason_for_call(clauses: Clauses) -> str:
+def _find_reason_for_call(question: Question, clauses: Clauses) -> str:
     """Return the caller's first full statement, without a leading "This is Maria"."""
     for statement in clauses.statements + clauses.meeting_requests:
         reason = clean_statement(cues.SELF_INTRODUCTION.sub("", clean_statement(statement)))
-        if len(reason.split()) >= MIN_REASON_WORDS:
+        if len(reason.split()) >= MIN_REASON_WORDS and read_text_answer(question, reason):
             return reason
     return ""
 
 
-def _read_time(
-    configuration: CallConfiguration, state: ConversationState, clauses: Clauses, now: datetime
-) -> TimeReply:
+def _read_time(state: ConversationState, clauses: Clauses, local_now: datetime) -> TimeReply:
     if not clauses.time_texts:
         return TimeReply()
     is_callback = clauses.command == Intent.CALLBACK_REQUEST or state.topic not in BOOKING_TOPICS
     booking = None if is_callback else state.booking
-    return read_time_reply(
-        " ".join(clauses.time_texts), now.astimezone(configuration.zone), booking
-    )
+    return read_time_reply(" ".join(clauses.time_texts), local_now, booking)
 
 
 def _read_name(
@@ -212,6 +227,8 @@ def _find_transfer_reason(
 ) -> str:
     if state.meeting_at is None and cues.EXISTING_MEETING.search(normalized):
         return "Asked about an existing meeting"
+    if state.topic == Topic.HELP and cues.COMPLAINT.search(normalized):
+        return "Reported a problem as an existing customer"
     for clause in clauses.questions + clauses.statements:
         is_request = clause in clauses.questions or bool(cues.NEED.search(normalize_text(clause)))
         if topic := find_raised_topic(configuration.transfer_rules, clause, is_request=is_request):
@@ -235,6 +252,8 @@ def _is_actionable(state: ConversationState, understanding: Understanding) -> bo
             understanding.digits,
             understanding.transfer_reason,
             understanding.is_possible_opt_out,
+            understanding.is_possible_wrong_number,
+            understanding.time_zone,
             understanding.is_salutation,
             understanding.is_refusal,
             understanding.is_meeting_cancellation,

@@ -35,9 +35,10 @@ PARAPHRASES = (
     ),
     (r"\binsur", r"\b(?:am|are) (?:insured|covered)\b", r"\b(?:uninsured|out of pocket)\b"),
     (
-        r"\bdecision",
-        r"\b(?:i (?:decide|make the|sign off)|(?:is|be) my (?:call|decision)|up to me)\b",
-        r"\b(?:my (?:boss|manager)|the board) (?:is|does|decides|makes)\b",
+        r"\bdecision|\bsigns? off|\bapproves?\b",
+        r"\b(?:i (?:decide|make the|sign off)|(?:is|be) my (?:call|decision)|up to me|^me and)\b",
+        r"\b(?:my (?:boss|manager)|the board) (?:is|does|decides|makes)\b"
+        r"|\b(?:is|be) my (?:boss|manager)$",
     ),
 )
 GENERIC_TERMS = frozenset(

@@ -16,7 +16,7 @@ Example = tuple[str, str]
 
 _EXAMPLES_DIRECTORY = Path(__file__).with_name("examples")
 _CHOICE = re.compile(r"\{([^}]*)\}")
-_ROUND_COUNT = 2
+_ROUND_COUNT = 4
 _POLAR_INTENTS = ("affirm", "deny")
 _OPENERS = ["well", "oh", "so", "hi", "hey", "look", "listen", "actually", "honestly", "sorry"]
 _POLAR_OPENERS = ["yes", "yeah", "okay", "no", "sure", "great", "no thanks", "all right", "thanks"]
@@ -29,14 +29,14 @@ _REQUEST_INTENTS = (
 
 def build_examples() -> list[Example]:
     """Return (normalized text, intent) pairs; the same files always give the same list."""
-    generator = random.Random(0)
+    # Each template and sentence seeds its own generator, so an edit leaves the others unchanged.
     examples = [
         (text, path.stem)
         for path in sorted(_EXAMPLES_DIRECTORY.glob("*.txt"))
         for template in path.read_text(encoding="utf-8").splitlines()
-        for text in _expand_template(template, generator)
+        for text in _expand_template(template, random.Random(template))
     ]
-    combined = [_add_context(example, examples, generator) for example in examples]
+    combined = [_add_context(example, examples, random.Random(example[0])) for example in examples]
     return sorted({(normalize_text(text), intent) for text, intent in examples + combined})
 
 
@@ -47,7 +47,7 @@ def compute_digest(examples: list[Example]) -> str:
 
 
 def _expand_template(template: str, generator: random.Random) -> list[str]:
-    """Return sentences in which every alternative of `template` occurs at least twice."""
+    """Return sentences in which each alternative of `template` occurs `_ROUND_COUNT` times."""
     slots = [
         part.split("|") if index % 2 else [part]
         for index, part in enumerate(_CHOICE.split(template))
