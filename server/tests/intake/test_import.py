@@ -1,6 +1,7 @@
 from datetime import timedelta
 
 import pytest
+from django.core.files.uploadedfile import SimpleUploadedFile
 
 from leadline.intake import tasks
 from leadline.intake.imports import runner
@@ -213,3 +214,11 @@ def test_result_expires_with_its_skipped_rows(import_file, clock):
     tasks.delete_expired_records()
 
     assert (LeadImport.objects.count(), SkippedRow.objects.count()) == (0, 0)
+
+
+def test_file_name_that_a_phone_encoded_is_decoded(client):
+    upload = SimpleUploadedFile("Leads%20March.csv", FILE.encode())
+
+    response = client.post("/leads/imports", {"file": upload}, format="multipart")
+
+    assert response.json()["fileName"] == "Leads March.csv"

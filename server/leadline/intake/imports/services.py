@@ -17,6 +17,7 @@ from leadline.core.errors import ConflictError, InvalidFieldError, NotFoundError
 from leadline.core.request_size import MAX_IMPORT_FILE_BYTES
 from leadline.core.task_queue import enqueue_task
 from leadline.core.updates import save_changes
+from leadline.core.uploads import get_upload_name
 from leadline.intake import export_format
 from leadline.intake.field_matching import LeadField, SourceField, match_fields
 from leadline.intake.imports.file_readers import (
@@ -26,7 +27,6 @@ from leadline.intake.imports.file_readers import (
 )
 from leadline.intake.imports.tables import NumberedRow, Table, read_table
 from leadline.intake.models import ImportStatus, LeadImport
-from leadline.intake.values import clean_text
 from leadline.notifications.events import publish_event
 from leadline.organisations.models import Member
 
@@ -60,7 +60,7 @@ def create_import(*, member: Member, upload: UploadedFile) -> LeadImport:
         labels, lead_fields = match_columns(table.labels, sample_rows, member.organisation.country)
         return LeadImport.objects.create(
             organisation=member.organisation,
-            file_name=" ".join(clean_text(str(upload.name)).split()),
+            file_name=get_upload_name(upload),
             rows_file=File(rows_file, name="rows"),
             labels=labels,
             lead_fields=lead_fields,
