@@ -22,10 +22,10 @@ class Playback:
         voice: str,
         disclosures: Sequence[str],
     ) -> None:
-        self.is_prompt_heard = True
         self._disclosures = disclosures
         self._unheard_disclosures: list[str] = []
-        self._heard_text = ""
+        self._is_line_heard = True
+        self._heard_sentences: set[str] = set()
         self._connection = connection
         self._transcript = transcript
         self._voice = voice
@@ -36,13 +36,23 @@ class Playback:
         self._is_idle = asyncio.Event()
         self._is_idle.set()
 
+    @property
+    def is_prompt_heard(self) -> bool:
+        """Whether a turn that is handled now can be the answer to the latest prompt.
+
+        A turn spoken over a line stops it first. So one that finds speech queued or playing was
+        spoken while the reply was still being computed.
+        """
+        return self._is_line_heard and self._is_idle.is_set()
+
     def start_turn(self) -> None:
         """Separate the next reply from the last, so that interrupting that one spares this one."""
         self._turn_index += 1
 
     def queue_sentence(self, sentence: str, expectation: Expectation) -> None:
         self._connection.prepare_speech([sentence], voice=self._voice)
-        self._sentences.append(sentence)
+        # Replies to two turns in quick succession can end with the same question.
+        self._sentences = [*(text for text in self._sentences if text != sentence), sentence]
         self._expectation = expectation
         self._has_sentences.set()
         self._is_idle.clear()
@@ -79,18 +89,23 @@ class Playback:
         self._transcript.add_line(
             Speaker.AGENT, speech.text, start_sec=speech.start_sec, latency_ms=speech.latency_ms
         )
-        self._heard_text += f" {speech.text}"
         if speech.was_interrupted and turn_index == self._turn_index:
             sentences += self._sentences
             self._sentences.clear()
             self._has_sentences.clear()
-        self.is_prompt_heard = not speech.was_interrupted or self._is_half_heard(sentences[-1])
+        self._is_line_heard = (
+            not speech.was_interrupted
+            or is_last_sentence_half_played(sentences, speech.text)
+            or self._heard_sentences.issuperset(sentences)
+        )
+        self._heard_sentences = set(sentences) if self._is_line_heard else set()
         self._unheard_disclosures = [
             text
             for text in sentences
             if speech.was_interrupted and text in self._disclosures and text not in speech.text
         ]
 
-    def _is_half_heard(self, sentence: str) -> bool:
-        words = sentence.split()
-        return " ".join(words[: (len(words) + 1) // 2]) in self._heard_text
+
+def is_last_sentence_half_played(sentences: Sequence[str], played_text: str) -> bool:
+    unplayed_word_count = len(" ".join(sentences).split()) - len(played_text.split())
+    return unplayed_word_count <= len(sentences[-1].split()) // 2

@@ -57,6 +57,16 @@ class Conversation:
             await self.wait_for_agent()
             await self.line.say_words(text)
 
+    def delay_next_reply(self, delay_sec):
+        dialogue = self.runner.dialogue
+
+        async def prepare_turn(event):
+            del dialogue.prepare_turn
+            await asyncio.sleep(delay_sec)
+            return await dialogue.prepare_turn(event)
+
+        dialogue.prepare_turn = prepare_turn
+
     def list_agent_lines(self):
         return [line.text for line in self.runner.transcript.lines if line.speaker == "agent"]
 
@@ -150,6 +160,20 @@ async def test_words_that_cut_off_an_unheard_question_are_not_its_answer(answer_
         await call.wait_for_agent()
     assert not await database.run_once(Answer.objects.exists)
     assert call.list_agent_lines()[-1] == "Do you own your home?"
+
+
+async def test_turn_spoken_while_the_reply_is_computed_is_not_its_answer(answer_call, database):
+    async with answer_call() as call:
+        await call.give_replies(REPLIES_UNTIL_QUESTION[0])
+        await call.wait_for_agent()
+        call.delay_next_reply(3)
+        await call.line.say_words("sam taylor", silence_ms=700)
+
+        await call.line.say_words("yes", silence_ms=2000)
+
+        await call.wait_for_agent()
+    assert not await database.run_once(Answer.objects.exists)
+    assert " ".join(call.list_agent_lines()).count("Do you own your home?") == 1
 
 
 async def test_answer_that_cuts_off_the_end_of_a_question_is_stored(answer_call, database):
