@@ -10,12 +10,16 @@ from websockets.asyncio.server import serve
 
 
 class VoskServer:
-    """Replies as vosk-server does. Each of `audio_replies` replaces the reply to some audio."""
+    """Replies as vosk-server does. Each of `audio_replies` replaces the reply to some audio.
+
+    It disconnects instead of sending a text that is None or missing.
+    """
 
     def __init__(self, *texts, audio_replies=()):
         self.texts = list(texts)
         self.audio_replies = list(audio_replies)
         self.messages = []
+        self.socket = None
 
     @asynccontextmanager
     async def listen(self):
@@ -23,14 +27,15 @@ class VoskServer:
             yield f"ws://127.0.0.1:{server.sockets[0].getsockname()[1]}"
 
     async def _handle_socket(self, socket):
+        self.socket = socket
         async for message in socket:
             self.messages.append(message)
             if isinstance(message, bytes):
                 await socket.send((self.audio_replies or ['{"partial": ""}']).pop(0))
             elif message == '{"reset" : 1}':
-                if not self.texts:
+                if (text := (self.texts or [None]).pop(0)) is None:
                     return
-                await socket.send(json.dumps({"text": self.texts.pop(0)}))
+                await socket.send(json.dumps({"text": text}))
 
 
 class TranscriptionsServer:

@@ -44,7 +44,7 @@ async def test_vosk_receives_sample_rate_then_all_audio_then_reset(open_stream):
         await transcribe_audio(stream, AUDIO[:320])
 
     configuration, *messages = server.messages
-    assert json.loads(configuration) == {"config": {"sample_rate": 8000}}
+    assert json.loads(configuration) == {"config": {"sample_rate": 8000, "max_alternatives": 0}}
     assert messages == [AUDIO[:320], '{"reset" : 1}']
 
 
@@ -75,18 +75,45 @@ async def test_vosk_reports_partials(open_stream, partials):
     assert partials == ["in"]
 
 
+async def test_vosk_transcript_of_noise_is_empty(open_stream):
+    async with open_stream(VoskServer("the")) as stream:
+        assert await transcribe_audio(stream) == ""
+
+
+async def test_turn_is_sent_again_when_the_connection_drops_within_it(open_stream):
+    server = VoskServer("four one five", None, "four one five five five five")
+    async with open_stream(server) as stream:
+        await transcribe_audio(stream)
+
+        assert await transcribe_audio(stream) == "four one five five five five"
+    assert server.messages[-2] == AUDIO * 2
+
+
+async def test_connection_that_drops_between_turns_is_replaced(open_stream):
+    server = VoskServer("yes", "no")
+    async with open_stream(server) as stream:
+        await transcribe_audio(stream)
+        stream.clear_turn()
+        await server.socket.close()
+
+        assert await transcribe_audio(stream) == "no"
+    assert server.messages[-2] == AUDIO
+
+
 @pytest.mark.parametrize(
     "server",
     [
         pytest.param(VoskServer(), id="vosk disconnects"),
-        pytest.param(VoskServer("yes", audio_replies=["<html>"]), id="vosk sends no JSON"),
-        pytest.param(VoskServer("yes", audio_replies=['{"error": 1}']), id="vosk sends no text"),
+        pytest.param(VoskServer("yes", audio_replies=["<html>"] * 2), id="vosk sends no JSON"),
+        pytest.param(
+            VoskServer("yes", audio_replies=['{"error": 1}'] * 2), id="vosk sends no text"
+        ),
         pytest.param(TranscriptionsServer("{}", status=500), id="status 500"),
         pytest.param(TranscriptionsServer("<html>"), id="response is not JSON"),
         pytest.param(TranscriptionsServer('{"text": null}'), id="response has no text"),
     ],
 )
-async def test_server_failure_raises_provider_error(open_stream, server):
+async def test_repeated_server_failure_raises_provider_error(open_stream, server):
     async with open_stream(server) as stream:
         with pytest.raises(ProviderError):
             await transcribe_audio(stream)

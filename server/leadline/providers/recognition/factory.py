@@ -4,7 +4,9 @@ from django.conf import settings
 from django.core.exceptions import ImproperlyConfigured
 
 from leadline.providers.configuration import require_setting
+from leadline.providers.http_client import build_bearer_headers
 from leadline.providers.recognition.interface import Recogniser
+from leadline.providers.recognition.reconnection import ReconnectingRecogniser
 from leadline.providers.recognition.transcriptions import TranscriptionsRecogniser
 from leadline.providers.recognition.vosk import VoskRecogniser
 
@@ -12,12 +14,13 @@ from leadline.providers.recognition.vosk import VoskRecogniser
 def create_recogniser() -> Recogniser:
     """Select the protocol from the scheme of RECOGNITION_URL."""
     url = require_setting("RECOGNITION_URL")
-    api_key = settings.RECOGNITION_API_KEY
-    headers = {"Authorization": f"Bearer {api_key}"} if api_key else {}
+    headers = build_bearer_headers(settings.RECOGNITION_API_KEY)
     match urlsplit(url).scheme:
         case "ws" | "wss":
-            return VoskRecogniser(url=url, headers=headers)
+            return ReconnectingRecogniser(VoskRecogniser(url=url, headers=headers))
         case "http" | "https":
             model = require_setting("RECOGNITION_MODEL")
-            return TranscriptionsRecogniser(url=url, model=model, headers=headers)
+            return ReconnectingRecogniser(
+                TranscriptionsRecogniser(url=url, model=model, headers=headers)
+            )
     raise ImproperlyConfigured("RECOGNITION_URL must start with ws://, wss://, http:// or https://")

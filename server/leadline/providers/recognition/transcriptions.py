@@ -7,6 +7,7 @@ from contextlib import asynccontextmanager
 import httpx
 
 from leadline.providers.errors import ProviderError
+from leadline.providers.http_client import create_speech_client
 from leadline.providers.recognition.interface import PartialHandler, RecognitionStream
 from leadline.providers.synthesis.wav import encode_wav
 
@@ -15,9 +16,9 @@ SOUND_DESCRIPTION = re.compile(r"\[[^\]]*\]|\([A-Za-z ]*\)|\*[A-Za-z ]+\*")
 
 
 class TranscriptionsRecogniser:
-    def __init__(self, *, url: str, model: str, headers: Mapping[str, str] | None = None) -> None:
+    def __init__(self, *, url: str, model: str, headers: Mapping[str, str]) -> None:
         self._model = model
-        self._client = httpx.AsyncClient(base_url=url, headers=headers, timeout=None)
+        self._client = create_speech_client(url, headers=headers, timeout_sec=None)
 
     @asynccontextmanager
     async def open_stream(self, on_partial: PartialHandler) -> AsyncIterator[RecognitionStream]:

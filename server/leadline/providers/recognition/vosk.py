@@ -13,7 +13,12 @@ from leadline.providers.errors import ProviderError
 from leadline.providers.media import FRAME_SIZE_BYTES, SAMPLE_RATE_HZ
 from leadline.providers.recognition.interface import PartialHandler, RecognitionStream
 
-CONFIGURATION_MESSAGE = json.dumps({"config": {"sample_rate": SAMPLE_RATE_HZ}})
+# A server started with VOSK_ALTERNATIVES would otherwise reply with a list instead of "text".
+CONFIGURATION_MESSAGE = json.dumps(
+    {"config": {"sample_rate": SAMPLE_RATE_HZ, "max_alternatives": 0}}
+)
+# The large English model transcribes a sound without words as this.
+NOISE_TRANSCRIPT = "the"
 # The server compares this as an exact string, including the spaces.
 RESET_MESSAGE = '{"reset" : 1}'
 MESSAGE_SIZE_BYTES = 10 * FRAME_SIZE_BYTES
@@ -22,7 +27,7 @@ CLOSE_TIMEOUT_SEC = 1
 
 
 class VoskRecogniser:
-    def __init__(self, *, url: str, headers: Mapping[str, str] | None = None) -> None:
+    def __init__(self, *, url: str, headers: Mapping[str, str]) -> None:
         self._url = url
         self._headers = headers
 
@@ -95,6 +100,8 @@ class VoskStream:
             self._segments.append(reply["text"])
             words = self._segments
         text = " ".join(filter(None, words))
+        if set(text.split()) == {NOISE_TRANSCRIPT}:
+            text = ""
         waiter = self._reply_waiters.popleft()
         if waiter is None:
             self._on_partial(text)

@@ -3,6 +3,7 @@ from collections.abc import AsyncIterator, Sequence
 import httpx
 
 from leadline.providers.errors import ProviderError
+from leadline.providers.http_client import build_bearer_headers, create_speech_client
 from leadline.providers.synthesis.interface import select_voice_id
 from leadline.providers.synthesis.wav import WavDecoder
 from leadline.providers.voices import Voice
@@ -16,10 +17,8 @@ class ServerSynthesiser:
     def __init__(self, *, url: str, model: str, voices: Sequence[Voice], api_key: str = "") -> None:
         self._model = model
         self._voices = voices
-        self._client = httpx.AsyncClient(
-            base_url=url,
-            headers={"Authorization": f"Bearer {api_key}"} if api_key else None,
-            timeout=TIMEOUT_SEC,
+        self._client = create_speech_client(
+            url, headers=build_bearer_headers(api_key), timeout_sec=TIMEOUT_SEC
         )
 
     async def stream_speech(self, text: str, *, voice: str) -> AsyncIterator[bytes]:
