@@ -15,7 +15,8 @@ from leadline.providers.media import ConnectionFactory, KeypadDigit, MediaStream
 from leadline.providers.recognition import Recogniser, create_recogniser
 from leadline.providers.synthesis import Synthesiser
 from leadline.voice.turns.agent_turn import AgentTurn
-from leadline.voice.turns.listener import CustomerTurn, Listener
+from leadline.voice.turns.customer_turn import CustomerTurn
+from leadline.voice.turns.listener import Listener
 from leadline.voice.turns.speech_cache import Clip, SpeechCache
 
 logger = logging.getLogger(__name__)

@@ -3,15 +3,15 @@
 import asyncio
 from collections import deque
 from collections.abc import Callable
-from dataclasses import dataclass
 
-from leadline.conversation.interpreter import is_backchannel, normalize_text
+from leadline.conversation.interpreter import normalize_text
 from leadline.conversation.state import ReplyKind
 from leadline.providers.errors import ProviderError
 from leadline.providers.media import FRAME_DURATION_MS
 from leadline.providers.recognition import RecognitionStream
 from leadline.providers.telephony import PartialUtterance, Utterance
 from leadline.voice.turns.agent_turn import AgentTurn
+from leadline.voice.turns.customer_turn import CustomerTurn
 from leadline.voice.turns.endpointing import PAUSE_MS, choose_timeout_ms
 from leadline.voice.turns.voice_activity import HANGOVER_MS, VoiceActivityDetector
 
@@ -23,37 +23,10 @@ BARGE_IN_SPEECH_MS = HANGOVER_MS + FRAME_DURATION_MS
 MIN_INTERRUPTION_WORD_COUNT = 3
 # A sound that has paused the agent for this long is transcribed, in case it is only noise.
 NOISE_CHECK_MS = 2000
+# Music or traffic hides the pause after an answer. Such a turn ends when its words stop changing.
+STABLE_TEXT_MS = 3000
 MAX_TURN_MS = 30_000
 TRANSCRIPT_TIMEOUT_SEC = 5
-
-
-@dataclass
-class CustomerTurn:
-    """Times are on the event loop's clock.
-
-    Attributes:
-        is_overlapping: It started while the agent was speaking, too early to be an answer.
-        is_paused: The customer is quiet, and the transcript has been requested.
-        is_noise: It was transcribed while it went on, and did not interrupt.
-        timeout_ms: The silence that ends it, or None until `text` covers all of its speech.
-    """
-
-    start_sec: float
-    is_overlapping: bool
-    text: str = ""
-    duration_ms: int = 0
-    speech_ms: int = 0
-    is_paused: bool = False
-    is_noise: bool = False
-    timeout_ms: int | None = None
-    speech_end_time: float = 0
-    commit_time: float = 0
-    recognition_sec: float = 0
-
-    @property
-    def has_content(self) -> bool:
-        """False for a cough, a hesitation, and "uh-huh" while the agent speaks."""
-        return not is_backchannel(self.text) if self.is_overlapping else bool(self.text.strip())
 
 
 class Listener:
@@ -86,7 +59,7 @@ class Listener:
         if self.stream is None:
             return
         self._unsent_frames.append(pcm)
-        if self._turn and self._turn.duration_ms >= MAX_TURN_MS:
+        if self._turn and self._turn.is_closed:
             self._detector.add_silent_frame()
         else:
             self._detector.process_frame(pcm)
@@ -101,7 +74,7 @@ class Listener:
     def handle_partial(self, text: str) -> None:
         turn = self._turn
         if turn and turn.timeout_ms is None and text:
-            turn.text = text
+            turn.update_text(text)
             if turn.has_content and text != self._published_text:
                 self._publish_partial(turn, is_paused=False)
 
@@ -111,6 +84,7 @@ class Listener:
         if agent_turn is None or not agent_turn.is_interruptible:
             return
         if turn and self._is_interruption(turn):
+            turn.is_noise = False
             await agent_turn.stop_playback()
         elif turn and turn.speech_ms >= BARGE_IN_SPEECH_MS and not turn.is_noise:
             await agent_turn.pause_playback()
@@ -144,6 +118,11 @@ class Listener:
 
     async def _advance_turn(self, turn: CustomerTurn, stream: RecognitionStream) -> None:
         turn.duration_ms += FRAME_DURATION_MS
+        turn.stable_ms += FRAME_DURATION_MS
+        turn.is_closed |= turn.duration_ms >= MAX_TURN_MS
+        if turn.is_noise and self.agent_turn is None:
+            # What was said over the agent's line must not become part of the answer to it.
+            turn.is_overlapping = turn.is_closed = True
         if self._detector.is_speech:
             turn.speech_ms += FRAME_DURATION_MS
             if turn.is_paused:
@@ -158,12 +137,16 @@ class Listener:
                 turn.speech_end_time = self._get_time() - self._detector.silence_ms / 1000
                 self._request_transcript(turn, stream)
             elif self._is_noise_check_due(turn):
+                turn.stable_ms = 0
                 self._request_transcript(turn, stream)
         await self._update_turn(turn, stream)
 
     def _is_noise_check_due(self, turn: CustomerTurn) -> bool:
-        is_agent_waiting = self.agent_turn is not None and self.agent_turn.is_interruptible
-        return is_agent_waiting and turn.duration_ms % NOISE_CHECK_MS == 0
+        if self._transcript_task and not self._transcript_task.done():
+            return False
+        if self.agent_turn is None:
+            return turn.stable_ms >= STABLE_TEXT_MS
+        return self.agent_turn.is_interruptible and turn.duration_ms % NOISE_CHECK_MS == 0
 
     def _is_interruption(self, turn: CustomerTurn) -> bool:
         word_count = len(normalize_text(turn.text).split())
@@ -181,15 +164,19 @@ class Listener:
     async def _read_transcript(self, turn: CustomerTurn, stream: RecognitionStream) -> None:
         request_time = self._get_time()
         try:
-            turn.text = await asyncio.wait_for(stream.read_transcript(), TRANSCRIPT_TIMEOUT_SEC)
+            text = await asyncio.wait_for(stream.read_transcript(), TRANSCRIPT_TIMEOUT_SEC)
         except TimeoutError:
             message = f"The recognition server sent no transcript in {TRANSCRIPT_TIMEOUT_SEC} s"
             return await self._handle_error(ProviderError(message))
         except ProviderError as error:
             return await self._handle_error(error)
         turn.recognition_sec = self._get_time() - request_time
-        if not turn.is_paused:
+        is_unchanged = text == turn.text
+        turn.update_text(text)
+        if not turn.is_paused and self.agent_turn:
             turn.is_noise = True
+        elif not turn.is_paused:
+            turn.is_closed |= is_unchanged and turn.has_content
         elif turn.has_content:
             turn.timeout_ms = choose_timeout_ms(turn.text, self.expected_reply)
             self._publish_partial(turn, is_paused=True)

@@ -79,6 +79,24 @@ async def test_agent_continues_through_lasting_noise(line, speech):
     assert speech.result().text == f"{STATEMENT} {QUESTION}"
 
 
+async def test_backchannel_within_lasting_noise_is_not_the_answer(line):
+    await line.say_words("", duration_ms=200)
+    line.start_speech(STATEMENT, QUESTION, expected_reply=ReplyKind.YES_NO)
+    await line.say_words("", duration_ms=3000)
+
+    await line.say_words("yeah", duration_ms=35_000)
+
+    assert line.list_turns() == []
+
+
+async def test_answer_after_a_line_spoken_through_noise_is_a_turn(line, speech):
+    await line.say_words("", duration_ms=8000)
+
+    await line.say_words("yeah", duration_ms=8000)
+
+    assert line.list_turns() == ["yeah"]
+
+
 async def test_reply_is_dropped_when_the_customer_has_resumed(line):
     await line.say_words("one more thing")
 

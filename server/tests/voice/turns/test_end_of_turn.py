@@ -103,9 +103,27 @@ async def test_silence_is_not_sent_to_the_recogniser(line):
 
 
 async def test_turn_without_pause_ends_at_the_length_limit(line):
-    await line.say_words("hold music", duration_ms=32_000)
+    for _ in range(15):
+        await line.say_words("talk", duration_ms=2000)
 
-    assert line.list_turns() == ["hold music"]
+    await line.say_words("", duration_ms=2000)
+
+    assert line.list_turns() == [" ".join(["talk"] * 15)]
+
+
+async def test_answer_over_lasting_noise_ends_when_provisional_words_stop(line):
+    await line.say_words("in the spring", duration_ms=1000)
+    line.recogniser.on_partial("in the spring")
+
+    await line.say_words("", duration_ms=4000)
+
+    assert line.list_turns() == ["in the spring"]
+
+
+async def test_answer_over_lasting_noise_ends_without_provisional_words(line):
+    await line.say_words("in the spring", duration_ms=7500)
+
+    assert line.list_turns() == ["in the spring"]
 
 
 async def test_silence_is_reported_through_lasting_noise(line):
