@@ -118,6 +118,8 @@ CELERY_BROKER_TRANSPORT_OPTIONS = {
 # Redis serves priority 0 first, so a backlog of emails or recordings does not delay a call.
 CELERY_TASK_ROUTES = {"leadline.calls.tasks.schedule_calls": {"priority": 0}, "*": {"priority": 6}}
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
+# Tasks for each database connection. Connecting costs more than most tasks do.
+CELERY_DB_REUSE_MAX = 1000
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_TASK_PUBLISH_RETRY = False
 CELERY_WORKER_PREFETCH_MULTIPLIER = 1

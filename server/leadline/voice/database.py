@@ -10,6 +10,8 @@ from typing import Any, ParamSpec, TypeVar
 from asgiref.sync import sync_to_async
 from django.db import DEFAULT_DB_ALIAS, InterfaceError, OperationalError, connections
 
+from leadline.core.connections import close_broken_connection
+
 logger = logging.getLogger(__name__)
 
 Parameters = ParamSpec("Parameters")
@@ -64,8 +66,7 @@ class Database:
 
 def call_with_connection(function: Callable[[], Result]) -> Result:
     connection = connections[DEFAULT_DB_ALIAS]
-    if connection.connection is not None and not connection.is_usable():
-        connection.close()
+    close_broken_connection()
     try:
         return function()
     except OUTAGE_ERRORS:
