@@ -4,13 +4,13 @@ from uuid import UUID
 
 from django.db.models import Count, Q, QuerySet
 
-from leadline.calls.models import ANSWERED_STATUSES, Call
+from leadline.calls.models import Call
 from leadline.calls.selectors import list_calls
 from leadline.core.date_ranges import DateRange, get_period
 from leadline.leads.search import LeadSearch, filter_by_search
 from leadline.organisations.models import Member
 
-IS_ANSWERED = Q(status__in=ANSWERED_STATUSES)
+IS_ANSWERED = Q(is_answered=True)
 
 
 def filter_calls(

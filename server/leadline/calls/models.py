@@ -69,6 +69,12 @@ class Call(BaseModel):
     is_urgent = models.BooleanField(default=False, help_text="Dialled before the backlog.")
 
     status = models.CharField(max_length=16, choices=CallStatus, default=CallStatus.QUEUED)
+    # PostgreSQL tests a boolean within an index, but reads the row to test a list of statuses.
+    is_answered = models.GeneratedField(
+        expression=Q(status__in=ANSWERED_STATUSES),
+        output_field=models.BooleanField(),
+        db_persist=True,
+    )
     outcome = models.CharField(max_length=16, choices=OUTCOME_CHOICES, blank=True)
     failure = models.CharField(max_length=16, choices=CallFailure, blank=True)
     started_at = models.DateTimeField(default=timezone.now)
@@ -116,26 +122,42 @@ class Call(BaseModel):
         indexes = [
             # Columns after `id` let a second filter reject rows without reading them.
             models.Index(
-                fields=["organisation", "started_at", "id"],
-                include=["direction", "status"],
+                fields=["organisation", "started_at", "id", "is_answered", "direction"],
+                include=["status"],
                 name="call_by_organisation",
             ),
             models.Index(
-                fields=["organisation", "direction", "started_at", "id", "status"],
+                fields=["organisation", "direction", "started_at", "id", "is_answered", "status"],
                 name="call_by_direction",
             ),
             models.Index(
-                fields=["organisation", "status", "started_at", "id", "direction"],
+                fields=["organisation", "status", "started_at", "id", "is_answered", "direction"],
                 include=["transferred_to"],
                 name="call_by_status",
             ),
             models.Index(
-                fields=["organisation", "outcome", "started_at", "id", "status", "direction"],
+                fields=[
+                    "organisation",
+                    "outcome",
+                    "started_at",
+                    "id",
+                    "is_answered",
+                    "status",
+                    "direction",
+                ],
                 name="call_by_outcome",
             ),
             models.Index(fields=["organisation", "phone", "started_at"], name="call_by_phone"),
             models.Index(
-                fields=["agent", "started_at", "id", "status", "direction", "outcome"],
+                fields=[
+                    "agent",
+                    "started_at",
+                    "id",
+                    "is_answered",
+                    "status",
+                    "direction",
+                    "outcome",
+                ],
                 name="call_by_agent",
             ),
             models.Index(fields=["lead", "started_at", "id"], name="call_by_lead"),

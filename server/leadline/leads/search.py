@@ -24,9 +24,9 @@ INITIALS_PATTERN = re.compile(r"[A-Za-z]{1,2}")
 TRIGRAM_LENGTH = 3
 SAMPLE_SIZE = 4_000
 # The matches in the sample from which a scan in list order is quicker than the index.
-FREQUENT_MATCH_COUNT = 10
+FREQUENT_MATCH_COUNT = 12
 # One owner's leads are scattered over the table, so scanning them costs more for each row.
-FREQUENT_OWNED_MATCH_COUNT = 200
+FREQUENT_OWNED_MATCH_COUNT = 150
 
 
 def parse_phone_fragment(text: str) -> str | None:
@@ -101,7 +101,7 @@ def create_trigram_condition(words: list[str], field_name: str) -> Q:
             return Q(*((lookup, FoldText(Value(word))) for word in long_words))
     word = max(words, key=len)
     if INITIALS_PATTERN.fullmatch(word):
-        return Q((f"{field_name}__startswith", word.lower())) | Q((lookup, f" {word.lower()}"))
+        return Q((f"{field_name}__regex", f"(^| ){word.lower()}"))
     return Q((lookup, FoldText(Value(word))))
 
 
