@@ -23,6 +23,7 @@ from leadline.providers.telephony import (
     DialResult,
     InboundCall,
     InboundHandler,
+    TextHandler,
     TransferResult,
 )
 
@@ -52,6 +53,9 @@ class FakeTelephonyProvider:
 
     def register_inbound_handler(self, handler: InboundHandler) -> None:
         self._inbound_handler = handler
+
+    def register_text_handler(self, handler: TextHandler) -> None:
+        self.receive_text = handler
 
     async def open_connection(self) -> None:
         self._start_task(self._poll_inbound_calls())

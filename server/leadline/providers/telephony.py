@@ -1,9 +1,9 @@
 """Interface between the voice gateway and a telephone network. Vendor payloads stop at adapters."""
 
-from collections.abc import Awaitable, Callable, Sequence
+from collections.abc import Awaitable, Callable, Coroutine, Sequence
 from dataclasses import dataclass, field
 from enum import StrEnum
-from typing import Protocol
+from typing import Any, Protocol
 from uuid import UUID
 
 
@@ -112,8 +112,18 @@ class InboundCall:
     to_number: str
 
 
+@dataclass(frozen=True)
+class TextMessage:
+    """A text sent to one of the trunk's numbers. A number that is not known is empty."""
+
+    from_number: str
+    to_number: str
+    text: str = field(repr=False)
+
+
 AnswerHandler = Callable[[UUID, CallConnection], Awaitable[None]]
 InboundHandler = Callable[[InboundCall], Awaitable[bool]]
+TextHandler = Callable[[TextMessage], Coroutine[Any, Any, None]]
 
 
 class TelephonyProvider(Protocol):
@@ -124,6 +134,9 @@ class TelephonyProvider(Protocol):
 
     def register_inbound_handler(self, handler: InboundHandler) -> None:
         """Ask `handler` about each inbound call. True answers it and False rejects it."""
+
+    def register_text_handler(self, handler: TextHandler) -> None:
+        """Run `handler` in a task of its own for each text message that arrives."""
 
     async def open_connection(self) -> None: ...
 

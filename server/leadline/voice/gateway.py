@@ -18,11 +18,12 @@ from leadline.calls import leases
 from leadline.calls.lifecycle import INTERRUPTED_ENDING, finish_call
 from leadline.providers.errors import ProviderError
 from leadline.providers.language_model import get_language_model
-from leadline.providers.telephony import CallConnection, InboundCall, TelephonyProvider
+from leadline.providers.telephony import CallConnection, InboundCall, TelephonyProvider, TextMessage
 from leadline.voice.call_setup import CallSetup, set_up_inbound_call, set_up_outbound_call
 from leadline.voice.database import OUTAGE_ERRORS, Database
 from leadline.voice.knowledge import KnowledgeLoader
 from leadline.voice.session import CallSession, collect_recording, hang_up_call
+from leadline.voice.text_replies import handle_text_reply
 
 logger = logging.getLogger(__name__)
 
@@ -65,6 +66,7 @@ class Gateway:
     async def run(self) -> None:
         self._provider.register_answer_handler(self._handle_answer)
         self._provider.register_inbound_handler(self._handle_inbound_call)
+        self._provider.register_text_handler(self._handle_text_message)
         await self._provider.open_connection()
         loops = [
             asyncio.create_task(
@@ -171,6 +173,9 @@ class Gateway:
             await session.attach_connection(connection)
         else:
             await hang_up_call(self._provider, call_id)
+
+    async def _handle_text_message(self, message: TextMessage) -> None:
+        await self._database.run_until_done(handle_text_reply, message)
 
     async def _reconcile_calls(self) -> None:
         """End every call that only one of PostgreSQL, the provider and this process knows."""

@@ -81,8 +81,19 @@ class AriClient:
             raise AriError(f"ARI GET {path} failed: {error!r}") from error
         return True
 
-    async def open_event_socket(self) -> ClientConnection:
-        return await self._open_socket(f"ari/events?app={APPLICATION_NAME}", "ari")
+    async def open_event_socket(self, endpoint: str) -> ClientConnection:
+        """The events include the text messages that arrive from the PJSIP `endpoint`."""
+        socket = await self._open_socket(f"ari/events?app={APPLICATION_NAME}", "ari")
+        try:
+            await self.send_request(
+                "POST",
+                f"applications/{APPLICATION_NAME}/subscription",
+                eventSource=f"endpoint:PJSIP/{endpoint}",
+            )
+        except BaseException:
+            await socket.close()
+            raise
+        return socket
 
     async def open_media_socket(self, connection_id: str) -> ClientConnection:
         """`connection_id` is the credential: random, issued through ARI, and accepted once."""

@@ -20,20 +20,32 @@ INBOUND_ARGUMENT = "inbound"
 
 
 class ChannelMonitor:
-    """`on_inbound_channel` receives the snapshot of each ringing channel that is not tracked."""
+    """Also passes on what arrives unasked.
+
+    Args:
+        endpoint: The PJSIP endpoint whose text messages go to `on_text_message`.
+        on_inbound_channel: Receives the snapshot of each ringing channel that is not tracked.
+    """
 
     def __init__(
-        self, client: AriClient, on_inbound_channel: Callable[[dict[str, Any]], None]
+        self,
+        client: AriClient,
+        *,
+        endpoint: str,
+        on_inbound_channel: Callable[[dict[str, Any]], None],
+        on_text_message: Callable[[dict[str, Any]], None],
     ) -> None:
         self.is_connected = False
         self._client = client
+        self._endpoint = endpoint
         self._on_inbound_channel = on_inbound_channel
+        self._on_text_message = on_text_message
         self._channels: dict[str, Channel] = {}
         self._is_replaced = False
         self._task: asyncio.Task[None] | None = None
 
     async def open_connection(self) -> None:
-        socket = await self._client.open_event_socket()
+        socket = await self._client.open_event_socket(self._endpoint)
         self.is_connected = True
         self._task = asyncio.create_task(self._run_monitor(socket))
 
@@ -50,7 +62,9 @@ class ChannelMonitor:
         self._channels.pop(channel.id, None)
 
     def handle_event(self, event: dict[str, Any]) -> None:
-        snapshot = event.get("channel") or event.get("peer")
+        if event["type"] == "TextMessageReceived":
+            self._on_text_message(event["message"])
+        snapshot = event["peer"] if event["type"] == "Dial" else event.get("channel")
         if snapshot is None:
             return
         if channel := self._channels.get(snapshot["id"]):
@@ -67,7 +81,7 @@ class ChannelMonitor:
                     # Reconnecting would displace the other gateway. Polling finishes our calls.
                     await self._refresh_channels()
                 else:
-                    await self._read_events(await self._client.open_event_socket())
+                    await self._read_events(await self._client.open_event_socket(self._endpoint))
 
     async def _read_events(self, socket: ClientConnection) -> None:
         try:
@@ -79,7 +93,11 @@ class ChannelMonitor:
                     logger.error("Another gateway took over this Asterisk; this one cannot dial")
                     self._is_replaced = True
                     return
-                self.handle_event(event)
+                try:
+                    self.handle_event(event)
+                except Exception:
+                    # Every other call depends on this task.
+                    logger.exception("Handling the ARI event %s failed", event["type"])
         except (ConnectionClosed, AriError) as error:
             logger.warning("The ARI event socket was lost: %s", error)
         finally:

@@ -9,6 +9,7 @@ from leadline.providers.asterisk.ari import TIMEOUT_SEC, AriClient, AriError
 from leadline.providers.asterisk.briefings import BriefingSynthesiser
 from leadline.providers.asterisk.configuration import (
     DIALLED_NUMBER_VARIABLE,
+    TRUNK_ENDPOINT,
     AsteriskConfiguration,
 )
 from leadline.providers.asterisk.events import ChannelMonitor
@@ -21,6 +22,7 @@ from leadline.providers.asterisk.numbers import (
 from leadline.providers.asterisk.recordings import CallRecorder
 from leadline.providers.asterisk.resources import CallResources, MediaBridge, get_call_id
 from leadline.providers.asterisk.session import CallSession
+from leadline.providers.asterisk.text_messages import parse_text_message
 from leadline.providers.asterisk.transfer import Transfer
 from leadline.providers.asterisk.waiting import wait_for_any
 from leadline.providers.errors import ProviderError
@@ -31,6 +33,7 @@ from leadline.providers.telephony import (
     DialResult,
     InboundCall,
     InboundHandler,
+    TextHandler,
     TransferResult,
 )
 
@@ -42,6 +45,7 @@ class AsteriskTelephonyProvider:
 
     _answer_handler: AnswerHandler
     _inbound_handler: InboundHandler | None = None
+    _text_handler: TextHandler
 
     def __init__(
         self,
@@ -54,7 +58,12 @@ class AsteriskTelephonyProvider:
         self._synthesiser = synthesiser
         self._connection_factory = connection_factory
         self._client = AriClient(configuration.url, configuration.password)
-        self._monitor = ChannelMonitor(self._client, self._handle_inbound_channel)
+        self._monitor = ChannelMonitor(
+            self._client,
+            endpoint=TRUNK_ENDPOINT,
+            on_inbound_channel=self._handle_inbound_channel,
+            on_text_message=self._handle_text_message,
+        )
         self._resources = CallResources(self._client, self._monitor)
         self._recorder = CallRecorder(self._resources, configuration.recording_directory)
         self._briefings = BriefingSynthesiser(synthesiser)
@@ -67,13 +76,18 @@ class AsteriskTelephonyProvider:
     def register_inbound_handler(self, handler: InboundHandler) -> None:
         self._inbound_handler = handler
 
+    def register_text_handler(self, handler: TextHandler) -> None:
+        self._text_handler = handler
+
     async def open_connection(self) -> None:
         await self._briefings.prepare_fallback()
         try:
             await self._resources.delete_abandoned_bridges()
             await self._monitor.open_connection()
         except AriError as error:
-            raise ProviderError(f"Check ASTERISK_URL and ASTERISK_PASSWORD. {error}") from error
+            raise ProviderError(
+                f"Check ASTERISK_URL, ASTERISK_PASSWORD and trunk.conf. {error}"
+            ) from error
 
     async def close_connection(self) -> None:
         self._inbound_handler = None
@@ -183,6 +197,10 @@ class AsteriskTelephonyProvider:
                 )
         if not result.done():
             result.set_result(dial_result)
+
+    def _handle_text_message(self, message: dict[str, Any]) -> None:
+        region = self._configuration.allowed_regions[0]
+        self._start_task(self._text_handler(parse_text_message(message, region)))
 
     def _handle_inbound_channel(self, snapshot: dict[str, Any]) -> None:
         call_id = get_call_id(snapshot)

@@ -2,6 +2,7 @@
 
 import os
 import shutil
+import signal
 import socket
 import subprocess
 from contextlib import contextmanager
@@ -11,6 +12,7 @@ from string import Template
 import httpx
 
 from leadline.providers.asterisk.configuration import ARI_USERNAME
+from tests.contract.harness.waiting import TIMEOUT_SEC
 from tests.support import wait_until
 
 DEPLOY_DIRECTORY = Path(__file__).parents[4] / "deploy" / "asterisk"
@@ -78,7 +80,7 @@ class AsteriskServer:
     def run_command(self, command):
         """Return the output of a command of Asterisk's console."""
         arguments = [self._command, "-C", self.directory / "etc" / "asterisk.conf", "-rx", command]
-        return subprocess.run(arguments, capture_output=True, check=True, text=True).stdout
+        return subprocess.check_output(arguments, text=True, timeout=TIMEOUT_SEC)
 
     def is_trunk_online(self):
         return self.get_resource("endpoints/PJSIP/trunk")["state"] == "online"
@@ -132,12 +134,15 @@ def wait_for_trunk(asterisk):
 
 @contextmanager
 def disconnect_trunk(asterisk, carrier):
-    """Stop the carrier for the block, which starts once Asterisk has noticed."""
-    carrier.kill_server()
+    """Suspend the carrier for the block, which starts once Asterisk has noticed.
+
+    A restarted carrier would miss a pending probe, whose timeout would fail a later test.
+    """
+    carrier.process.send_signal(signal.SIGSTOP)
     try:
         asterisk.run_command("pjsip qualify trunk")
         wait_until(lambda: not asterisk.is_trunk_online())
         yield
     finally:
-        carrier.start_server()
+        carrier.process.send_signal(signal.SIGCONT)
         wait_for_trunk(asterisk)

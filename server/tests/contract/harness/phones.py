@@ -87,8 +87,14 @@ class Carrier:
     """`dialled_numbers` lists every call that Leadline has placed, in order."""
 
     def __init__(self):
+        self.text_messages = asyncio.Queue()
         self.client = AriClient(CARRIER_URL, ASTERISK_PASSWORD)
-        self.monitor = ChannelMonitor(self.client, self._handle_call)
+        self.monitor = ChannelMonitor(
+            self.client,
+            endpoint="account",
+            on_inbound_channel=self._handle_call,
+            on_text_message=self.text_messages.put_nowait,
+        )
         self.resources = CallResources(self.client, self.monitor)
         self.exit_stack = AsyncExitStack()
         self.tasks = []
@@ -113,11 +119,19 @@ class Carrier:
             from_number=from_number,
             timeout_sec=TIMEOUT_SEC,
         )
-        await wait_for_any(channel.started, channel.ended)
+        await wait_for_any(channel.started, channel.ended, timeout_sec=2 * TIMEOUT_SEC)
         phone = Phone(self, channel)
         if not channel.ended.is_set():
             await phone.answer_call()
         return phone
+
+    async def send_text(self, text, *, from_number, to_number):
+        message = {
+            "from": f"sip:{from_number}@127.0.0.2",
+            "to": f"pjsip:account/sip:{to_number}@127.0.0.1:5060",
+            "body": text,
+        }
+        await self.client.send_request("PUT", "endpoints/sendMessage", **message)
 
     def _handle_call(self, snapshot):
         number = snapshot["channelvars"][DIALLED_NUMBER_VARIABLE]

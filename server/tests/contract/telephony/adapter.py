@@ -80,9 +80,11 @@ class Adapter:
         )
         self.lines = {}
         self.inbound_calls = []
+        self.text_messages = asyncio.Queue()
         self.accepts_inbound_calls = True
         self.provider.register_answer_handler(self._handle_answer)
         self.provider.register_inbound_handler(self._handle_inbound_call)
+        self.provider.register_text_handler(self.text_messages.put)
 
     def start_dialling(self, to_number=CUSTOMER_NUMBER, call_id=None):
         return asyncio.create_task(
