@@ -37,13 +37,17 @@ class Playback:
         self._is_idle.set()
 
     @property
+    def is_idle(self) -> bool:
+        return self._is_idle.is_set()
+
+    @property
     def is_prompt_heard(self) -> bool:
         """Whether a turn that is handled now can be the answer to the latest prompt.
 
         A turn spoken over a line stops it first. So one that finds speech queued or playing was
         spoken while the reply was still being computed.
         """
-        return self._is_line_heard and self._is_idle.is_set()
+        return self._is_line_heard and self.is_idle
 
     def start_turn(self) -> None:
         """Separate the next reply from the last, so that interrupting that one spares this one."""

@@ -150,7 +150,8 @@ class CallRunner:
                 case telephony.KeyPress(digit):
                     at_second = self.transcript.get_elapsed_sec()
                     await self._commit_event(events.KeyPressed(digit, at_second))
-                case telephony.Silence():
+                # A silence that has a reply waiting was the agent's own.
+                case telephony.Silence() if self._playback.is_idle:
                     await self._commit_event(events.SilenceElapsed())
                 case telephony.SpeechFault() if not self._has_speech_fault:
                     self._has_speech_fault = True

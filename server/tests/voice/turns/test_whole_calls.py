@@ -176,6 +176,18 @@ async def test_turn_spoken_while_the_reply_is_computed_is_not_its_answer(answer_
     assert " ".join(call.list_agent_lines()).count("Do you own your home?") == 1
 
 
+async def test_slow_reply_is_not_followed_by_a_silence_prompt(answer_call):
+    async with answer_call() as call:
+        await call.give_replies(REPLIES_UNTIL_QUESTION[0])
+        await call.wait_for_agent()
+        call.delay_next_reply(9)
+
+        await call.line.say_words("sam taylor", silence_ms=9000)
+
+        await call.wait_for_agent()
+    assert Phrase.SILENCE.value[0] not in " ".join(call.list_agent_lines())
+
+
 async def test_answer_that_cuts_off_the_end_of_a_question_is_stored(answer_call, database):
     async with answer_call() as call:
         await call.give_replies(*REPLIES_UNTIL_QUESTION)
