@@ -22,9 +22,9 @@ CONTINUE_NOW = re.compile(r"(?<!not )(?<!not right )\bnow\b|\bgo (?:ahead|on)\b"
 
 def start_callback(reply: Reply, understanding: Understanding) -> None:
     if understanding.time.preference or reply.state.topic == Topic.CALLBACK_TIME:
-        _schedule(reply, understanding.time.preference)
+        _schedule_callback(reply, understanding.time.preference)
     elif reply.state.topic == Topic.CALLBACK_OFFER:
-        _schedule(reply, None)
+        _schedule_callback(reply, None)
     else:
         reply.acknowledge(Phrase.NO_PROBLEM)
         reply.ask(Topic.CALLBACK_TIME, Phrase.ASK_CALLBACK_TIME)
@@ -33,16 +33,16 @@ def start_callback(reply: Reply, understanding: Understanding) -> None:
 def handle_callback_time_reply(reply: Reply, understanding: Understanding) -> bool:
     text = normalize_text(understanding.text)
     if understanding.time.preference:
-        _schedule(reply, understanding.time.preference)
+        _schedule_callback(reply, understanding.time.preference)
     elif CONTINUE_NOW.search(text) and understanding.yes_no is not False:
         reply.acknowledge(Phrase.AGREE)
         agenda.ask_next(reply)
     elif understanding.time or understanding.is_unknown or "later" in text:
-        _schedule(reply, None)
+        _schedule_callback(reply, None)
     elif understanding.yes_no is False or understanding.is_refusal:
         requests.end_as_not_interested(reply)
     elif reply.state.repeat_count:
-        _schedule(reply, None)
+        _schedule_callback(reply, None)
     else:
         return False
     return True
@@ -50,7 +50,7 @@ def handle_callback_time_reply(reply: Reply, understanding: Understanding) -> bo
 
 def handle_callback_offer_reply(reply: Reply, understanding: Understanding) -> bool:
     if understanding.yes_no is True or understanding.time.preference:
-        _schedule(reply, understanding.time.preference)
+        _schedule_callback(reply, understanding.time.preference)
     elif understanding.yes_no is False:
         reply.acknowledge(Phrase.NO_PROBLEM)
         reply.ask(Topic.ANYTHING_ELSE, Phrase.ASK_ANYTHING_ELSE)
@@ -101,7 +101,7 @@ def _choose_time_in_range(preference: TimeExpression) -> time:
     return max(start, time(max((start.hour + end.hour) // 2, end.hour - 2)))
 
 
-def _schedule(reply: Reply, preference: TimeExpression | None) -> None:
+def _schedule_callback(reply: Reply, preference: TimeExpression | None) -> None:
     local_now = reply.now.astimezone(reply.zone)
     is_for_person = (
         reply.state.topic == Topic.CALLBACK_OFFER

@@ -44,20 +44,22 @@ def choose_slots(
         for slot in sorted(set(slots))
         if not any(exclusion.contains(slot.astimezone(zone)) for exclusion in booking.exclusions)
     ]
-    fresh = [slot for slot in allowed if slot not in booking.rejected_slots]
+    unrejected = [slot for slot in allowed if slot not in booking.rejected_slots]
     if preference is None:
         distinct = [
             slot
-            for slot in fresh
+            for slot in unrejected
             if all(abs(slot - rejected) >= PREFERRED_GAP for rejected in booking.rejected_slots)
         ]
-        return _choose_spaced_pair(distinct or fresh, zone, prefers_other_day=True), True
+        return _choose_spaced_pair(distinct or unrejected, zone, prefers_other_day=True), True
     # An exact time is honoured even if the customer turned it down earlier.
-    candidates = allowed if preference.time else fresh
+    candidates = allowed if preference.time else unrejected
     matching = [slot for slot in candidates if preference.contains(slot.astimezone(zone))]
     if matching:
         return _choose_spaced_pair(matching, zone, prefers_other_day=False), True
-    nearest = sorted(fresh, key=lambda slot: _measure_distance(slot.astimezone(zone), preference))
+    nearest = sorted(
+        unrejected, key=lambda slot: _measure_distance(slot.astimezone(zone), preference)
+    )
     if nearest and preference.time is None:
         # Two adjacent slots on the wrong day are no real choice.
         nearest_day = nearest[0].astimezone(zone).date()

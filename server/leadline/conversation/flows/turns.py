@@ -72,7 +72,7 @@ def respond_to_turn(reply: Reply, understanding: Understanding) -> None:
     elif understanding.command == Intent.REPEAT_REQUEST and not (
         understanding.answers or understanding.asides or understanding.questions
     ):
-        _repeat(reply, previous.repeatable_sentences)
+        _repeat_last_reply(reply, previous.repeatable_sentences)
     else:
         _record_details(reply, understanding)
         _answer_questions(reply, understanding)
@@ -102,9 +102,9 @@ def _discard_recording(reply: Reply) -> None:
     reply.say(Phrase.RECORDING_DISCARDED)
 
 
-def _repeat(reply: Reply, sentences: tuple[str, ...]) -> None:
+def _repeat_last_reply(reply: Reply, sentences: tuple[str, ...]) -> None:
     if reply.state.repeat_count >= MAX_REPEAT_COUNT:
-        _give_up(reply)
+        _escalate_misunderstanding(reply)
         return
     reply.acknowledge(Phrase.REPEAT)
     reply.sentences += sentences
@@ -226,19 +226,19 @@ def _return_to_prompt(reply: Reply, understanding: Understanding, unclear_count:
     elif understanding.questions and (state.repeat_count or state.topic == Topic.PERSON_OFFER):
         open_prompts.invite_more_questions(reply)
     elif state.repeat_count >= MAX_REPEAT_COUNT:
-        _give_up(reply)
+        _escalate_misunderstanding(reply)
     elif reply.sentences:
         if understanding.questions and state.topic == Topic.QUESTION:
             reply.say(Phrase.RESUME_QUESTION)
         agenda.ask_again(reply)
     elif unclear_count >= MAX_UNCLEAR_COUNT:
-        _give_up(reply)
+        _escalate_misunderstanding(reply)
     else:
         reply.update(unclear_count=unclear_count + 1)
-        _clarify(reply, understanding)
+        _request_clarification(reply, understanding)
 
 
-def _clarify(reply: Reply, understanding: Understanding) -> None:
+def _request_clarification(reply: Reply, understanding: Understanding) -> None:
     question = get_current_question(reply.configuration, reply.state)
     if understanding.is_salutation or understanding.is_continuation:
         agenda.ask_again(reply)
@@ -253,7 +253,7 @@ def _clarify(reply: Reply, understanding: Understanding) -> None:
         agenda.ask_again(reply)
 
 
-def _give_up(reply: Reply) -> None:
+def _escalate_misunderstanding(reply: Reply) -> None:
     reply.say(Phrase.TROUBLE_UNDERSTANDING)
     reason = "The agent could not understand the customer"
     requests.request_transfer(reply, TransferTrigger.MISUNDERSTANDING, reason)

@@ -44,8 +44,9 @@ _BACKCHANNEL = re.compile(
 )
 _HOLD_REQUEST = re.compile(
     r"\b(?:(?:hold|hang) on|(?:do not|before you) hang up|wait a (?:second|sec|moment|minute)"
-    r"|bear with me|let me (?:just )?(?:check|think|see|look|grab|get|find)"
+    r"|bear with me|let me (?:just )?(?:check|think|see|look|grab|get|find|ask my)"
     r"|(?:^|just |give me |wait )(?:a|one) (?:second|sec|moment|minute)(?: please)?$|^wait$"
+    r"|^(?:one|just a) (?:second|sec|moment|minute)"
     r"|(?:good|tough|hard) question$|a (?:tough|hard) one$)\b"
 )
 

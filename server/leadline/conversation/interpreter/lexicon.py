@@ -1,8 +1,9 @@
 """English dictionary, stems and spelling correction."""
 
-from collections.abc import Sequence
-from functools import cache
+from collections.abc import Iterable, Sequence
+from functools import cache, lru_cache
 
+import jellyfish
 import Stemmer
 from rapidfuzz import process
 from rapidfuzz.distance import OSA
@@ -34,6 +35,16 @@ def find_similar_word(word: str, vocabulary: Sequence[str]) -> str | None:
     max_distance = 2 if len(word) >= _MIN_LENGTH_FOR_TWO_EDITS else 1
     nearest = process.extractOne(word, vocabulary, scorer=OSA.distance, score_cutoff=max_distance)
     return nearest[0] if nearest else None
+
+
+def has_homophone(word: str, candidates: Iterable[str]) -> bool:
+    """Return whether a recogniser could have written `word` for one of `candidates`."""
+    return _encode_sound(word) in map(_encode_sound, candidates)
+
+
+@lru_cache(maxsize=8192)
+def _encode_sound(word: str) -> str:
+    return jellyfish.metaphone(word) or word
 
 
 def stem_words(words: list[str]) -> list[str]:

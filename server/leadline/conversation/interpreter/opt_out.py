@@ -77,7 +77,7 @@ _PROHIBITIONS = [
     rf"(?:nobody|no one){_build_gap(4)} {_CONTACT}s?{_build_gap(3)} {_PERMANENTLY}",
     rf"not (?:to )?be {_CONTACTED}(?:$| {_PERMANENTLY})",
     rf"no (?:more|further|future) (?:\w+ )?{_CALLS}|no calls (?:please|thanks)",
-    r"no (?:soliciting|solicitations?|solicitors|telemarket\w+|cold call\w*)",
+    r"(?:no|not (?:take|accept)) (?:solicit\w+|telemarket\w+|cold call\w*)",
 ]
 _PREFERENCES = [
     # "I don't want to be contacted", "I don't need any more calls"
@@ -102,7 +102,7 @@ _REMOVAL_REQUESTS = [
     rf"{_NO_SUBJECT}(?:remove|delete|erase|purge|wipe|scrub|blacklist|block|lose|forget|bin"
     rf"|scrap|toss|ditch|discard|shred|unlist|delist|deregister|get rid of|throw away) {_SELF}",
     # "I want to be removed"
-    rf"(?:(?<!not )be|{_SELF}) (?:removed|deleted|erased|taken off|left alone)"
+    rf"(?:(?<!not )be|{_SELF}) (?:removed|deleted|erased|destroyed|taken off|left alone)"
     rf"(?:$| from| please|{_build_gap(3)} {_LIST})",
     rf"off (?:of )?(?:your|this|that){_build_gap(2)} (?:lists?|database|dial+er)",
 ]

@@ -12,6 +12,7 @@ _MAX_HEADING_LENGTH = 200
 _MAX_LIST_LENGTH = 220
 _MAX_ENUMERATED_ITEM_LENGTH = 50
 _UNMARKED_LEVEL = 7
+_UNMARKED_QUESTION = re.compile(r"(?:Do|Does|Is|Are|Can|Will) (?:you|I|we|it|there|the)\b")
 
 
 class Passage(TypedDict):
@@ -51,8 +52,8 @@ class _PassageBuilder:
             # An unmarked heading that another follows directly encloses it.
             level = block.level or _UNMARKED_LEVEL + (index == len(blocks) - 1)
             self._headings = {key: text for key, text in self._headings.items() if key < level}
-            if block.text.endswith("?"):
-                self._lead_in = block.text
+            if block.text.endswith("?") or _UNMARKED_QUESTION.match(block.text):
+                self._lead_in = f"{block.text.rstrip('?')}?"
             else:
                 self._headings[level] = block.text
 

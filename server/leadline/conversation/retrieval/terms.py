@@ -8,7 +8,7 @@ from pathlib import Path
 from ..interpreter.lexicon import stem_words
 from ..interpreter.normalization import expand_words
 
-_STOP_WORDS = frozenset(
+STOP_WORDS = frozenset(
     """a about above after again all also am an and another any anybody anyone anything are around
     as at be because been before being both but by can could did do does doing down during each
     either else even ever for from had has have having he her here hers him his how i if in into is
@@ -31,26 +31,34 @@ _PHRASES = {
     "checkout": "check out|checking out",
     "compatible": "work with|works with",
     "creditcard": "credit card|credit cards|by card",
-    "deposit": "down payment|money down",
+    "deposit": "down payment|money down|put down|up front",
     "discount": "money off",
     "dresscode": "dress code",
     "email": "e mail",
     "finance": "payment plan|payment plans|pay over time|pay it off",
+    "gym": "work out|working out",
+    "happyhour": "happy hour|happy hours|happy our",
+    "highchair": "high chair|high chairs|hi chair|hi chairs",
     "hours": "24 7|twenty four seven",
     "interestrate": "interest rate|interest rates|apr",
     "material": "made of|made from",
-    "onsite": "on site",
+    "laundry": "dry cleaning|clothes washed|wash clothes|wash my clothes",
+    "onpremises": "on premise|on prem|own server|own servers|self hosted|self host",
+    "onsite": "on site|on sight|on the premises",
     "opensource": "open source",
     "outage": "power outage|power outages|power cut|blackout",
-    "parking": "park my car|park the car|park a car|park our car|park car",
+    "parking": "park my car|park the car|park a car|park our car|park car|car park|car parking",
+    "preapproval": "pre approval|pre approved|pre qualification|pre qualified",
     "allowed": "permitted",
     "reception": "front desk",
     "refund": "money back",
     "return": "send it back",
     "roomservice": "room service",
     "setup": "set up|set it up",
-    "takeout": "take out|take away|carry out",
+    "sso": "single sign on",
+    "takeout": "take out|take away|carry out|food to go|order to go|to go orders",
     "trial": "try it out|try it first|try it before|try before|try it for free",
+    "tv": "t v",
     "visa": "visa card",
     "wifi": "wi fi",
 }
@@ -81,7 +89,7 @@ def extract_words(text: str) -> list[str]:
     """Return the content words of `text`, with known phrases joined into one word."""
     padded = f" {' '.join(expand_words(text))} "
     joined = _PHRASE.sub(lambda phrase: f" {_WORDS_BY_PHRASE[phrase[1]]}", padded)
-    return [word.removesuffix("'s") for word in joined.split() if word not in _STOP_WORDS]
+    return [word.removesuffix("'s") for word in joined.split() if word not in STOP_WORDS]
 
 
 @lru_cache(maxsize=32768)
@@ -104,3 +112,6 @@ def is_thesaurus_term(term: str) -> bool:
 def extract_terms(text: str) -> list[str]:
     """Return the index terms of `text` in order."""
     return [get_term(word) for word in extract_words(text)]
+
+
+PRICE_TERM = get_term("price")

@@ -1,4 +1,4 @@
-"""Sorts the clauses of an utterance into commands, questions and statements."""
+"""Classifies the clauses of an utterance as commands, questions and statements."""
 
 import re
 from dataclasses import dataclass, field
@@ -38,7 +38,7 @@ class Clauses:
     is_meeting_cancellation: bool = False
 
 
-def sort_clauses(
+def classify_clauses(
     configuration: CallConfiguration, state: ConversationState, text: str, local_now: datetime
 ) -> Clauses:
     clauses = Clauses()

@@ -13,6 +13,7 @@ from leadline.conversation.interpreter import (
     is_hold_request,
     normalize_text,
 )
+from leadline.conversation.interpreter.opt_out import has_opt_out_phrase
 from leadline.conversation.retrieval import extract_terms
 from leadline.conversation.state import (
     BOOKING_TOPICS,
@@ -21,6 +22,7 @@ from leadline.conversation.state import (
     get_current_question,
 )
 from leadline.conversation.understanding.answers import TIMELINE_QUESTION
+from leadline.conversation.understanding.cues import COMPLAINT
 from leadline.conversation.understanding.opening import classify_opening_reply
 
 MAX_SHORT_REPLY_WORDS = 4
@@ -48,6 +50,7 @@ THIRD_PARTY = re.compile(
     r"\b(?:to|with) my (?:wife|husband|partner|spouse|boss|team|manager)\b|^human resources"
 )
 PHONE_CALL = re.compile(r"\b(?:call|ring|phone|driving|try (?:me|again))\b")
+CONTACT = re.compile(r"\b(?:call|phon|ring|contact|number|list|you|harass|stop)")
 MEETING = re.compile(r"\b(?:book|schedule|meeting|meet|appointment|demo\w*|consultation|visit)\b")
 FAREWELL = re.compile(r"\b(?:\w*bye|(?:have|got|need) to (?:go|run)|hang(?:ing)? up)(?: \w+){0,2}$")
 CLOSING = re.compile(
@@ -64,12 +67,19 @@ def classify_in_context(
     """Return the intent of `text`, or OTHER where it is uncertain or better read as a reply."""
     prediction, normalized = classify_intent(text), normalize_text(text)
     intent = prediction.intent if prediction.is_certain else Intent.OTHER
-    if intent != Intent.OPT_OUT:
-        intent = classify_opening_reply(configuration, state, text) or intent
+    if intent == Intent.OPT_OUT:
+        return intent if is_clear_opt_out(configuration, state, text) else Intent.OTHER
+    intent = classify_opening_reply(configuration, state, text) or intent
     if MISTAKEN_ENQUIRY.search(normalized) or NEED_GONE.search(normalized):
         return Intent.NOT_INTERESTED
     if state.topic == Topic.QUESTION and LEAVING.search(normalized) and "bye" not in normalized:
         return Intent.CALLBACK_REQUEST
+    if (
+        state.topic == Topic.HELP
+        and intent != Intent.REQUEST_HUMAN
+        and COMPLAINT.search(normalized)
+    ):
+        return Intent.OTHER
     if APPOINTMENT_REQUEST.search(normalized):
         return Intent.BOOK_MEETING
     if QUESTION_RECALL.search(normalized):
@@ -80,6 +90,18 @@ def classify_in_context(
         return Intent.GOODBYE if state.topic == Topic.HELP else Intent.OTHER
     question = get_current_question(configuration, state)
     return Intent.OTHER if _is_reply(intent, state, question, normalized) else intent
+
+
+def is_clear_opt_out(configuration: CallConfiguration, state: ConversationState, text: str) -> bool:
+    """Return whether `text` asks for calls to stop so clearly that it needs no confirmation."""
+    prediction, normalized = classify_intent(text), normalize_text(text)
+    if prediction.intent != Intent.OPT_OUT or not prediction.is_certain:
+        return False
+    # The model alone can mistake a free-text answer: "Out of this dump".
+    question = get_current_question(configuration, state)
+    is_text_expected = question is not None and question.answer_type == AnswerType.TEXT
+    is_about_calls = has_opt_out_phrase(normalized) or bool(CONTACT.search(normalized))
+    return is_about_calls or not is_text_expected
 
 
 def _is_reply(

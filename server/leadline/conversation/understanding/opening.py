@@ -26,18 +26,20 @@ WILLING = re.compile(
     r"|\b(?:make it|keep it|be|if it is) (?:quick|fast|short|brief)|\bas good (?:a time )?as any"
     r"|\b(?:hoping you would call|(?:waiting for|expecting) (?:your|this|a) call)"
     r"|^(?:shoot|fire away)$|\b(?:this|it) is he$|\bi (?:can talk|am free|am listening)(?: now)?$"
+    r"|(?<!not )(?<!only )(?<!not have )\b(?:have|got) (?:time|a minute|a few minutes)$"
     r"|^ye\w+ i am at (?:home|my desk)$"
 )
 OCCUPIED = re.compile(
     # The speaker's activity or location
-    r"(?:^(?:sorry )?|\b(?:i am|we are) )(?:just |actually |kind of |literally |still )*"
+    r"(?:^(?:sorry )?|\b(?:i am|i was|we are) )(?:just |actually |kind of |literally |still )*"
     r"(?:about to|on my way|in the (?:middle|car|shower)|(?:at|with) (?:the|a|my) \w+|out \w+"
     r"|on (?:an?|the|another) (?:other )?(?:call|line|phone|zoom|job|road|train|bus)"
     r"|slammed|swamped|driving|(?:half )?asleep"
     r"|(?:walk|head|runn|putt|pick|dropp|feed|eat|cook|board|leav|sitt|rush|work|teach)ing)\b"
     r"(?! on (?:a|the|my))"
     # Something that has just happened, or a lack of time
-    r"|\bjust (?:woke up|got (?:to|in|home)|sat down)\b|\bmy hands are\b|\bnot while i\b"
+    r"|\bjust (?:woke up|got (?:to|in|home)|sat down)\b|\bmy hands are\b"
+    r"|\bgot (?:company|guests|an? \w+) (?:over|with me|waiting)\b|\bnot while i\b"
     r"|(?<!not a )\bbad (?:moment|timing)\b"
     r"|\bonly (?:have|got) (?:\w+ ){1,2}seconds?\b"
 )
@@ -45,17 +47,19 @@ LEAD_ABSENT = re.compile(
     r"\b(?:(?:he|she|mom|mum|dad) is|mom's|mum's|dad's)"
     r" (?:not (?:home|in|available|around|here (?:right|at|today|now))|at (?:work|the \w+)|out|busy"
     r"|away|asleep|sleeping|in (?:a meeting|the shower)|on (?:another|vacation|holiday))\b"
-    r"|\b(?:he|she) (?:(?:just )?(?:stepped|went|popped) out|just left|can not come to)\b"
+    r"|\b(?:he|she) (?:is (?:pick|dropp|work|driv|shopp)ing"
+    r"|(?:just )?(?:stepped|went|popped) out|just left|can not come to)\b"
     r"|\btake a message\b"
 )
 LEAD_GONE = re.compile(
     r"\b(?:he|she) (?:has )?(?:(?:no longer|does not) (?:works?|lives?) (?:here|for|with|at)"
     r"|left (?:the (?:company|firm|business)|us)|moved (?:out|away)|retired|quit"
-    r"|is no longer (?:with|here))\b|\b(?:this is|it is|i am) not (?:he|she)$"
+    r"|is no longer (?:with|here))\b|(?:^|\b(?:this is|it is|i am) )not (?:he|she)$"
 )
 LEAD_DECEASED = re.compile(r"\b(?:he|she) (?:has |is )?(?:passed(?: away| on|$)|died|deceased)\b")
 LEAD_UNKNOWN = re.compile(
     r"\bhe who\b|\bwho is he$|\bnot know (?:an? |any )?he\b|\b(?:idea|clue|know) who (?:that|he) is"
+    r"|\bfake number\b|\bhad this number\b|\byou have (?:called|reached) an? "
     r"|^(?:\w+ )?this is an? (?!good|bad|great|fine|perfect|terrible|\w+ time|sales|scam|record)"
 )
 
@@ -119,7 +123,7 @@ def _is_likely(intent: Intent, text: str) -> bool:
 
 def _is_other_person(configuration: CallConfiguration, text: str) -> bool:
     """Return whether `text` is only "This is Bob", and the lead's name has another initial."""
-    match = re.fullmatch(r"(?:no )?this is (\w+)", normalize_text(text))
+    match = re.fullmatch(r"(?:no )?(?:this|my name) is (\w+)", normalize_text(text))
     if not (match and parse_name(match[1], is_expected=True)) or parse_yes_no(text):
         return False
     initials = {word[0] for word in normalize_text(configuration.lead_name).split()}

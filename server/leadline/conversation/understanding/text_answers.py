@@ -37,7 +37,8 @@ BARE_POLAR_REPLY = re.compile(
 )
 CONTENTLESS_REPLY = re.compile(
     r"(?:no|nope|hello|sorry|please|thanks|thank you|no thanks|no thank you|i guess|wait|anyway"
-    r"|(?:ha ?)+|lol|where was i|i am (?:here|back|listening))"
+    r"|(?:ha ?)+|(?:(?:yeah|so|like|well|okay|i mean) ?)+|lol"
+    r"|where was i|i am (?:here|back|listening))"
 )
 DEFERRAL = re.compile(
     r"\b(?:think (?:about it|it over)|get back to you|not sure i want to \w+ \w+)$"
@@ -45,7 +46,7 @@ DEFERRAL = re.compile(
 # Speech to someone else in the room, or an apology for an interruption.
 DISTRACTION = re.compile(
     r"\bnot (?:talking to )?you\b|\b(?:was|am) talking to (?:my|the|some)"
-    r"|\b(?:someone|somebody)(?: is|'s) at the door\b|\bput (?:that|it) (?:down|back)\b"
+    r"|\b(?:someone|somebody)(?: is|'s) at the door\b|\bput (?:that|it) (?:down|back)\b|^shh+\b"
     r"|^sorry (?:about )?(?:that |it )?(?:is |was )?(?:my|the) "
     r"(?:dogs?|kids?|baby|cat|son|daughter|noise|doorbell|tv)\b(?: (?:is|are|was) \w+ing)?$"
 )

@@ -26,7 +26,8 @@ from leadline.conversation.understanding.answers import (
     extract_answers,
     is_need_question,
 )
-from leadline.conversation.understanding.clauses import Clauses, sort_clauses
+from leadline.conversation.understanding.clauses import Clauses, classify_clauses
+from leadline.conversation.understanding.intents import is_clear_opt_out
 from leadline.conversation.understanding.opening import (
     is_lead_deceased,
     is_possible_wrong_number,
@@ -76,7 +77,7 @@ def understand_utterance(
         greeting=_classify_greeting(configuration, state, text),
         is_recording_objection=interpreter.is_recording_objection(text),
     )
-    if prediction.intent == Intent.OPT_OUT and prediction.is_certain:
+    if is_clear_opt_out(configuration, state, text):
         return replace(
             understanding,
             command=Intent.OPT_OUT,
@@ -89,7 +90,7 @@ def understand_utterance(
         return replace(understanding, has_payment_details=True)
 
     zone = get_spoken_zone(configuration, state)
-    clauses = sort_clauses(configuration, state, text, now.astimezone(zone))
+    clauses = classify_clauses(configuration, state, text, now.astimezone(zone))
     time_zone = read_time_zone(" ".join(clauses.time_texts), zone, now)
     local_now = now.astimezone(ZoneInfo(time_zone) if time_zone else zone)
     statement = " ".join(clauses.statements)
@@ -100,7 +101,7 @@ def understand_utterance(
         yes_no=is_willing or interpreter.parse_yes_no(statement),
         answers=_find_answers(configuration, state, clauses, utterance.at_second),
         questions=tuple(
-            ProductQuestion(question, _look_up(state, question, knowledge))
+            ProductQuestion(question, _find_knowledge_answer(state, question, knowledge))
             for question in clauses.questions[:MAX_QUESTIONS_PER_TURN]
         ),
         asides=tuple(dict.fromkeys(clauses.asides)),
@@ -154,7 +155,7 @@ def _classify_greeting(
     return Greeting.SCREENING if greeting == Greeting.HUMAN and is_held else greeting
 
 
-def _look_up(
+def _find_knowledge_answer(
     state: ConversationState, question: str, knowledge: KnowledgeIndex | None
 ) -> KnowledgeAnswer | None:
     if state.topic in BOOKING_TOPICS:

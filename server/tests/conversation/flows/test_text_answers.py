@@ -81,3 +81,9 @@ async def test_customer_who_chose_a_competitor_is_not_interested():
     call = await run_call(MOVERS, "Yes", "honestly i already found another mover")
 
     assert (call.outcome, call.answers) == (Outcome.NOT_INTERESTED, {})
+
+
+async def test_answer_without_mention_of_calls_blocks_no_number():
+    call = await run_call(MOVERS, "Yes", "out of this dump and into a condo")
+
+    assert call.outcome != Outcome.OPTED_OUT

@@ -93,3 +93,31 @@ def test_empty_index_declines():
 
 def test_synonyms_share_term():
     assert extract_terms("the loans") == extract_terms("financing")
+
+
+def test_question_without_subject_about_price_gets_an_amount():
+    index = build_index(plans="Every plan has a free trial.\n\nStarter costs $4 a month.")
+
+    assert "$4" in index.find_answer("how much is it").text
+
+
+def test_short_faq_answer_is_spoken_whole():
+    index = build_index(faq="Can you move a piano?\nWe move uprights. We do not move grand pianos.")
+
+    assert index.find_answer("can you move a grand piano").text.startswith("We move uprights.")
+
+
+@pytest.mark.parametrize(
+    "question",
+    [
+        pytest.param("do they do outdoor seeding", id="homophone"),
+        pytest.param("is there outdoor seating or anything like that", id="closing tag"),
+        pytest.param("is there outdoor seating before i book a table", id="trailing clause"),
+    ],
+)
+def test_finds_answer_despite_noise(question):
+    index = build_index(
+        faq="Is there outdoor seating?\nWe have a patio.\n\nCan I book a table?\nYes, online."
+    )
+
+    assert index.find_answer(question).text == "We have a patio."
