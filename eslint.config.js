@@ -87,6 +87,26 @@ module.exports = [
       globals: { requestAnimationFrame: 'readonly', cancelAnimationFrame: 'readonly' },
     },
   },
+  {
+    // Hermes and React Native lack these, or implement them only in part.
+    files: ['src/**/*.{js,jsx}'],
+    ignores: ['**/*.test.{js,jsx}'],
+    rules: {
+      'no-restricted-globals': ['error', 'crypto', 'structuredClone', 'URL', 'URLSearchParams'],
+      'no-restricted-properties': [
+        'error',
+        { property: 'toSorted' },
+        { object: 'AbortSignal' },
+        ...[
+          'DisplayNames',
+          'ListFormat',
+          'PluralRules',
+          'RelativeTimeFormat',
+          'supportedValuesOf',
+        ].map((property) => ({ object: 'Intl', property })),
+      ],
+    },
+  },
   restrictImports(['src/**/*.{js,jsx}'], [NATIVE_SERVICES, TOOLING]),
   restrictImports(['src/device/**/*.{js,jsx}'], [TOOLING]),
   restrictImports(['src/design-system/**/*.{js,jsx}'], [NATIVE_SERVICES, TOOLING, APP_LAYERS]),

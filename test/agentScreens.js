@@ -1,4 +1,3 @@
-import { fireEvent, screen } from '@testing-library/react-native';
 import { createAgent, createVoices } from './builders/agents.mjs';
 import { mockServer } from './mockServer';
 import { renderScreen } from './renderScreen';
@@ -18,14 +17,4 @@ export function renderAgentScreen(Component, { agent: overrides, ...options } = 
     return [200, agent];
   });
   return renderScreen(Component, { params: AGENT_PARAMS, ...options });
-}
-
-export async function pressControl(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
-
-export const pressButton = (name) => pressControl('button', name);
-
-export async function typeText(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
 }

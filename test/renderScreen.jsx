@@ -1,9 +1,9 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, render } from '@testing-library/react-native';
 import { AppProviders } from '../src/app/AppProviders';
 import { networkChanged, socketChanged } from '../src/app/connectivitySlice';
+import { SheetProvider } from '../src/design-system';
 import { ROUTES } from '../src/navigation/routes';
 import { liveEventReceived } from '../src/realtime/liveEvents';
 import { createTestStore } from './createTestStore';
@@ -30,14 +30,14 @@ export function renderScreen(Component, { params, screens = {}, ...storeOptions 
   render(
     <AppProviders services={services} store={store}>
       <NavigationContainer ref={navigation} initialState={initialState}>
-        <BottomSheetModalProvider>
+        <SheetProvider>
           <Stack.Navigator screenOptions={{ headerShown: false }}>
             <Stack.Screen name={TESTED_ROUTE} component={Component} />
             {Object.values(ROUTES).map((name) => (
               <Stack.Screen key={name} name={name} component={screens[name] ?? BlankScreen} />
             ))}
           </Stack.Navigator>
-        </BottomSheetModalProvider>
+        </SheetProvider>
       </NavigationContainer>
     </AppProviders>,
   );

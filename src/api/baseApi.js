@@ -16,3 +16,6 @@ export const baseApi = createApi({
   extractRehydrationInfo: (action, { reducerPath }) =>
     action.type === REHYDRATE ? action.payload?.[reducerPath] : undefined,
 });
+
+/** Returns the action that refetches every query on screen. */
+export const refetchActiveQueries = () => baseApi.util.invalidateTags(Object.values(TAGS));

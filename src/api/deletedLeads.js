@@ -1,5 +1,6 @@
-import { baseApi } from './baseApi';
 import { getListRows } from './cursorList';
+import { isAccessRefused } from './errors';
+import { api } from './generated/endpoints';
 import { getChangeTags, TAGS } from './tags';
 
 /** Returns the tags that the deletion of lead `leadId` makes stale. */
@@ -17,7 +18,7 @@ export const evictLeadData =
   (leadId) =>
   (dispatch, getState, { services }) => {
     const refersToLead = (record) => JSON.stringify(record ?? null).includes(`"${leadId}"`);
-    const entries = Object.values(getState()[baseApi.reducerPath].queries).filter(({ data }) =>
+    const entries = Object.values(getState()[api.reducerPath].queries).filter(({ data }) =>
       refersToLead(data),
     );
 
@@ -30,9 +31,7 @@ export const evictLeadData =
         })),
       };
       dispatch(
-        baseApi.util.patchQueryData(endpointName, originalArgs, [
-          { op: 'replace', path: [], value },
-        ]),
+        api.util.patchQueryData(endpointName, originalArgs, [{ op: 'replace', path: [], value }]),
       );
     }
 
@@ -44,4 +43,29 @@ export const evictLeadData =
       .map((record) => record.id)
       .filter(Boolean);
     return Promise.allSettled([...new Set(recordIds)].map((id) => services.audioCache.remove(id)));
+  };
+
+/**
+ * Asks the server about each call whose recording is cached, and evicts those that it refuses.
+ * This finds the deletions that happened while the app was closed, whose events are not replayed.
+ */
+export const evictRefusedRecordings =
+  () =>
+  async (dispatch, getState, { services }) => {
+    const { getCall } = api.endpoints;
+    for (const argument of api.util.selectCachedArgsForQuery(getState(), 'getCall')) {
+      const leadId = getCall.select(argument)(getState()).data?.lead?.id;
+      if (!(await services.audioCache.getUri(argument.callId))) {
+        continue;
+      }
+      const { error } = await dispatch(
+        getCall.initiate(argument, { forceRefetch: true, subscribe: false }),
+      );
+      if (isAccessRefused(error)) {
+        await services.audioCache.remove(argument.callId);
+        if (leadId) {
+          await dispatch(evictLeadData(leadId));
+        }
+      }
+    }
   };

@@ -1,5 +1,7 @@
+import { waitFor } from '@testing-library/react-native';
 import { createPage, createTestStore, mockServer } from '../../test';
 import { fetchProbe, getCachedProbe, probeApi } from '../../test/probeApi';
+import { socketChanged } from '../app/connectivitySlice';
 import { liveEventReceived } from '../realtime/liveEvents';
 import { getListRows } from './cursorList';
 import { getPersistedApiState } from './offlineCache';
@@ -44,4 +46,20 @@ test('only the deleted lead’s recording is removed', async () => {
   const { services } = await deleteCachedLead();
 
   expect([...services.audioCache.uris.keys()]).toEqual(['call-2']);
+});
+
+test('the first connection removes the recording of a lead deleted while the app was closed', async () => {
+  const { store, services } = createTestStore({ isOffline: true });
+  for (const call of [OTHER_CALL, DELETED_CALL]) {
+    mockServer.onGet(`/calls/${call.id}`).reply(200, call);
+    await store.dispatch(
+      probeApi.endpoints.getCall.initiate({ callId: call.id }, { subscribe: false }),
+    );
+    await services.audioCache.download(call.id);
+  }
+  mockServer.onGet('/calls/call-1').reply(404, { error: 'not_found', message: 'Not found.' });
+
+  store.dispatch(socketChanged(true));
+
+  await waitFor(() => expect([...services.audioCache.uris.keys()]).toEqual(['call-2']));
 });

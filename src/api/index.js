@@ -1,3 +1,4 @@
+export { refetchActiveQueries } from './baseApi';
 export { buildCursorListQuery, getListRows, useCachedListRow } from './cursorList';
 export { evictLeadData, getLeadDeletionTags } from './deletedLeads';
 export { dispatchOnSuccess } from './dispatchOnSuccess';

@@ -75,6 +75,8 @@ import { createContext, useContext } from 'react';
  * @property {(event: { duration: number }) => void} [onLoad] `duration` is in seconds.
  * @property {(event: { currentTime: number }) => void} [onProgress] About four times a second.
  * @property {() => void} [onEnd]
+ * @property {() => void} [onInterruption] The app left the foreground, headphones were removed or
+ *   another app took the audio; the caller must pause.
  * @property {(error: unknown) => void} [onError]
  */
 

@@ -93,9 +93,14 @@ export function addSessionListeners(startListening) {
   startListening({
     matcher: sessionApi.endpoints.getAccount.matchFulfilled,
     effect: ({ payload: account }, { dispatch, getState }) => {
+      const previousRole = selectMembership(getState())?.role;
       dispatch(accountLoaded(account));
-      if (!selectMembership(getState())) {
+      const membership = selectMembership(getState());
+      if (!membership) {
         dispatch(switchOrganisation(account.memberships[0]?.orgId ?? null));
+      } else if (previousRole && previousRole !== membership.role) {
+        // The cache may hold records that the new role cannot see.
+        dispatch(clearOrganisationData());
       }
     },
   });

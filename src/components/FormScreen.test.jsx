@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
-import { renderScreen } from '../../test';
+import { pressButton, renderScreen } from '../../test';
 import { ControlledInput } from '../design-system';
 import { ROUTES } from '../navigation/routes';
 import { FormScreen } from './FormScreen';
@@ -18,8 +18,6 @@ function renderEditedForm({ onSubmit = jest.fn(), ...options } = {}) {
   fireEvent.changeText(screen.getByLabelText('Name'), 'Hana');
   return view;
 }
-
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 test('a successful save goes back without a prompt', async () => {
   const onSubmit = jest.fn().mockResolvedValue({});

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { getListRows } from '../api/cursorList';
 import {
@@ -10,6 +10,7 @@ import {
 } from '../design-system';
 import { useRefreshControl } from '../hooks/useRefreshControl';
 import { QueryView } from './QueryView';
+import { StaggeredEntry } from './StaggeredEntry';
 import { VirtualList } from './VirtualList';
 
 const getItemId = (item) => item.id;
@@ -45,6 +46,7 @@ function NextPageIndicator() {
 export function PagedList({
   query,
   buildItems,
+  renderItem,
   emptyView,
   isFiltered = false,
   onClearFilters,
@@ -59,6 +61,14 @@ export function PagedList({
     const rows = getListRows(data);
     return buildItems ? buildItems(rows) : rows;
   }, [buildItems, data]);
+
+  // Rows fade in after the skeleton; cached rows paint at once.
+  const [hasShownSkeleton] = useState(data === undefined);
+  const renderRow = (info) => (
+    <StaggeredEntry index={info.index} isEnabled={hasShownSkeleton}>
+      {renderItem(info)}
+    </StaggeredEntry>
+  );
 
   const loadNextPage = async () => {
     // A page request would join a running refetch instead of loading its page.
@@ -76,6 +86,7 @@ export function PagedList({
       <VirtualList
         data={items}
         keyExtractor={getItemId}
+        renderItem={renderRow}
         contentContainerStyle={styles.content}
         ItemSeparatorComponent={RowGap}
         ListFooterComponent={query.isFetchingNextPage ? NextPageIndicator : null}

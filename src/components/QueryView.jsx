@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { refetchActiveQueries } from '../api';
 import { CLIENT_ERROR_CODES, getErrorMessage } from '../api/errors';
 import {
   AccessDeniedView,
@@ -32,13 +34,18 @@ export function QueryView({
   notFoundMessage = 'It was deleted, or you no longer have access to it.',
   children,
 }) {
+  const dispatch = useDispatch();
   const navigation = useNavigation();
   const isOffline = useIsOffline();
   const { error } = query;
   const data = query.currentData ?? fallbackData;
   const isDisconnected = isOffline || error?.code === CLIENT_ERROR_CODES.UNREACHABLE;
   const goBack = () => navigation.goBack();
-  const refetch = () => query.refetch();
+  // The screen's other queries, such as its counts, usually failed for the same reason.
+  const refetch = () => {
+    dispatch(refetchActiveQueries());
+    query.refetch();
+  };
 
   if (error?.status === 403) {
     return <AccessDeniedView message={getErrorMessage(error)} onBack={goBack} />;

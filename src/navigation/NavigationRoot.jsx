@@ -1,9 +1,8 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { selectOrganisationId } from '../app/sessionSlice';
-import { useTheme } from '../design-system';
+import { SheetProvider, useTheme } from '../design-system';
 import { linking } from './linking';
 import { NotificationRouter } from './NotificationRouter';
 import { RootNavigator } from './RootNavigator';
@@ -35,9 +34,9 @@ export function NavigationRoot({ ignoresLaunchLink }) {
       theme={theme}
       onReady={() => setIsReady(true)}
     >
-      <BottomSheetModalProvider>
+      <SheetProvider>
         <RootNavigator />
-      </BottomSheetModalProvider>
+      </SheetProvider>
       {isReady && organisationId && <NotificationRouter />}
     </NavigationContainer>
   );

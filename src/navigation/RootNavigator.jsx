@@ -38,7 +38,10 @@ export function RootNavigator() {
                 key={name}
                 name={name}
                 component={component}
-                options={isMotionReduced ? undefined : STACK_ROUTES[name].options}
+                options={{
+                  ...STACK_ROUTES[name].options,
+                  ...(isMotionReduced && { animation: 'fade' }),
+                }}
               />
             ))}
         </Stack.Group>

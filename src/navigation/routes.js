@@ -52,6 +52,9 @@ export const ROUTES = {
 const ADMINISTRATORS = { roles: [ROLES.ADMIN], label: 'administrators' };
 const MANAGERS = { roles: [ROLES.ADMIN, ROLES.MANAGER], label: 'administrators and managers' };
 
+// From iOS 26 a swipe anywhere goes back, which would compete with scrubbing.
+const PLAYER_OPTIONS = { fullScreenGestureEnabled: false };
+
 export const TAB_ROUTES = {
   [ROUTES.DASHBOARD]: { path: '' },
   [ROUTES.LEADS]: { path: 'leads' },
@@ -66,8 +69,8 @@ export const STACK_ROUTES = {
   [ROUTES.LEAD_DETAIL]: { path: 'leads/:leadId' },
   [ROUTES.EDIT_LEAD]: { path: 'leads/:leadId/edit' },
 
-  [ROUTES.CALL_DETAIL]: { path: 'calls/:callId' },
-  [ROUTES.LIVE_CALL]: { path: 'calls/:callId/live' },
+  [ROUTES.CALL_DETAIL]: { path: 'calls/:callId', options: PLAYER_OPTIONS },
+  [ROUTES.LIVE_CALL]: { path: 'calls/:callId/live', options: PLAYER_OPTIONS },
   [ROUTES.INCOMING_TRANSFER]: {
     path: 'calls/:callId/transfer',
     options: { animation: 'slide_from_bottom' },

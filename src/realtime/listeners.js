@@ -1,5 +1,6 @@
 import { baseApi } from '../api/baseApi';
-import { evictLeadData } from '../api/deletedLeads';
+import { evictLeadData, evictRefusedRecordings } from '../api/deletedLeads';
+import { socketChanged } from '../app/connectivitySlice';
 import { getEventTags, liveEventReceived, matchLiveEvent } from './liveEvents';
 
 export const COALESCING_WINDOW_MS = 300;
@@ -27,6 +28,15 @@ export function addLiveEventListeners(startListening) {
   startListening({
     predicate: matchLiveEvent('lead.deleted'),
     effect: ({ payload: { leadId } }, { dispatch }) => dispatch(evictLeadData(leadId)),
+  });
+
+  startListening({
+    predicate: (action) => socketChanged.match(action) && action.payload,
+    // Once per launch: the socket connects again on every return to the foreground.
+    effect: (_action, { dispatch, unsubscribe }) => {
+      unsubscribe();
+      return dispatch(evictRefusedRecordings());
+    },
   });
 
   startListening({

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { baseApi } from '../api/baseApi';
+import { baseApi, refetchActiveQueries } from '../api/baseApi';
 import { TAGS } from '../api/tags';
 import {
   selectIsNetworkConnected,
@@ -15,8 +15,6 @@ import { CLOSE_CODES, connectEventSocket } from './eventSocket';
 import { liveEventReceived } from './liveEvents';
 
 export const POLLING_INTERVAL_MS = 3_000;
-
-const refetchActiveQueries = () => baseApi.util.invalidateTags(Object.values(TAGS));
 
 /** Returns whether the app is in the foreground, and how often it has returned there. */
 function useForegroundState() {

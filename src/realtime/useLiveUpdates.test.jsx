@@ -80,6 +80,21 @@ test('a burst of events causes one refetch', async () => {
   expect(getRequestCount()).toBe(1);
 });
 
+test('an event during a slow refetch causes another refetch after it', async () => {
+  const { socket } = await renderConnected();
+  const responseDelayMs = COALESCING_WINDOW_MS * 10;
+  mockServer
+    .onGet()
+    .reply(() => new Promise((resolve) => setTimeout(resolve, responseDelayMs, [200, {}])));
+  socket.receive({ type: 'lead.changed', leadId: '1' });
+  await advanceTime(COALESCING_WINDOW_MS * 2);
+
+  socket.receive({ type: 'lead.changed', leadId: '1' });
+  await advanceTime(responseDelayMs * 2);
+
+  expect(getRequestCount()).toBe(2);
+});
+
 test('an event about another record causes no refetch', async () => {
   const { socket } = await renderConnected();
 

@@ -1,3 +1,4 @@
+import { findSizeRejection } from '../../utils/files';
 import { formatFileSize } from '../../utils/format';
 
 export const MAX_FILE_COUNT = 20;
@@ -18,18 +19,11 @@ export function findRejection({ name, size }) {
   if (!FILE_EXTENSIONS.includes(getExtension(name))) {
     return { title: `${name} can’t be used.`, message: 'Choose a PDF, TXT or DOCX file.' };
   }
-  if (size > MAX_FILE_SIZE_BYTES) {
-    const sizeLabel = formatFileSize(size);
-    const message =
-      sizeLabel === MAX_FILE_SIZE_LABEL
-        ? `It’s just over the limit of ${MAX_FILE_SIZE_LABEL}.`
-        : `It’s ${sizeLabel} and the limit is ${MAX_FILE_SIZE_LABEL}.`;
-    return { title: `${name} is too large.`, message };
-  }
+
   if (size === 0) {
     return { title: `${name} is empty.`, message: 'Choose a file that has text in it.' };
   }
-  return null;
+  return findSizeRejection({ name, size }, MAX_FILE_SIZE_BYTES);
 }
 
 /** Returns `files` with those that need attention first. */

@@ -15,7 +15,7 @@ const OUTCOME_APPEARANCES = {
 
 export function getQualificationResult({ qualified, score, answers }) {
   const counts = answers && countQualifyingAnswers(answers);
-  if (!answers?.length && typeof qualified !== 'boolean') {
+  if (answers ? answers.length === 0 : typeof qualified !== 'boolean') {
     return null;
   }
   if (counts?.totalCount === 0) {

@@ -52,3 +52,10 @@ export function getCounterDefinitions(isRep) {
     },
   ];
 }
+
+/** Returns the change of counter `key`. A period without calls has no rate to compare with. */
+export function getCounterChange(key, counters, previousCounters) {
+  const hasNoRate =
+    key === 'answeredRate' && (counters.calls === 0 || previousCounters.calls === 0);
+  return hasNoRate ? 0 : counters[key] - previousCounters[key];
+}

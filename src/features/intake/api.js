@@ -2,6 +2,7 @@ import {
   api,
   buildCursorListQuery,
   buildUploadRequest,
+  dispatchOnSuccess,
   getChangeTags,
   getItemTag,
   getListTag,
@@ -12,13 +13,11 @@ const DELIVERY_PAGE_SIZE = 10;
 const EXPORT_TIMEOUT_MS = 5 * 60_000;
 
 /** Stores a mutation's response as the import's current state, which saves a second request. */
-async function cacheImport(_argument, { dispatch, queryFulfilled }) {
-  const { data } = await queryFulfilled.catch(() => ({}));
-  if (data) {
-    const entry = { endpointName: 'getImport', arg: { importId: data.id }, value: data };
-    dispatch(api.util.upsertQueryEntries([entry]));
-  }
-}
+const cacheImport = dispatchOnSuccess((leadImport) =>
+  api.util.upsertQueryEntries([
+    { endpointName: 'getImport', arg: { importId: leadImport.id }, value: leadImport },
+  ]),
+);
 
 export const {
   useChangeImportColumnsMutation,

@@ -1,4 +1,4 @@
-import { formatCount, formatFileSize } from '../../utils/format';
+import { formatCount } from '../../utils/format';
 
 export const MAX_FILE_BYTES = 50 * 1024 * 1024;
 export const IMPORT_LIMITS = 'CSV or XLSX, up to 200,000 rows and 50 MB';
@@ -47,17 +47,6 @@ export function getDeliveryNote({ result, message, isTest, hasConsent }) {
     return { text: message, tone: 'red' };
   }
   return hasConsent || isTest ? undefined : { text: 'Sent without consent to call', tone: 'amber' };
-}
-
-/** Returns the alert for a file that is not worth uploading, or null. */
-export function getSizeProblem({ name, size }) {
-  if (size <= MAX_FILE_BYTES) {
-    return null;
-  }
-  return {
-    title: `${name} is too large.`,
-    message: `It’s ${formatFileSize(size)} and the limit is 50 MB.`,
-  };
 }
 
 export function describeImportResult({ status, createdCount }) {

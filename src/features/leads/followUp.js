@@ -4,6 +4,7 @@ import { lowerRelativeDay } from './presentation';
 export const FOLLOW_UP_ACTIONS = {
   BOOK_MEETING: 'Book a meeting',
   CHANGE_HOURS: 'Change business hours',
+  DIAL: 'Call from this phone',
   EDIT_NUMBER: 'Correct the number',
   OPEN_AGENT: 'Open the agent',
   OPEN_AGENTS: 'Set up an agent',
@@ -144,7 +145,7 @@ export function describeFollowUp(lead, timeZone, now = Date.now()) {
       tone: 'amber',
       icon: 'phone-return-outline',
       title: 'Call them back',
-      action: undefined,
+      action: FOLLOW_UP_ACTIONS.DIAL,
     };
   }
   return panel;

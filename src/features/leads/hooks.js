@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import { isAccessRefused, useCachedListRow } from '../../api';
 import { useRole } from '../../app/sessionHooks';
-import { useDebouncedValue, useMutationFeedback } from '../../hooks';
+import { useDebouncedValue, useMutationFeedback, useOpenUrl } from '../../hooks';
 import { ROLES, ROUTES } from '../../navigation/routes';
 import { useStartCallMutation } from '../calls/api';
 import { useGetLeadQuery, useUpdateLeadMutation } from './api';
@@ -140,4 +140,14 @@ export function useCallLead() {
     onClose: () => setLeadWithoutConsent(null),
   };
   return { callLead, isStarting, consentDialogProps };
+}
+
+/** Returns `{ openDialler, openEmail }`, which pass `lead` to the phone's own apps. */
+export function useContactLead(lead) {
+  const openUrl = useOpenUrl();
+
+  return {
+    openDialler: () => openUrl(`tel:${lead.phone}`),
+    openEmail: () => openUrl(`mailto:${encodeURIComponent(lead.email).replace('%40', '@')}`),
+  };
 }

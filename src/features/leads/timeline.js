@@ -1,7 +1,7 @@
 import { callStatusTones, meetingStatusTones, stageTones } from '../../design-system';
 import { ROUTES } from '../../navigation/routes';
 import { formatDayAndTime } from '../../utils/dates';
-import { formatDuration } from '../../utils/format';
+import { formatDuration, joinDetails } from '../../utils/format';
 import { formatPhone } from '../../utils/phone';
 import { lowerRelativeDay } from './presentation';
 
@@ -133,6 +133,6 @@ function describeKind(entry, source, { country, stageLabels, timezone }) {
 export function describeTimelineEntry(entry, source, organisation) {
   const { details = [], note, tone = 'grey', ...item } = describeKind(entry, source, organisation);
   const time = formatDayAndTime(entry.at, organisation.timezone);
-  const byline = [time, entry.actor?.name, ...details].filter(Boolean).join(' · ');
+  const byline = joinDetails(time, entry.actor?.name, ...details);
   return { ...item, tone, subtitle: note ? `${byline}\n${note}` : byline };
 }

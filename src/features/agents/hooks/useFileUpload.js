@@ -3,13 +3,9 @@ import { useState } from 'react';
 import { getErrorMessage } from '../../../api';
 import { useServices } from '../../../app/services';
 import { useHaptics, useSnackbar } from '../../../design-system';
+import { PICKER_REJECTION } from '../../../utils/files';
 import { useUploadKnowledgeDocumentMutation } from '../api';
 import { FILE_EXTENSIONS, findRejection } from '../files';
-
-const PICKER_FAILURE = {
-  title: 'That file couldn’t be opened.',
-  message: 'Save it to this phone, then try again.',
-};
 
 /**
  * Picks, checks and uploads one knowledge file at a time. `pendingFile` has the shape of a stored
@@ -54,7 +50,7 @@ export function useFileUpload(agentId) {
     setRejection(null);
     documentPicker.pickDocument({ extensions: FILE_EXTENSIONS }).then(
       (document) => document && uploadIfValid(document),
-      () => rejectFile(PICKER_FAILURE),
+      () => rejectFile(PICKER_REJECTION),
     );
   };
 

@@ -28,6 +28,7 @@ export function useVoicePreview() {
       uri={playingVoice.sampleUrl}
       paused={false}
       onEnd={() => setPlayingVoice(null)}
+      onInterruption={() => setPlayingVoice(null)}
       onError={reportFailure}
     />
   );

@@ -1,12 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { getRequestBodies, mockServer } from '../../../../test';
-import {
-  AGENT_PARAMS,
-  AGENT_PATH,
-  pressButton,
-  pressControl,
-  renderAgentScreen,
-} from '../../../../test/agentScreens';
+import { getRequestBodies, mockServer, pressButton, pressControl } from '../../../../test';
+import { AGENT_PARAMS, AGENT_PATH, renderAgentScreen } from '../../../../test/agentScreens';
 import { createFilesWarning } from '../../../../test/builders/agents.mjs';
 import { ROUTES } from '../../../navigation/routes';
 import { AgentEditorScreen } from './AgentEditorScreen';

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { createPage, mockServer, renderScreen, replyNever } from '../../../../test';
-import { AGENT_PARAMS, AGENT_PATH, mockVoices, pressButton } from '../../../../test/agentScreens';
+import { createPage, mockServer, pressButton, renderScreen, replyNever } from '../../../../test';
+import { AGENT_PARAMS, AGENT_PATH, mockVoices } from '../../../../test/agentScreens';
 import { createAgentSummary } from '../../../../test/builders/agents.mjs';
 import { ROUTES } from '../../../navigation/routes';
 import { AgentEditorScreen } from './AgentEditorScreen';

@@ -1,11 +1,12 @@
 import { StyleSheet } from 'react-native';
 import { FormScreen } from '../../../components';
 import { InlineAlert } from '../../../design-system';
+import { useSyncedForm } from '../../../hooks';
 import { ExampleField } from '../components/ExampleField';
 import { FieldsSkeleton } from '../components/FieldsSkeleton';
 import { AgentGate } from '../components/AgentGate';
 import { TransferRulePreview } from '../components/TransferRulePreview';
-import { useAgentForm, useSaveAgent } from '../hooks/useAgentForm';
+import { useSaveAgent } from '../hooks/useSaveAgent';
 import { behaviourSchema } from '../schemas';
 
 const TITLE = 'Behaviour';
@@ -20,7 +21,7 @@ export function BehaviourScreen() {
 
 function BehaviourForm({ agent }) {
   const { name, greeting, instructions, transferRules } = agent;
-  const form = useAgentForm({ greeting, instructions, transferRules }, behaviourSchema);
+  const form = useSyncedForm({ greeting, instructions, transferRules }, behaviourSchema);
   const saveAgent = useSaveAgent(agent.id);
 
   return (

@@ -1,11 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { getRequestBodies, mockServer } from '../../../../test';
-import {
-  AGENT_PATH,
-  pressButton,
-  renderAgentScreen,
-  typeText,
-} from '../../../../test/agentScreens';
+import { getRequestBodies, mockServer, pressButton, typeText } from '../../../../test';
+import { AGENT_PATH, renderAgentScreen } from '../../../../test/agentScreens';
 import { BehaviourScreen } from './BehaviourScreen';
 
 const MODEL_NOTICE = 'Instructions need a language model.';

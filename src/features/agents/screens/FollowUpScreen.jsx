@@ -8,9 +8,10 @@ import {
   ListCard,
   Typography,
 } from '../../../design-system';
+import { useSyncedForm } from '../../../hooks';
 import { FieldsSkeleton } from '../components/FieldsSkeleton';
 import { AgentGate } from '../components/AgentGate';
-import { useAgentForm, useSaveAgent } from '../hooks/useAgentForm';
+import { useSaveAgent } from '../hooks/useSaveAgent';
 import { describeFollowUp, formatDelay } from '../presentation';
 
 const TITLE = 'Follow-up policy';
@@ -33,7 +34,7 @@ export function FollowUpScreen() {
 
 function FollowUpForm({ agent }) {
   const { name, followUpDelayMin, maxAttempts, callWindowRespect } = agent;
-  const form = useAgentForm({ followUpDelayMin, maxAttempts, callWindowRespect });
+  const form = useSyncedForm({ followUpDelayMin, maxAttempts, callWindowRespect });
   const { control } = form;
   const policy = useWatch({ control });
   const saveAgent = useSaveAgent(agent.id);

@@ -1,11 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { getRequestBodies } from '../../../../test';
-import {
-  AGENT_PATH,
-  pressButton,
-  pressControl,
-  renderAgentScreen,
-} from '../../../../test/agentScreens';
+import { getRequestBodies, pressButton, pressControl } from '../../../../test';
+import { AGENT_PATH, renderAgentScreen } from '../../../../test/agentScreens';
 import { FollowUpScreen } from './FollowUpScreen';
 
 test('saves the policy', async () => {

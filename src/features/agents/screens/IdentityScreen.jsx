@@ -1,8 +1,9 @@
 import { FormScreen } from '../../../components';
+import { useSyncedForm } from '../../../hooks';
 import { FieldsSkeleton } from '../components/FieldsSkeleton';
 import { IdentityFields } from '../components/IdentityFields';
 import { AgentGate } from '../components/AgentGate';
-import { useAgentForm, useSaveAgent } from '../hooks/useAgentForm';
+import { useSaveAgent } from '../hooks/useSaveAgent';
 import { identitySchema } from '../schemas';
 
 const TITLE = 'Identity';
@@ -16,7 +17,7 @@ export function IdentityScreen() {
 }
 
 function IdentityForm({ agent }) {
-  const form = useAgentForm({ name: agent.name, voice: agent.voice }, identitySchema);
+  const form = useSyncedForm({ name: agent.name, voice: agent.voice }, identitySchema);
   const saveAgent = useSaveAgent(agent.id);
 
   return (

@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { createPage, mockServer, replyNever } from '../../../../test';
-import { AGENT_PATH, pressButton, renderAgentScreen } from '../../../../test/agentScreens';
+import { createPage, mockServer, pressButton, replyNever } from '../../../../test';
+import { AGENT_PATH, renderAgentScreen } from '../../../../test/agentScreens';
 import {
   createKnowledgeFile,
   createUnansweredQuestion,

@@ -1,12 +1,13 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { getRequestBodies, mockServer, renderScreen } from '../../../../test';
 import {
-  AGENT_PARAMS,
-  mockVoices,
+  getRequestBodies,
+  mockServer,
   pressButton,
   pressControl,
+  renderScreen,
   typeText,
-} from '../../../../test/agentScreens';
+} from '../../../../test';
+import { AGENT_PARAMS, mockVoices } from '../../../../test/agentScreens';
 import { createAgent } from '../../../../test/builders/agents.mjs';
 import { ROUTES } from '../../../navigation/routes';
 import { NewAgentScreen } from './NewAgentScreen';

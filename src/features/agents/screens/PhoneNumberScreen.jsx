@@ -11,10 +11,11 @@ import {
   OptionItem,
   Typography,
 } from '../../../design-system';
+import { useSyncedForm } from '../../../hooks';
 import { formatPhone } from '../../../utils/phone';
 import { useListPhoneNumbersQuery } from '../api';
 import { AgentGate } from '../components/AgentGate';
-import { useAgentForm, useSaveAgent } from '../hooks/useAgentForm';
+import { useSaveAgent } from '../hooks/useSaveAgent';
 
 const TITLE = 'Phone number';
 const MAX_PAGE_SIZE = 200;
@@ -54,7 +55,7 @@ export function PhoneNumberScreen() {
 function PhoneNumberForm({ agent, numbers }) {
   const { country } = useOrganisation();
   const hasFreeNumber = numbers.some(({ agentId }) => !agentId);
-  const form = useAgentForm({ phoneNumber: agent.phoneNumber });
+  const form = useSyncedForm({ phoneNumber: agent.phoneNumber });
   const { field, fieldState } = useController({ control: form.control, name: 'phoneNumber' });
   const saveAgent = useSaveAgent(agent.id);
 

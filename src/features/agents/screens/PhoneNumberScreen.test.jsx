@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { createPage, getRequestBodies, mockServer } from '../../../../test';
 import {
-  AGENT_PATH,
+  createPage,
+  getRequestBodies,
+  mockServer,
   pressButton,
   pressControl,
-  renderAgentScreen,
-} from '../../../../test/agentScreens';
+} from '../../../../test';
+import { AGENT_PATH, renderAgentScreen } from '../../../../test/agentScreens';
 import { createPhoneNumber } from '../../../../test/builders/agents.mjs';
 import { PhoneNumberScreen } from './PhoneNumberScreen';
 

@@ -3,10 +3,10 @@ import { useFieldArray } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { FormScreen } from '../../../components';
 import { Button, EmptyView, SectionTitle, spacing, Typography } from '../../../design-system';
+import { useSyncedForm } from '../../../hooks';
 import { useReplaceQuestionsMutation } from '../api';
 import { AgentGate } from '../components/AgentGate';
 import { QuestionCard } from '../components/QuestionCard';
-import { useAgentForm } from '../hooks/useAgentForm';
 import { MAX_QUESTION_COUNT, questionnaireSchema } from '../schemas';
 
 const TITLE = 'Questionnaire';
@@ -39,7 +39,7 @@ export function QuestionnaireScreen() {
 }
 
 function QuestionnaireForm({ agent }) {
-  const form = useAgentForm({ questions: agent.questions }, questionnaireSchema);
+  const form = useSyncedForm({ questions: agent.questions }, questionnaireSchema);
   const { control } = form;
   const { fields, append, move, remove } = useFieldArray({ control, name: 'questions' });
   const [replaceQuestions] = useReplaceQuestionsMutation();

@@ -1,12 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { getRequestBodies, mockServer } from '../../../../test';
 import {
-  AGENT_PATH,
+  getRequestBodies,
+  mockServer,
   pressButton,
   pressControl,
-  renderAgentScreen,
   typeText,
-} from '../../../../test/agentScreens';
+} from '../../../../test';
+import { AGENT_PATH, renderAgentScreen } from '../../../../test/agentScreens';
 import { createAgent } from '../../../../test/builders/agents.mjs';
 import { QuestionnaireScreen } from './QuestionnaireScreen';
 

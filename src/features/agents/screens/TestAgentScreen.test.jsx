@@ -1,12 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { getRequestBodies, mockServer, replyNever } from '../../../../test';
 import {
-  AGENT_PATH,
+  getRequestBodies,
+  mockServer,
   pressButton,
   pressControl,
-  renderAgentScreen,
+  replyNever,
   typeText,
-} from '../../../../test/agentScreens';
+} from '../../../../test';
+import { AGENT_PATH, renderAgentScreen } from '../../../../test/agentScreens';
 import { createTestTurn } from '../../../../test/builders/agents.mjs';
 import { TestAgentScreen } from './TestAgentScreen';
 

@@ -1,10 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { createPage, mockServer, renderScreen, replyNever } from '../../../../test';
+import { createPage, mockServer, pressButton, renderScreen, replyNever } from '../../../../test';
 import {
   AGENT_PARAMS,
   AGENT_PATH,
   mockVoices,
-  pressButton,
   renderAgentScreen,
 } from '../../../../test/agentScreens';
 import {

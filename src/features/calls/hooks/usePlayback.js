@@ -135,6 +135,7 @@ export function usePlayback({ call, refetchCall, startSec }) {
       onLoad: handleLoad,
       onProgress: handleProgress,
       onEnd: handleEnd,
+      onInterruption: () => setIsPlaying(false),
       onError: source.handleError,
     },
   };

@@ -11,6 +11,7 @@ import {
 } from '../../../design-system';
 import { useDebouncedValue, useRefreshControl } from '../../../hooks';
 import { ROLES } from '../../../navigation/routes';
+import { DATE_RANGE_LABELS } from '../../../utils/dateRanges';
 import { formatNumber } from '../../../utils/format';
 import { useListAgentsQuery } from '../../agents/api';
 import { useGetCallTotalsQuery, useListCallPagesInfiniteQuery } from '../api';
@@ -74,7 +75,7 @@ export function CallsScreen({ navigation, route }) {
     <Screen
       variant="large"
       title="Calls"
-      subtitle={describeTotals(totalsQuery.data)}
+      subtitle={DATE_RANGE_LABELS[filters.range] ?? describeTotals(totalsQuery.data)}
       actions={actions}
       query={query}
     >

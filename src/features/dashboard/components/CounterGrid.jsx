@@ -4,7 +4,7 @@ import { spacing } from '../../../design-system';
 import { useIsCompactLayout } from '../../../hooks';
 import { useOpenTab } from '../../../navigation/hooks';
 import { ROLES } from '../../../navigation/routes';
-import { getCounterDefinitions } from '../counters';
+import { getCounterChange, getCounterDefinitions } from '../counters';
 import { MetricTile } from './MetricTile';
 
 export function CounterGrid({ dashboard: { range, counters, previousCounters } }) {
@@ -19,7 +19,7 @@ export function CounterGrid({ dashboard: { range, counters, previousCounters } }
           <MetricTile
             {...tileProps}
             value={counters[key]}
-            change={counters[key] - previousCounters[key]}
+            change={getCounterChange(key, counters, previousCounters)}
             onPress={() => openTab(tabName, { range, ...filters })}
             style={styles.tile}
           />

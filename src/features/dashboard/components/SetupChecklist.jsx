@@ -18,23 +18,30 @@ import { ROUTES } from '../../../navigation/routes';
 
 function listSteps({ agentId, hasActiveAgent, hasPhoneNumber, hasFormLead }) {
   const getAgentRoute = (routeName) => (agentId ? [routeName, { agentId }] : [ROUTES.NEW_AGENT]);
-  const isAgentSwitchedOff = agentId && !hasActiveAgent;
+  const numberStep = {
+    title: 'Add a phone number',
+    subtitle: 'The line your agent calls from',
+    isDone: hasPhoneNumber,
+    route: getAgentRoute(ROUTES.AGENT_PHONE_NUMBER),
+  };
+  // An agent cannot call without a number, so switching it on comes after choosing one.
+  const activationStep = {
+    title: 'Switch your agent on',
+    subtitle: 'It makes no calls until then',
+    isDone: false,
+    route: getAgentRoute(ROUTES.AGENT_EDITOR),
+  };
   return [
     {
-      title: isAgentSwitchedOff ? 'Switch your agent on' : 'Create an agent',
-      subtitle: isAgentSwitchedOff ? 'It makes no calls until then' : 'Pick a voice and a greeting',
-      isDone: hasActiveAgent,
+      title: 'Create an agent',
+      subtitle: 'Pick a voice and a greeting',
+      isDone: Boolean(agentId),
       route: getAgentRoute(ROUTES.AGENT_EDITOR),
     },
-    {
-      title: 'Add a phone number',
-      subtitle: 'The line your agent calls from',
-      isDone: hasPhoneNumber,
-      route: getAgentRoute(ROUTES.AGENT_PHONE_NUMBER),
-    },
+    hasPhoneNumber && !hasActiveAgent ? activationStep : numberStep,
     {
       title: 'Connect your web form',
-      subtitle: 'New leads arrive here at once',
+      subtitle: 'Done when a real lead arrives',
       isDone: hasFormLead,
       route: [ROUTES.CONNECT_FORM],
     },

@@ -22,6 +22,7 @@ import { NextMeetings } from '../components/NextMeetings';
 import { ResponseTimeCard } from '../components/ResponseTimeCard';
 import { SetupChecklist } from '../components/SetupChecklist';
 import { TeamActivity } from '../components/TeamActivity';
+import { TransferReadinessAlert } from '../components/TransferReadinessAlert';
 import { getGreeting, isSetupPending } from '../presentation';
 
 const RANGE_OPTIONS = [
@@ -77,6 +78,7 @@ export function DashboardScreen({ navigation }) {
       onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > SCROLLED_OFFSET)}
     >
       {isSetupPending(dashboard.checklist) && <SetupChecklist checklist={dashboard.checklist} />}
+      {isRep && <TransferReadinessAlert />}
       {dashboard.latestLiveCall && !isOffline && (
         <LiveCallStrip call={dashboard.latestLiveCall} callCount={dashboard.liveCallCount} />
       )}

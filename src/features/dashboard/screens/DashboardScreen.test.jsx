@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { mockServer, renderScreen, replyNever } from '../../../../test';
+import { findButton, mockServer, renderScreen, replyNever } from '../../../../test';
 import {
   createCounters,
   createDashboard,
@@ -15,14 +15,13 @@ const EMPTY_CHECKLIST = {
   hasFormLead: false,
 };
 
-function renderDashboard(overrides, options) {
+function renderDashboard(overrides, { profile, ...options } = {}) {
+  mockServer.onGet('/me').reply(200, { transferPhone: '+14155550101', away: false, ...profile });
   mockServer
     .onGet('/dashboard', { params: { range: '7d' } })
     .reply(200, createDashboard(overrides));
   return renderScreen(DashboardScreen, options);
 }
-
-const findButton = (name) => screen.findByRole('button', { name });
 
 test('shows placeholders while loading', () => {
   mockServer.onGet('/dashboard').reply(replyNever);
@@ -52,11 +51,17 @@ test('asks for a connection when offline with nothing cached', async () => {
 
 test('a counter states its change from the previous period', async () => {
   renderDashboard({
-    counters: createCounters({ answeredRate: 72 }),
-    previousCounters: createCounters({ answeredRate: 74 }),
+    counters: createCounters({ calls: 25, answeredRate: 72 }),
+    previousCounters: createCounters({ calls: 50, answeredRate: 74 }),
   });
 
   expect(await findButton('Answered, 72%, down 2 on the previous period')).toBeOnTheScreen();
+});
+
+test('the answered rate is not compared with a period without calls', async () => {
+  renderDashboard({ counters: createCounters({ calls: 1, answeredRate: 100 }) });
+
+  expect(await findButton('Answered, 100%')).toBeOnTheScreen();
 });
 
 test.each([
@@ -117,9 +122,15 @@ test('the checklist starts with creating an agent', async () => {
   expect(getCurrentRoute().name).toBe(ROUTES.NEW_AGENT);
 });
 
-test('the checklist asks to switch on an inactive agent', async () => {
+test('creating an agent completes the first step of the checklist', async () => {
+  renderDashboard({ checklist: { ...EMPTY_CHECKLIST, agentId: 'agent-1' } });
+
+  expect(await screen.findByText('1 of 3')).toBeOnTheScreen();
+});
+
+test('the checklist asks to switch on an inactive agent that has a number', async () => {
   const { getCurrentRoute } = renderDashboard({
-    checklist: { ...EMPTY_CHECKLIST, agentId: 'agent-1' },
+    checklist: { ...EMPTY_CHECKLIST, agentId: 'agent-1', hasPhoneNumber: true },
   });
 
   fireEvent.press(await findButton(/^Switch your agent on/));
@@ -169,4 +180,20 @@ test('a representative sees their own figures without team activity', async () =
   await findButton('New leads, 0');
   expect(screen.getByText('Brightfield Solar · Your figures')).toBeOnTheScreen();
   expect(screen.queryByText('Team activity')).toBeNull();
+});
+
+test.each([
+  [
+    'without a transfer number',
+    { transferPhone: '' },
+    /Add your transfer number/,
+    ROUTES.AVAILABILITY,
+  ],
+  ['who is away', { away: true }, /You’re away/, ROUTES.SETTINGS],
+])('a representative %s is told why no transfers come', async (_case, profile, name, routeName) => {
+  const { getCurrentRoute } = renderDashboard({}, { role: 'rep', profile });
+
+  fireEvent.press(await findButton(name));
+
+  expect(getCurrentRoute().name).toBe(routeName);
 });

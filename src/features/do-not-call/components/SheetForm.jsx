@@ -29,12 +29,15 @@ export function SheetForm({
     }
   });
 
+  const footer = (
+    <Button label={submitLabel} onPress={submit} isLoading={isSubmitting} disabled={isOffline} />
+  );
+
   return (
-    <BottomSheet isOpen {...sheetProps}>
+    <BottomSheet isOpen footer={footer} {...sheetProps}>
       {children(submit)}
       {errors.root && <InlineAlert tone="red" message={errors.root.message} />}
       {isOffline && <InlineAlert message={OFFLINE_REASON} />}
-      <Button label={submitLabel} onPress={submit} isLoading={isSubmitting} disabled={isOffline} />
     </BottomSheet>
   );
 }

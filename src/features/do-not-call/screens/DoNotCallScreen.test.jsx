@@ -3,6 +3,7 @@ import {
   createPage,
   getRequestBodies,
   mockServer,
+  pressButton,
   renderScreen,
   replyNever,
 } from '../../../../test';
@@ -19,8 +20,6 @@ async function renderList(options) {
   await screen.findByText(/^Asked not to be called/);
   return view;
 }
-
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 test('shows placeholders while loading', () => {
   mockServer.onGet(PATH).reply(replyNever);

@@ -14,7 +14,7 @@ import {
 import { useIsOffline } from '../../../hooks';
 import { ROUTES } from '../../../navigation/routes';
 import { formatDayAndTime } from '../../../utils/dates';
-import { formatPhone } from '../../../utils/phone';
+import { getContactName } from '../../../utils/names';
 import { getDeliveryBadge, getDeliveryNote } from '../presentation';
 import { DetailRow } from './DetailRow';
 
@@ -25,7 +25,7 @@ function DeliveryItem({ delivery }) {
   const badge = getDeliveryBadge(delivery);
   const time = formatDayAndTime(delivery.createdAt, timezone);
   const isRefused = delivery.result === 'refused';
-  const leadTitle = lead ? lead.name || formatPhone(lead.phone, country) : 'Deleted lead';
+  const leadTitle = lead ? getContactName(lead, country) : 'Deleted lead';
 
   return (
     <DetailRow

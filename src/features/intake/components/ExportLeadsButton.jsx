@@ -53,7 +53,7 @@ export function ExportLeadsButton({ filters }) {
   return (
     <>
       <ToolbarButton
-        icon="tray-arrow-down"
+        icon="export-variant"
         label="Export leads"
         disabled={isOffline}
         onPress={() => setIsOpen(true)}

@@ -17,12 +17,11 @@ import {
   StickyFooter,
 } from '../../../design-system';
 import { OFFLINE_REASON, useIsOffline } from '../../../hooks';
+import { PICKER_REJECTION, findSizeRejection } from '../../../utils/files';
 import { useUploadImportMutation } from '../api';
-import { getSizeProblem, IMPORT_LIMITS } from '../presentation';
+import { IMPORT_LIMITS, MAX_FILE_BYTES } from '../presentation';
 import { ImportStepScreen } from './ImportStepScreen';
 import { RecentImports } from './RecentImports';
-
-const PICKER_PROBLEM = { title: 'That file couldn’t be opened.', message: 'Choose it again.' };
 
 const INTRODUCTION = (
   <ListCard separatorInset={MENU_ITEM_INSET}>
@@ -73,13 +72,13 @@ export function FileStep({ onUploaded }) {
   const chooseFile = async () => {
     const document = await documentPicker
       .pickDocument({ extensions: ['csv', 'xlsx', 'txt'] })
-      .catch(() => setProblem(PICKER_PROBLEM));
+      .catch(() => setProblem(PICKER_REJECTION));
     if (!document) {
       return;
     }
-    const sizeProblem = getSizeProblem(document);
-    setProblem(sizeProblem);
-    if (!sizeProblem) {
+    const sizeRejection = findSizeRejection(document, MAX_FILE_BYTES);
+    setProblem(sizeRejection);
+    if (!sizeRejection) {
       await uploadDocument(document);
     }
   };

@@ -1,4 +1,4 @@
-import { Linking, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   Card,
   CopyField,
@@ -8,16 +8,11 @@ import {
   Separator,
   spacing,
   Typography,
-  useSnackbar,
 } from '../../../design-system';
+import { useOpenUrl } from '../../../hooks';
 
 export function HostedFormCard({ connection }) {
-  const showSnackbar = useSnackbar();
-
-  const openForm = () =>
-    Linking.openURL(connection.hostedFormUrl).catch(() =>
-      showSnackbar('No browser could open the form. Copy its link instead.', { type: 'error' }),
-    );
+  const openUrl = useOpenUrl();
 
   return (
     <Card isPadded={false}>
@@ -35,7 +30,11 @@ export function HostedFormCard({ connection }) {
         <CopyField label="Embed code" value={connection.embedCode} />
       </View>
       <Separator />
-      <MenuItem icon="open-in-new" title="Open the form" onPress={openForm} />
+      <MenuItem
+        icon="open-in-new"
+        title="Open the form"
+        onPress={() => openUrl(connection.hostedFormUrl)}
+      />
     </Card>
   );
 }

@@ -1,5 +1,6 @@
 import { useOrganisation } from '../../../app/sessionHooks';
 import { Avatar, IconTile, ListCard, MENU_ITEM_INSET, SectionTitle } from '../../../design-system';
+import { joinDetails } from '../../../utils/format';
 import { formatPhone } from '../../../utils/phone';
 import { DetailRow } from './DetailRow';
 
@@ -12,7 +13,7 @@ export function PreviewRows({ rows }) {
   const { country } = useOrganisation();
 
   const renderRow = ({ rowNumber, name, phone, email, isDoNotCall, problem }) => {
-    const details = [phone && formatPhone(phone, country), email].filter(Boolean).join(' · ');
+    const details = joinDetails(phone && formatPhone(phone, country), email);
     const flagBadge = isDoNotCall ? DO_NOT_CALL_BADGE : undefined;
     return (
       <DetailRow

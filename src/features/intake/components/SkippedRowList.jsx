@@ -14,7 +14,7 @@ import {
   SectionTitle,
 } from '../../../design-system';
 import { ROUTES } from '../../../navigation/routes';
-import { formatNumber } from '../../../utils/format';
+import { formatNumber, joinDetails } from '../../../utils/format';
 import { formatPhone } from '../../../utils/phone';
 import { useListSkippedRowPagesInfiniteQuery } from '../api';
 import { SKIP_REASON_LABELS } from '../presentation';
@@ -30,7 +30,7 @@ function SkippedRowItem({ row }) {
     <Card isPadded={false}>
       <DetailRow
         title={row.name || 'No name'}
-        subtitle={[`Row ${formatNumber(row.rowNumber)}`, phone].filter(Boolean).join(' · ')}
+        subtitle={joinDetails(`Row ${formatNumber(row.rowNumber)}`, phone)}
         note={{ text: row.message, tone: leadId ? undefined : 'amber' }}
         trailing={leadId && <Icon name="chevron-right" color="textTertiary" />}
         onPress={leadId ? () => navigation.navigate(ROUTES.LEAD_DETAIL, { leadId }) : undefined}

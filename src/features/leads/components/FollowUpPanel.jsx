@@ -7,7 +7,7 @@ import { useCanOpenRoute } from '../../../navigation/hooks';
 import { ROUTES } from '../../../navigation/routes';
 import { useScheduleFollowUpMutation } from '../api';
 import { describeFollowUp, FOLLOW_UP_ACTIONS } from '../followUp';
-import { useChangeLead } from '../hooks';
+import { useChangeLead, useContactLead } from '../hooks';
 import { ConsentDialog } from './ConsentDialog';
 
 /** When the next call is, or why there is none, with the action that resolves it. */
@@ -21,6 +21,7 @@ export function FollowUpPanel({ lead, onBookMeeting }) {
   const reportMutation = useMutationFeedback();
   const [changeLead, isChanging] = useChangeLead();
   const [scheduleFollowUp, { isLoading: isScheduling }] = useScheduleFollowUpMutation();
+  const { openDialler } = useContactLead(lead);
   const [isAskingConsent, setIsAskingConsent] = useState(false);
   const { action, meetingId, ...panelProps } = describeFollowUp(lead, timezone, now);
 
@@ -30,6 +31,7 @@ export function FollowUpPanel({ lead, onBookMeeting }) {
   const runAction = {
     [FOLLOW_UP_ACTIONS.BOOK_MEETING]: onBookMeeting,
     [FOLLOW_UP_ACTIONS.CHANGE_HOURS]: createLink(ROUTES.ORGANISATION_SETTINGS),
+    [FOLLOW_UP_ACTIONS.DIAL]: openDialler,
     [FOLLOW_UP_ACTIONS.EDIT_NUMBER]: createLink(ROUTES.EDIT_LEAD, { leadId: lead.id }),
     [FOLLOW_UP_ACTIONS.OPEN_AGENT]: lead.agentId
       ? createLink(ROUTES.AGENT_EDITOR, { agentId: lead.agentId })

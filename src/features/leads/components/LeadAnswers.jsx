@@ -10,7 +10,7 @@ import {
 } from '../../../design-system';
 import { ROUTES } from '../../../navigation/routes';
 
-export function LeadAnswers({ answers }) {
+export function LeadAnswers({ lead: { answers, lastContactAt } }) {
   const navigation = useNavigation();
   const qualifyingItems = answers.filter((item) => item.qualifying);
   const answeredCount = qualifyingItems.filter((item) => item.value).length;
@@ -22,7 +22,9 @@ export function LeadAnswers({ answers }) {
         <SectionTitle title="Answers" />
         <Card>
           <Typography variant="bodySmall" color="textSecondary">
-            Answers appear after the first call.
+            {lastContactAt
+              ? 'No questions have been answered yet.'
+              : 'Answers appear after the first call.'}
           </Typography>
         </Card>
       </>

@@ -1,13 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { getRequestBodies, mockServer, renderScreen } from '../../../../test';
+import { getRequestBodies, mockServer, pressButton, renderScreen } from '../../../../test';
 import { createLeadDetail } from '../../../../test/builders/leads.mjs';
 import { ROUTES } from '../../../navigation/routes';
 import { AddLeadScreen } from '../screens/AddLeadScreen';
 import { EditLeadScreen } from '../screens/EditLeadScreen';
 
 const LEAD_ROUTE = { name: ROUTES.LEAD_DETAIL, params: { leadId: 'lead-1' } };
-
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 async function submitPhone(phone) {
   fireEvent.changeText(screen.getByLabelText('Phone'), phone);

@@ -7,6 +7,7 @@ import { useIsOffline } from '../../../hooks';
 import { ROLES, ROUTES } from '../../../navigation/routes';
 import { getContactName } from '../../../utils/names';
 import { useDeleteLeadMutation } from '../api';
+import { useContactLead } from '../hooks';
 
 /** The header button of Lead Detail, with its menu and the confirmation of a deletion. */
 export function LeadMenu({ lead, onBookMeeting }) {
@@ -18,7 +19,13 @@ export function LeadMenu({ lead, onBookMeeting }) {
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [isConfirming, setIsConfirming] = useState(false);
 
+  const { openDialler, openEmail } = useContactLead(lead);
+  // A cached list row has no `callBlocker`, so it cannot tell whether the number has opted out.
+  const canDial = Boolean(lead.timeline) && lead.callBlocker?.code !== 'do_not_call';
+
   const actions = [
+    canDial && { label: 'Call from this phone', icon: 'cellphone', onPress: openDialler },
+    lead.email && { label: 'Send an email', icon: 'email-outline', onPress: openEmail },
     {
       label: 'Edit lead',
       icon: 'pencil-outline',

@@ -11,18 +11,19 @@ import {
 } from '../../../design-system';
 import { useIsOffline } from '../../../hooks';
 import { ROLES } from '../../../navigation/routes';
+import { STAGE_ICONS } from '../../../utils/stages';
 import { MemberPicker } from '../../team/components/MemberPicker';
 import { useChangeLead } from '../hooks';
 import { UNASSIGNED_LABEL } from '../presentation';
 import { StageBadge } from './StageBadge';
 
-const STAGE_DETAILS = {
-  new: { icon: 'account-plus-outline', description: 'Your agent follows up' },
-  contacted: { icon: 'phone-check-outline', description: 'Spoken to, not yet qualified' },
-  qualified: { icon: 'check-decagram-outline', description: 'Ready for your team' },
-  meeting_booked: { icon: 'calendar-check-outline', description: 'A meeting is arranged' },
-  won: { icon: 'trophy-outline', description: 'The deal is closed' },
-  lost: { icon: 'close-circle-outline', description: 'No more follow-up calls' },
+const STAGE_DESCRIPTIONS = {
+  new: 'Your agent follows up',
+  contacted: 'Spoken to, not yet qualified',
+  qualified: 'Ready for your team',
+  meeting_booked: 'A meeting is arranged',
+  won: 'The deal is closed',
+  lost: 'No more follow-up calls',
 };
 
 /** The lead's stage and owner, each opening its picker. Representatives cannot reassign. */
@@ -38,8 +39,8 @@ export function LeadPickers({ lead }) {
   const stageOptions = Object.entries(stageLabels).map(([stage, label]) => ({
     value: stage,
     label,
-    description: STAGE_DETAILS[stage].description,
-    leading: <IconTile icon={STAGE_DETAILS[stage].icon} tone={stageTones[stage]} />,
+    description: STAGE_DESCRIPTIONS[stage],
+    leading: <IconTile icon={STAGE_ICONS[stage]} tone={stageTones[stage]} />,
   }));
 
   const changeOwner = (member) =>

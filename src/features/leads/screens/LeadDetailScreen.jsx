@@ -39,7 +39,7 @@ export function LeadDetailScreen({ route }) {
       <LeadSummary lead={lead} />
       <LeadPickers lead={lead} />
       <FollowUpPanel lead={lead} onBookMeeting={openBooking} />
-      {lead.answers && <LeadAnswers answers={lead.answers} />}
+      {lead.answers && <LeadAnswers lead={lead} />}
       <LeadExtraFields fields={lead.extraFields} />
       {lead.timeline ? (
         <LeadTimeline lead={lead} onBookMeeting={openBooking} />

@@ -1,8 +1,11 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import {
   createPage,
+  findButton,
   getRequestBodies,
   mockServer,
+  pressButton,
   renderScreen,
   replyNever,
 } from '../../../../test';
@@ -31,8 +34,6 @@ async function renderLead(overrides, options) {
   return view;
 }
 
-const findButton = (name) => screen.findByRole('button', { name });
-const pressButton = async (name) => fireEvent.press(await findButton(name));
 const expectChanges = (changes) =>
   waitFor(() => expect(getRequestBodies('patch', PATH)).toEqual([changes]));
 
@@ -92,9 +93,15 @@ describe('states', () => {
 
 describe('answers and timeline', () => {
   test('says when answers will appear', async () => {
-    await renderLead({ answers: [] });
+    await renderLead({ answers: [], lastContactAt: null });
 
     expect(screen.getByText('Answers appear after the first call.')).toBeOnTheScreen();
+  });
+
+  test('a lead who was reached but answered nothing is not promised a first call', async () => {
+    await renderLead({ answers: [], lastContactAt: '2027-01-12T17:00:00Z' });
+
+    expect(screen.getByText('No questions have been answered yet.')).toBeOnTheScreen();
   });
 
   test('an answer opens its second in the recording', async () => {
@@ -229,5 +236,29 @@ describe('changes', () => {
 
     await findButton('Edit lead');
     expect(screen.queryByRole('button', { name: /^Owner|Delete lead/ })).toBeNull();
+  });
+});
+
+describe('contacting the lead', () => {
+  test.each([
+    ['Call from this phone', 'tel:+14155550137'],
+    ['Send an email', 'mailto:marcus%2Bsolar@example.com'],
+  ])('"%s" opens %s', async (label, url) => {
+    Linking.openURL.mockResolvedValueOnce();
+    await renderLead({ phone: '+14155550137', email: 'marcus+solar@example.com' });
+
+    await pressButton('More actions');
+    await pressButton(label);
+
+    await waitFor(() => expect(Linking.openURL).toHaveBeenLastCalledWith(url));
+  });
+
+  test('a number on the do-not-call list is not offered to the dialler', async () => {
+    await renderLead({ callBlocker: { code: 'do_not_call', message: 'They opted out.' } });
+
+    await pressButton('More actions');
+
+    await findButton('Edit lead');
+    expect(screen.queryByText('Call from this phone')).toBeNull();
   });
 });

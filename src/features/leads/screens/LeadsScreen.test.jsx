@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   createPage,
+  findButton,
   getRequestBodies,
   mockServer,
   renderScreen,
@@ -19,7 +20,6 @@ const HANA = createLeadRow({ id: 'lead-2', name: 'Hana Sato', createdAt: '2027-0
 
 const replyWithRows = (params, rows) =>
   mockServer.onGet('/leads', { params }).reply(200, createPage(rows));
-const findButton = (name) => screen.findByRole('button', { name });
 
 beforeEach(() => {
   const priya = { id: 'member-2', name: 'Priya Nair', role: 'rep', status: 'active' };

@@ -4,15 +4,16 @@ import * as yup from 'yup';
 import { useOrganisation } from '../../../app/sessionHooks';
 import { FormScreen } from '../../../components';
 import { ControlledInput, Typography } from '../../../design-system';
+import { STAGE_ICONS } from '../../../utils/stages';
 import { useUpdateStageLabelsMutation } from '../api';
 
 const STAGES = [
-  { key: 'new', label: 'Not reached yet', icon: 'account-plus-outline' },
-  { key: 'contacted', label: 'After a conversation', icon: 'phone-outline' },
-  { key: 'qualified', label: 'Passed the questionnaire', icon: 'check-decagram-outline' },
-  { key: 'meeting_booked', label: 'Has a meeting', icon: 'calendar-check-outline' },
-  { key: 'won', label: 'Became a customer', icon: 'trophy-outline' },
-  { key: 'lost', label: 'Ended without a sale', icon: 'close-circle-outline' },
+  { key: 'new', label: 'Not reached yet' },
+  { key: 'contacted', label: 'After a conversation' },
+  { key: 'qualified', label: 'Passed the questionnaire' },
+  { key: 'meeting_booked', label: 'Has a meeting' },
+  { key: 'won', label: 'Became a customer' },
+  { key: 'lost', label: 'Ended without a sale' },
 ];
 
 const labelSchema = yup
@@ -40,7 +41,7 @@ export function StageLabelsScreen() {
       <Typography color="textSecondary">
         Use your team’s own words. Each stage keeps its meaning.
       </Typography>
-      {STAGES.map(({ key, label, icon }, index) => {
+      {STAGES.map(({ key, label }, index) => {
         const nextStage = STAGES[index + 1];
         return (
           <ControlledInput
@@ -48,7 +49,7 @@ export function StageLabelsScreen() {
             control={form.control}
             name={key}
             label={label}
-            icon={icon}
+            icon={STAGE_ICONS[key]}
             enterKeyHint={nextStage ? 'next' : 'done'}
             onSubmitEditing={nextStage && (() => form.setFocus(nextStage.key))}
           />

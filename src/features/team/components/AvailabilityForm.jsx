@@ -1,9 +1,8 @@
-import { yupResolver } from '@hookform/resolvers/yup';
-import { useForm } from 'react-hook-form';
 import * as yup from 'yup';
 import { useOrganisation } from '../../../app/sessionHooks';
 import { FormScreen } from '../../../components';
 import { ControlledPhoneInput, ControlledWeeklyHours, SectionTitle } from '../../../design-system';
+import { useSyncedForm } from '../../../hooks';
 import { formatPhone } from '../../../utils/phone';
 import { getTimeZoneName } from '../../../utils/timeZones';
 import { createPhoneSchema, weeklyHoursSchema } from '../../../utils/validation';
@@ -11,15 +10,13 @@ import { createPhoneSchema, weeklyHoursSchema } from '../../../utils/validation'
 /** A FormScreen for the transfer number and weekly hours of `member`. */
 export function AvailabilityForm({ member, ...screenProps }) {
   const { country, timezone } = useOrganisation();
-  const form = useForm({
-    defaultValues: {
+  const form = useSyncedForm(
+    {
       transferPhone: formatPhone(member.transferPhone, country),
       availability: member.availability,
     },
-    resolver: yupResolver(
-      yup.object({ transferPhone: createPhoneSchema(country), availability: weeklyHoursSchema }),
-    ),
-  });
+    yup.object({ transferPhone: createPhoneSchema(country), availability: weeklyHoursSchema }),
+  );
 
   return (
     <FormScreen form={form} successMessage="Availability saved" {...screenProps}>

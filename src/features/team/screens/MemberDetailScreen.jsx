@@ -93,15 +93,25 @@ export function MemberDetailScreen({ navigation, route }) {
             subtitle={hoursLines.join('\n') || 'No hours set'}
             onPress={openAvailability}
           />
-          {!isInvited && (
+        </ListCard>
+        {!isInvited && (
+          <ListCard separatorInset={MENU_ITEM_INSET}>
+            <MenuItem
+              icon="account-multiple-outline"
+              tone="blue"
+              title="Leads"
+              subtitle="Open the ones they own"
+              onPress={() => openTab(ROUTES.LEADS, { ownerId: memberId })}
+            />
             <MenuItem
               icon="calendar-blank-outline"
+              tone="blue"
               title="Meetings"
               subtitle="Open their agenda"
               onPress={() => openTab(ROUTES.MEETINGS, { repId: memberId })}
             />
-          )}
-        </ListCard>
+          </ListCard>
+        )}
         {canEdit && (
           <MemberRemoval
             member={member}

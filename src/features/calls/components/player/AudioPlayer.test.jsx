@@ -9,7 +9,7 @@ const RENEWED_URL = `${FIRST_URL}-renewed`;
 const CACHED_URI = 'file:///cache/call-1';
 
 const getAudio = () => screen.getByTestId('audio');
-const getScrubber = () => screen.getByRole('slider', { name: 'Playback position' });
+const getScrubber = () => screen.getByRole('adjustable', { name: 'Playback position' });
 const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
 const emitAudioEvent = (propName, event) => act(async () => getAudio().props[propName](event));
 const reportProgress = (currentTime) => emitAudioEvent('onProgress', { currentTime });
@@ -34,6 +34,15 @@ describe('controls', () => {
 
     expectPosition('0:42');
     expect(services.Audio.seek).toHaveBeenCalledWith(42);
+  });
+
+  it('pauses when the phone interrupts the audio', async () => {
+    await renderPlayer();
+    pressButton('Play');
+
+    await emitAudioEvent('onInterruption');
+
+    expect(getAudio().props.paused).toBe(true);
   });
 
   it('selects the line that is being played', async () => {

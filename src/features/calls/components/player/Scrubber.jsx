@@ -54,7 +54,7 @@ export function Scrubber({ playback, width, children, ...viewProps }) {
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
         accessible
-        role="slider"
+        accessibilityRole="adjustable"
         aria-label="Playback position"
         aria-valuemin={0}
         aria-valuemax={Math.floor(durationSec)}

@@ -1,13 +1,12 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useEffect, useEffectEvent } from 'react';
 import { useForm } from 'react-hook-form';
-import { useUpdateAgentMutation } from '../api';
 
 /**
  * Returns a form over `savedValues`. A screen opens with cached data, so the form follows a
  * change to `savedValues` until the user edits it.
  */
-export function useAgentForm(savedValues, schema) {
+export function useSyncedForm(savedValues, schema) {
   const form = useForm({ defaultValues: savedValues, resolver: schema && yupResolver(schema) });
   const { isDirty } = form.formState;
   const serializedValues = JSON.stringify(savedValues);
@@ -22,10 +21,4 @@ export function useAgentForm(savedValues, schema) {
   }, [serializedValues]);
 
   return form;
-}
-
-/** Returns `saveAgent(changes)`, which rejects with an `ApiError`. */
-export function useSaveAgent(agentId) {
-  const [updateAgent] = useUpdateAgentMutation();
-  return (changes) => updateAgent({ agentId, patchedAgentInputRequest: changes }).unwrap();
 }
