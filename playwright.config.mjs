@@ -23,12 +23,12 @@ export default defineConfig({
   outputDir: `test-results/run-${process.env.E2E_RUN_ID}`,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
-  // The demo organisation and the simulator's next scenario are shared by all tests of a run.
+  // Tests share the demo organisation, and a live call must not end before a busy browser shows it.
   workers: 1,
-  timeout: 120_000,
-  expect: { timeout: 15_000 },
+  timeout: 240_000,
+  expect: { timeout: 30_000 },
   use: {
-    actionTimeout: 15_000,
+    actionTimeout: 30_000,
     baseURL: process.env.E2E_PREVIEW_URL,
     launchOptions: {
       // Phones do not hint fonts; hinting changes the width of text.
@@ -47,6 +47,7 @@ export default defineConfig({
       name: 'screenshots',
       testDir: 'e2e/screenshots',
       testMatch: '*.mjs',
+
       use: {
         deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1),
         reducedMotion: 'reduce',

@@ -1,9 +1,17 @@
-import { createOrganisation, expect, openApp, postForm, test } from '../harness/index.mjs';
+import {
+  chooseFile,
+  createOrganisation,
+  expect,
+  getButton,
+  getVisibleText,
+  openApp,
+  postForm,
+  pressButton,
+  test,
+} from '../harness/index.mjs';
 
 const WARRANTY_TEXT = 'Warranty\n\nThe warranty covers the panels for 25 years.\n';
 
-const getVisibleText = (page, text) => page.getByText(text).filter({ visible: true }).first();
-const pressButton = (page, name) => page.getByRole('button', { name }).click();
 const fillField = (page, name, text) => page.getByRole('textbox', { name }).fill(text);
 
 async function openNewAgent(page, section = '') {
@@ -13,15 +21,11 @@ async function openNewAgent(page, section = '') {
   return { admin, agentPath: `/agents/${agent.id}` };
 }
 
-async function uploadFile(page, file) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Upload a file');
-  await (await fileChooser).setFiles(file);
-}
+const uploadFile = (page, file) => chooseFile(page, 'Upload a file', file);
 
 async function saveSection(page, summaryText) {
   await pressButton(page, 'Save');
-  await expect(page.getByRole('button', { name: summaryText })).toBeVisible();
+  await expect(getButton(page, summaryText)).toBeVisible();
 }
 
 async function sendMessage(page, text) {
@@ -29,7 +33,7 @@ async function sendMessage(page, text) {
   await pressButton(page, 'Send');
 }
 
-test('acceptance check 11: a 12 MB PDF is rejected with a size message', async ({ page }) => {
+test('a 12 MB PDF is rejected with a size message', async ({ page }) => {
   const uploadRequests = [];
   page.on('request', (request) => {
     if (request.method() === 'POST' && request.url().endsWith('/files')) {
@@ -58,7 +62,7 @@ test('a file that cannot be read shows its failure and can be removed', async ({
     buffer: Buffer.from('This is not a PDF.'),
   });
 
-  await page.getByRole('button', { name: 'Remove Scan.pdf' }).click({ timeout: 30_000 });
+  await getButton(page, 'Remove Scan.pdf').click({ timeout: 30_000 });
 
   await expect(page.getByText('Teach your agent')).toBeVisible();
 });
@@ -93,7 +97,6 @@ test('an archived agent leaves the list', async ({ page }) => {
 test('an administrator’s working day: from a new organisation to an active agent', async ({
   page,
 }) => {
-  test.slow();
   const { admin, organisation } = await createOrganisation();
   await postForm(organisation, { name: 'Hana Sato', phone: '+14155550137' });
   await openApp(page, admin);
@@ -103,7 +106,7 @@ test('an administrator’s working day: from a new organisation to an active age
     await fillField(page, 'Name', 'Ava');
     await page.getByRole('radio', { name: 'Alasdair' }).click();
     await pressButton(page, 'Create agent');
-    await expect(page.getByRole('button', { name: 'Ava · Alasdair’s voice' })).toBeVisible();
+    await expect(getButton(page, 'Ava · Alasdair’s voice')).toBeVisible();
   });
 
   await test.step('chooses a phone number', async () => {
@@ -137,7 +140,7 @@ test('an administrator’s working day: from a new organisation to an active age
     await pressButton(page, /^Knowledge/);
     const buffer = Buffer.from(WARRANTY_TEXT);
     await uploadFile(page, { name: 'Warranty.txt', mimeType: 'text/plain', buffer });
-    await expect(page.getByRole('button', { name: /^Warranty.txt.*Ready$/ })).toBeVisible({
+    await expect(getButton(page, /^Warranty.txt.*Ready$/)).toBeVisible({
       timeout: 30_000,
     });
     await pressButton(page, 'Back');

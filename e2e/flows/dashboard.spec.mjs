@@ -2,19 +2,19 @@ import {
   createEmail,
   createOrganisation,
   expect,
+  getButton,
   openApp,
   postForm,
+  pressButton,
   signInOnScreen,
   test,
 } from '../harness/index.mjs';
-
-const getButton = (page, name) => page.getByRole('button', { name });
 
 test('a new organisation’s Dashboard shows zeros and the setup checklist', async ({ page }) => {
   await signInOnScreen(page, createEmail());
   await page.getByLabel('Organisation name').fill('Harbour Roofing');
 
-  await getButton(page, 'Create organisation').click();
+  await pressButton(page, 'Create organisation');
 
   for (const step of ['Create an agent', 'Add a phone number', 'Connect your web form']) {
     await expect(getButton(page, step)).toBeVisible();
@@ -41,7 +41,7 @@ test('a counter opens the list of exactly what it counts', async ({ page }) => {
   await admin.api.patch(`/leads/${leadId}`, { stage: 'won' });
   await openApp(page, admin);
 
-  await getButton(page, 'Deals won, 1').click();
+  await pressButton(page, 'Deals won, 1');
 
   await expect(getButton(page, 'Remove filter Won · Last 7 days')).toBeVisible();
   await expect(getButton(page, /, score \d+$/)).toHaveText([/Hana Sato/]);

@@ -1,5 +1,15 @@
 import { readFile } from 'node:fs/promises';
-import { createOrganisation, expect, openApp, postForm, test } from '../harness/index.mjs';
+import {
+  CALL_TIMEOUT,
+  chooseFile,
+  createActiveAgent,
+  createOrganisation,
+  expect,
+  openApp,
+  postForm,
+  pressButton,
+  test,
+} from '../harness/index.mjs';
 
 const FILE = [
   'Who;Mobile;Roof',
@@ -9,24 +19,15 @@ const FILE = [
   'Owen Castillo;1.4155E+10;',
 ].join('\r\n');
 
-async function uploadFile(page, buffer) {
-  const chooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Choose a file' }).click();
-  await (await chooser).setFiles({ name: 'leads.csv', mimeType: 'text/csv', buffer });
-}
+const uploadFile = (page, buffer) =>
+  chooseFile(page, 'Choose a file', { name: 'leads.csv', mimeType: 'text/csv', buffer });
 
 test('a visitor without JavaScript sends the hosted form and is called', async ({
   browser,
   page,
 }) => {
   const { admin } = await createOrganisation();
-  const [{ number }] = (await admin.api.get('/phone-numbers')).results;
-  await admin.api.post('/agents', {
-    name: 'Ava',
-    phoneNumber: number,
-    followUpDelayMin: 0,
-    active: true,
-  });
+  await createActiveAgent(admin);
   const { hostedFormUrl } = await admin.api.get('/form-connection');
   const visitor = await browser.newPage({ javaScriptEnabled: false });
 
@@ -41,7 +42,7 @@ test('a visitor without JavaScript sends the hosted form and is called', async (
 
   const listAnsweredCalls = async () => (await admin.api.get('/calls?answered=true')).results;
   await expect
-    .poll(listAnsweredCalls, { timeout: 60_000 })
+    .poll(listAnsweredCalls, CALL_TIMEOUT)
     .toMatchObject([{ direction: 'outbound', phone: '+14155550177' }]);
   await openApp(page, admin, '/connect-form');
   await page.getByRole('button', { name: /^Hana Sato, Hosted form/ }).click();
@@ -63,17 +64,17 @@ test('a file is corrected, imported and explained', async ({ page }) => {
   await openApp(page, admin, '/import');
 
   await uploadFile(page, Buffer.from(FILE, 'latin1'));
-  await page.getByRole('button', { name: /^Who/ }).click();
+  await pressButton(page, /^Who/);
   await page.getByRole('radio', { name: 'Name', exact: true }).click();
   await expect(page.getByLabel(/^José Núñez, \(415\) 555-0124/)).toBeVisible();
-  await page.getByRole('button', { name: 'Continue' }).click();
+  await pressButton(page, 'Continue');
   await page.getByRole('switch', { name: 'They agreed to an automated call' }).click();
-  await page.getByRole('button', { name: 'Import 4 rows' }).click();
+  await pressButton(page, 'Import 4 rows');
 
   await expect(page.getByRole('heading', { name: '2 leads added' })).toBeVisible();
   await expect(page.getByText('An earlier row has the same number.')).toBeVisible();
   await expect(page.getByText(/shortened the number to 1\.4155E\+10/)).toBeVisible();
-  await page.getByRole('button', { name: 'View leads' }).click();
+  await pressButton(page, 'View leads');
   await expect(page.getByRole('button', { name: /^José Núñez/ })).toBeVisible();
 });
 
@@ -83,13 +84,13 @@ test('an exported list imports again without a change', async ({ page }) => {
   await openApp(page, admin, '/leads');
 
   const download = page.waitForEvent('download');
-  await page.getByRole('button', { name: 'Export leads' }).click();
+  await pressButton(page, 'Export leads');
   await page.getByRole('button', { name: 'Export', exact: true }).click();
   const content = await readFile(await (await download).path());
   await page.goto('/import');
   await uploadFile(page, content);
-  await page.getByRole('button', { name: 'Continue' }).click();
-  await page.getByRole('button', { name: 'Import 1 row' }).click();
+  await pressButton(page, 'Continue');
+  await pressButton(page, 'Import 1 row');
 
   expect(content.toString()).toMatch(/^\uFEFF"Name".*\r\n"'=José","'\+14155550123"/);
   await expect(page.getByText('This number is already in your leads.')).toBeVisible();

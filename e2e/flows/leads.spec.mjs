@@ -1,67 +1,57 @@
 import {
   addMember,
+  CALL_TIMEOUT,
+  createActiveAgent,
   createEmail,
   createOrganisation,
   expect,
+  expectInvitation,
+  getButton,
+  getExactButton,
+  getLeadRow,
   goOffline,
-  listMailbox,
   openApp,
+  openTab,
   postForm,
+  pressButton,
+  readStorage,
   signInOnScreen,
   test,
+  waitUntilStored,
 } from '../harness/index.mjs';
 
 const ARRIVAL_TIMEOUT_MS = 5000;
-const CALL_TIMEOUT_MS = 60_000;
+
 const HANA = { name: 'Hana Sato', phone: '+15550100200' };
 const OWEN = { name: 'Owen Castillo', phone: '+15550100201' };
 
-const getButton = (page, name) => page.getByRole('button', { name });
-const getRow = (page, { name }) => getButton(page, new RegExp(`^${name}, .*score`));
 const getCallButton = (page) => getButton(page, 'Call now with agent');
 const getOfflineBanner = (page) =>
   page.getByText('Offline', { exact: true }).filter({ visible: true }).last();
 
-async function createActiveAgent({ api }, { followUpDelayMin = 60, questions = [] } = {}) {
-  const agent = await api.post('/agents', { name: 'Ava', followUpDelayMin });
-  const { results: phoneNumbers } = await api.get('/phone-numbers');
-  await api.put(`/agents/${agent.id}/questions`, { questions });
-  await api.patch(`/agents/${agent.id}`, { phoneNumber: phoneNumbers[0].number, active: true });
-}
-
-async function waitUntilCached(page, text) {
-  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain(text);
-}
-
 test('a form post becomes a call, a qualified lead and a booked meeting, live', async ({
   page,
 }) => {
-  test.slow();
   const { admin, organisation } = await createOrganisation();
-  const questions = [
-    { text: 'Do you own your home?', required: true, qualifying: true, answerType: 'yes_no' },
-    { text: 'What is your monthly bill?', required: true, qualifying: true, answerType: 'number' },
-  ];
-  await createActiveAgent(admin, { followUpDelayMin: 0, questions });
+
+  await createActiveAgent(admin);
   const email = createEmail('hana');
   await signInOnScreen(page, admin.email);
-  await page.getByRole('tab', { name: 'Leads' }).click();
+  await openTab(page, 'Leads');
   await expect(page.getByText('Your leads will land here')).toBeVisible();
 
   await postForm(organisation, { ...HANA, email });
 
-  await getRow(page, HANA).click({ timeout: ARRIVAL_TIMEOUT_MS });
-  await expect(getButton(page, 'Stage, Meeting booked')).toBeVisible({ timeout: CALL_TIMEOUT_MS });
+  await getLeadRow(page, HANA).click({ timeout: ARRIVAL_TIMEOUT_MS });
+  await expect(getButton(page, 'Stage, Meeting booked')).toBeVisible(CALL_TIMEOUT);
   await expect(page.getByText('2 of 2 qualifying')).toBeVisible();
   await expect(page.getByLabel('Do you own your home? Yes')).toBeVisible();
-  await expect
-    .poll(async () => (await listMailbox(email))[0]?.calendar ?? '')
-    .toContain('METHOD:REQUEST');
+  await expectInvitation(email, 'METHOD:REQUEST');
 });
 
 test('a posted lead appears within 5 s as new, with its first call planned', async ({ page }) => {
   const { admin, organisation } = await createOrganisation();
-  await createActiveAgent(admin);
+  await createActiveAgent(admin, { followUpDelayMin: 60 });
   await openApp(page, admin, '/leads');
   await expect(page.getByText('Your leads will land here')).toBeVisible();
 
@@ -78,14 +68,14 @@ test('an arrival while the list is scrolled offers "New leads"', async ({ page }
     await postForm(organisation, { name: `Lead ${index}`, phone: `+155501003${index}` });
   }
   await openApp(page, admin, '/leads');
-  await getRow(page, { name: 'Lead 29' }).hover();
+  await getLeadRow(page, { name: 'Lead 29' }).hover();
   await page.mouse.wheel(0, 600);
-  await expect(getRow(page, { name: 'Lead 29' })).not.toBeInViewport();
+  await expect(getLeadRow(page, { name: 'Lead 29' })).not.toBeInViewport();
 
   await postForm(organisation, HANA);
-  await page.getByRole('button', { name: 'New leads', exact: true }).click();
+  await getExactButton(page, 'New leads').click();
 
-  await expect(getRow(page, HANA)).toBeInViewport();
+  await expect(getLeadRow(page, HANA)).toBeInViewport();
 });
 
 test('a representative lists only their own leads', async ({ page }) => {
@@ -96,8 +86,8 @@ test('a representative lists only their own leads', async ({ page }) => {
 
   await openApp(page, rep, '/leads');
 
-  await expect(getRow(page, HANA)).toBeVisible();
-  await expect(getRow(page, OWEN)).toHaveCount(0);
+  await expect(getLeadRow(page, HANA)).toBeVisible();
+  await expect(getLeadRow(page, OWEN)).toHaveCount(0);
 });
 
 test('a representative’s More tab hides Agents', async ({ page }) => {
@@ -121,11 +111,11 @@ test('an opened lead is readable offline after a restart, with calling disabled'
   page,
 }) => {
   const { admin, organisation } = await createOrganisation();
-  await createActiveAgent(admin);
+  await createActiveAgent(admin, { followUpDelayMin: 60 });
   const { leadId } = await postForm(organisation, HANA);
   await openApp(page, admin, `/leads/${leadId}`);
   await expect(getCallButton(page)).toBeEnabled();
-  await waitUntilCached(page, 'timeline');
+  await waitUntilStored(page, 'timeline');
 
   await goOffline(page);
   await page.reload();
@@ -137,14 +127,14 @@ test('an opened lead is readable offline after a restart, with calling disabled'
 
 test('a lead never opened renders offline from its list row after a restart', async ({ page }) => {
   const { admin, organisation } = await createOrganisation();
-  await createActiveAgent(admin);
+  await createActiveAgent(admin, { followUpDelayMin: 60 });
   await postForm(organisation, HANA);
   await openApp(page, admin, '/leads');
-  await waitUntilCached(page, HANA.name);
+  await waitUntilStored(page, HANA.name);
   await goOffline(page);
   await page.reload();
 
-  await getRow(page, HANA).click();
+  await getLeadRow(page, HANA).click();
 
   await expect(page.getByRole('heading', { name: HANA.name })).toBeVisible();
   await expect(getOfflineBanner(page)).toBeVisible();
@@ -155,45 +145,77 @@ test('an added lead can be edited, and the list shows the change', async ({ page
   const { admin } = await createOrganisation();
   await openApp(page, admin, '/leads');
   await expect(page.getByText('Your leads will land here')).toBeVisible();
-  await getButton(page, 'Add lead').click();
+  await pressButton(page, 'Add lead');
   await page.getByRole('textbox', { name: 'Phone', exact: true }).fill('(415) 555-0137');
-  await getButton(page, 'Save').click();
+  await pressButton(page, 'Save');
 
-  await getButton(page, 'More actions').click();
-  await getButton(page, 'Edit lead').click();
+  await pressButton(page, 'More actions');
+  await pressButton(page, 'Edit lead');
   await page.getByRole('textbox', { name: 'Name', exact: true }).fill(HANA.name);
-  await getButton(page, 'Save').click();
+  await pressButton(page, 'Save');
   await expect(page.getByRole('heading', { name: HANA.name })).toBeVisible();
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Back');
 
-  await expect(getRow(page, HANA)).toBeVisible();
+  await expect(getLeadRow(page, HANA)).toBeVisible();
 });
 
 test('a deleted lead leaves the list', async ({ page }) => {
   const { admin, organisation } = await createOrganisation();
   await postForm(organisation, HANA);
   await openApp(page, admin, '/leads');
-  await getRow(page, HANA).click();
+  await getLeadRow(page, HANA).click();
 
-  await getButton(page, 'More actions').click();
-  await getButton(page, 'Delete lead').click();
-  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await pressButton(page, 'More actions');
+  await pressButton(page, 'Delete lead');
+  await getExactButton(page, 'Delete').click();
 
   await expect(page.getByText('Your leads will land here')).toBeVisible();
 });
 
 test('a number on the do-not-call list cannot be called', async ({ page }) => {
   const { admin, organisation } = await createOrganisation();
-  await createActiveAgent(admin);
+  await createActiveAgent(admin, { followUpDelayMin: 60 });
   const { leadId } = await postForm(organisation, HANA);
   await openApp(page, admin, '/do-not-call');
 
-  await getButton(page, 'Add number').click();
+  await pressButton(page, 'Add number');
   await page.getByLabel('Phone number').fill(HANA.phone);
-  await getButton(page, 'Add to the list').click();
+  await pressButton(page, 'Add to the list');
   await expect(page.getByText('Number added')).toBeVisible();
   await page.goto(`/leads/${leadId}`);
 
   await expect(page.getByText('Do not call', { exact: true })).toBeVisible();
   await expect(getCallButton(page)).toBeDisabled();
+});
+
+test('a lead that a teammate deletes leaves the phone’s storage', async ({ page }) => {
+  const { admin, organisation } = await createOrganisation();
+  await postForm(organisation, OWEN);
+  const { leadId } = await postForm(organisation, HANA);
+  await openApp(page, admin, '/leads');
+  await getLeadRow(page, HANA).click();
+  await waitUntilStored(page, 'timeline');
+  await pressButton(page, 'Back');
+
+  await admin.api.delete(`/leads/${leadId}`);
+
+  await expect(getLeadRow(page, HANA)).toHaveCount(0);
+  await expect.poll(() => readStorage(page)).not.toContain(HANA.name);
+});
+
+test('a list that missed changes offline catches up when the connection returns', async ({
+  page,
+}) => {
+  const { admin, organisation } = await createOrganisation();
+  await postForm(organisation, OWEN);
+  await openApp(page, admin, '/leads');
+  await expect(getLeadRow(page, OWEN)).toBeVisible();
+  await page.context().setOffline(true);
+  await expect(getOfflineBanner(page)).toBeVisible();
+  await postForm(organisation, HANA);
+
+  await page.context().setOffline(false);
+
+  await expect(getLeadRow(page, HANA)).toBeVisible();
+  await expect(getOfflineBanner(page)).toHaveCount(0);
 });

@@ -3,8 +3,11 @@ import {
   createEmail,
   createOrganisation,
   expect,
-  listMailbox,
+  expectInvitation,
+  getButton,
+  getExactButton,
   openApp,
+  pressButton,
   test,
 } from '../harness/index.mjs';
 
@@ -28,11 +31,6 @@ async function createSalesTeam() {
 const bookLead = (admin, lead, startsAt) =>
   admin.api.post('/meetings', { leadId: lead.id, startsAt });
 
-const expectInvitation = (email, line) =>
-  expect
-    .poll(async () => (await listMailbox(email)).map(({ calendar }) => calendar).join())
-    .toContain(line);
-
 test('a manager books a lead, and both participants get an invitation', async ({ page }) => {
   const { admin, rep, lead } = await createSalesTeam();
   await openApp(page, admin, `/leads/${lead.id}`);
@@ -43,9 +41,9 @@ test('a manager books a lead, and both participants get an invitation', async ({
     .nth(1)
     .click();
   await page.getByRole('radio', { name: '10:30 AM' }).click();
-  await page.getByRole('button', { name: /^Book .* at 10:30 AM$/ }).click();
+  await pressButton(page, /^Book .* at 10:30 AM$/);
 
-  await expect(page.getByRole('button', { name: 'Stage, Meeting booked' })).toBeVisible();
+  await expect(getButton(page, 'Stage, Meeting booked')).toBeVisible();
   await expectInvitation(lead.email, 'METHOD:REQUEST');
   await expectInvitation(rep.email, 'SUMMARY:Meeting with Elena Marsh');
 });
@@ -63,8 +61,8 @@ test('a representative sees a new meeting at once and opens it from its notifica
 
   await bookLead(admin, lead, slots[0]);
 
-  await expect(page.getByRole('button', { name: /9:00 AM, Elena Marsh with/ })).toBeVisible();
-  await page.getByRole('button', { name: 'Notification: Meeting confirmed' }).click();
+  await expect(getButton(page, /9:00 AM, Elena Marsh with/)).toBeVisible();
+  await pressButton(page, 'Notification: Meeting confirmed');
   await expect(page.getByText('Sent', { exact: true })).toHaveCount(2);
 });
 
@@ -79,11 +77,11 @@ test('a reschedule that loses its slot offers the next one', async ({ page }) =>
   await page.route('**/reschedule', takeSlotFirst, { times: 1 });
   await openApp(page, admin, `/meetings/${meeting.id}`);
 
-  await page.getByRole('button', { name: 'Reschedule' }).click();
+  await pressButton(page, 'Reschedule');
   await page.getByRole('radio', { name: '10:00 AM' }).click();
-  await page.getByRole('button', { name: /^Move to .* at 10:00 AM$/ }).click();
+  await pressButton(page, /^Move to .* at 10:00 AM$/);
   await expect(page.getByText('That time was just taken.')).toBeVisible();
-  await page.getByRole('button', { name: /^Move to .* at 10:30 AM$/ }).click();
+  await pressButton(page, /^Move to .* at 10:30 AM$/);
 
   await expect(page.getByRole('heading', { name: '10:30 AM' })).toBeVisible();
   await expectInvitation(lead.email, 'SEQUENCE:1');
@@ -97,12 +95,12 @@ test('a representative cancels a meeting, which leaves the client’s calendar',
     .toMatchObject({ repNotice: { state: 'sent' } });
   await openApp(page, rep, '/meetings');
 
-  await page.getByRole('button', { name: /Elena Marsh with/ }).click();
-  await page.getByRole('button', { name: 'Cancel meeting' }).click();
-  await page.getByRole('button', { name: 'Yes, cancel' }).click();
+  await pressButton(page, /Elena Marsh with/);
+  await pressButton(page, 'Cancel meeting');
+  await pressButton(page, 'Yes, cancel');
   await expect(page.getByRole('heading', { name: 'Cancellations' })).toBeVisible();
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await getExactButton(page, 'Back').click();
 
-  await expect(page.getByRole('button', { name: /Elena Marsh with .*, Cancelled/ })).toBeVisible();
+  await expect(getButton(page, /Elena Marsh with .*, Cancelled/)).toBeVisible();
   await expectInvitation(lead.email, 'METHOD:CANCEL');
 });

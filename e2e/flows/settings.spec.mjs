@@ -1,21 +1,31 @@
-import { createOrganisation, expect, goOffline, openApp, test } from '../harness/index.mjs';
-
-const readStorage = (page) => page.evaluate(() => JSON.stringify(localStorage));
+import {
+  createOrganisation,
+  expect,
+  getButton,
+  getExactButton,
+  goOffline,
+  openApp,
+  openTab,
+  pressButton,
+  readStorage,
+  test,
+  waitUntilStored,
+} from '../harness/index.mjs';
 
 /** Opens Settings after a lead was saved for offline use. Returns the signed-in administrator. */
 async function openSettingsWithSavedLead(page) {
   const { admin } = await createOrganisation();
   await admin.api.post('/leads', { name: 'Elena Marsh', phone: '+14155550163' });
   await openApp(page, admin, '/leads');
-  await expect.poll(() => readStorage(page)).toContain('Elena Marsh');
-  await page.getByRole('tab', { name: 'More' }).click();
-  await page.getByRole('button', { name: /^Settings/ }).click();
+  await waitUntilStored(page, 'Elena Marsh');
+  await openTab(page, 'More');
+  await pressButton(page, /^Settings/);
   return admin;
 }
 
 async function signOut(page) {
-  await page.getByRole('button', { name: /^Sign out, / }).click();
-  await page.getByRole('button', { name: 'Yes, sign out' }).click();
+  await pressButton(page, /^Sign out, /);
+  await pressButton(page, 'Yes, sign out');
   await expect(page.getByLabel('Work email')).toBeVisible();
 }
 
@@ -44,25 +54,25 @@ test('signing out revokes the token', async ({ page }) => {
 test('a renamed stage appears in Leads', async ({ page }) => {
   await openSettingsWithSavedLead(page);
 
-  await page.getByRole('button', { name: /^Stage names/ }).click();
+  await pressButton(page, /^Stage names/);
   await page.getByRole('textbox', { name: 'Not reached yet' }).fill('Enquiry');
-  await page.getByRole('button', { name: 'Save' }).click();
+  await pressButton(page, 'Save');
   await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
-  await page.getByRole('tab', { name: 'Leads' }).click();
+  await getExactButton(page, 'Back').click();
+  await openTab(page, 'Leads');
 
-  await expect(page.getByRole('button', { name: /Elena Marsh.*Enquiry/ })).toBeVisible();
+  await expect(getButton(page, /Elena Marsh.*Enquiry/)).toBeVisible();
 });
 
 test('Settings shows a saved transfer number and day off', async ({ page }) => {
   const { admin } = await createOrganisation();
   await openApp(page, admin, '/settings');
 
-  await page.getByRole('button', { name: /^Weekly hours/ }).click();
+  await pressButton(page, /^Weekly hours/);
   await page.getByRole('textbox', { name: /^Transfer number/ }).fill('415.555.0142');
   await page.getByRole('switch', { name: /^Sunday/ }).click();
-  await page.getByRole('button', { name: 'Save' }).click();
+  await pressButton(page, 'Save');
 
-  await expect(page.getByRole('button', { name: 'Transfer number, (415) 555-0142' })).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Weekly hours, Mon–Sat · All day' })).toBeVisible();
+  await expect(getButton(page, 'Transfer number, (415) 555-0142')).toBeVisible();
+  await expect(getButton(page, 'Weekly hours, Mon–Sat · All day')).toBeVisible();
 });

@@ -4,8 +4,11 @@ import {
   expect,
   goOffline,
   openApp,
+  pressButton,
+  readStorage,
   signInOnScreen,
   test,
+  waitUntilStored,
 } from '../harness/index.mjs';
 
 const getDashboardTab = (page) => page.getByRole('tab', { name: 'Dashboard' });
@@ -14,7 +17,7 @@ test('a new user signs in with an emailed code and creates an organisation', asy
   await signInOnScreen(page, createEmail());
 
   await page.getByLabel('Organisation name').fill('Harbour Roofing');
-  await page.getByRole('button', { name: 'Create organisation' }).click();
+  await pressButton(page, 'Create organisation');
 
   await expect(getDashboardTab(page)).toBeVisible();
 });
@@ -30,9 +33,7 @@ test('a member goes straight to the Dashboard after signing in', async ({ page }
 test('the app opens signed in after a restart without a connection', async ({ page }) => {
   const { admin, organisation } = await createOrganisation();
   await openApp(page, admin);
-  await expect
-    .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
-    .toContain(organisation.intakeUrl);
+  await waitUntilStored(page, organisation.intakeUrl);
 
   await goOffline(page);
   await page.reload();
@@ -49,5 +50,5 @@ test('a revoked token returns the open app to Sign-in and clears its data', asyn
   await admin.api.delete('/auth/session');
 
   await expect(page.getByText('Your sign-in has expired')).toBeVisible();
-  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(organisation.id);
+  expect(await readStorage(page)).not.toContain(organisation.id);
 });

@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import { randomBytes } from 'node:crypto';
 import { createSession, listDemoAccounts, listMessages } from '../../dev/mailbox.mjs';
 
@@ -13,6 +14,13 @@ export const createEmail = (name = 'maya') =>
 
 /** Returns the mailbox's messages to `recipient` as `[{ to, subject, text, calendar }]`. */
 export const listMailbox = (recipient) => listMessages(getServerUrl(), recipient);
+
+/** Waits until a calendar invitation to `recipient` contains `line`. */
+export async function expectInvitation(recipient, line) {
+  const readInvitations = async () =>
+    (await listMailbox(recipient)).map(({ calendar }) => calendar).join();
+  await expect.poll(readInvitations).toContain(line);
+}
 
 /**
  * Returns `{ get, post, put, patch, delete }`, each `(path, body) => Promise<parsed JSON>`. A

@@ -10,9 +10,12 @@ import {
   createOrganisation,
   defineScene,
   expect,
+  expectLoading,
+  expectText,
   getDemoUser,
   goOffline,
   openApp,
+  pressButton,
   stubFailure,
   stubPending,
   stubResponse,
@@ -45,10 +48,6 @@ const FILES = [
   { fileName: 'Common questions.txt', sizeBytes: 36_000 },
 ].map((file) => createKnowledgeFile({ id: file.fileName, ...file }));
 
-const expectText = (page, text) =>
-  expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-const expectLoading = (page) => expect(page.getByRole('progressbar').first()).toBeVisible();
-const pressButton = (page, name) => page.getByRole('button', { name }).click();
 const stubList = (page, path, results) => stubResponse(page, path, { results, next: null });
 const overrideAgent = (page, fields) =>
   transformResponse(page, AGENT_PATH, (agent) => ({ ...agent, ...fields }));

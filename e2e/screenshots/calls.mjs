@@ -14,6 +14,10 @@ import {
   createOrganisation,
   defineScene,
   expect,
+  expectLoading,
+  expectText,
+  findRecordedCall,
+  getButton,
   getDemoUser,
   goOffline,
   openApp,
@@ -22,7 +26,6 @@ import {
   stubResponse,
   transformResponse,
 } from '../harness/index.mjs';
-import { findRecordedCall } from '../harness/calls.mjs';
 
 const CALL_PATH = '/calls/call-1';
 const NOTICE_PATH = `${CALL_PATH}/transfer?${new URLSearchParams({
@@ -44,11 +47,6 @@ const LONG_TEXT = {
   })),
 };
 
-const getButton = (page, name) => page.getByRole('button', { name });
-const expectText = (page, text) =>
-  expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-const expectLoading = (page) =>
-  expect(page.getByRole('progressbar', { name: 'Loading' }).last()).toBeVisible();
 const getRows = (page) => getButton(page, /bound call at/);
 const getLines = (page) => getButton(page, /^\S+ at \d+:\d\d: /);
 

@@ -1,8 +1,10 @@
 import { createDelivery, createImport } from '../../test/builders/intake.mjs';
 import {
+  chooseFile,
   createOrganisation,
   defineScene,
   expect,
+  expectText,
   getDemoUser,
   goOffline,
   openApp,
@@ -38,7 +40,6 @@ const DELIVERIES = [
   createDelivery({ id: `${index}`, createdAt: new Date(), ...overrides }),
 );
 
-const expectText = (page, text) => expect(page.getByText(text).first()).toBeVisible();
 const scrollToText = (page, text) =>
   page.getByText(text).evaluate((element) => element.scrollIntoView());
 
@@ -49,9 +50,11 @@ async function openScreen(page, path, expectedText, role = 'admin') {
 
 async function uploadFile(page, text, name = 'Spring fair.csv') {
   await openApp(page, (await createOrganisation()).admin, '/import');
-  const chooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Choose a file' }).click();
-  await (await chooser).setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(text) });
+  await chooseFile(page, 'Choose a file', {
+    name,
+    mimeType: 'text/csv',
+    buffer: Buffer.from(text),
+  });
 }
 
 async function openStubbedImport(page, overrides, expectedText) {

@@ -10,6 +10,7 @@ import {
   createOrganisation,
   defineScene,
   expect,
+  getButton,
   getDemoUser,
   goOffline,
   openApp,
@@ -25,7 +26,6 @@ const LONG_TEXT = {
   owner: { id: 'member-2', name: 'Bartholomew Oluwaseun Adebayo-Richardson' },
 };
 
-const getButton = (page, name) => page.getByRole('button', { name });
 const getRows = (page) => getButton(page, /, score \d+$/);
 
 async function openList(page, path = '/leads') {

@@ -9,6 +9,8 @@ import {
   createOrganisation,
   defineScene,
   expect,
+  expectLoading,
+  expectText,
   goOffline,
   openApp,
   stubFailure,
@@ -89,9 +91,6 @@ async function openReschedule(page, slots = FREE_SLOTS) {
   await expect(page.getByText(/currently Fri/)).toBeInViewport();
 }
 
-const expectText = (page, text) => expect(page.getByText(text).first()).toBeVisible();
-const expectSkeleton = (page) => expect(page.getByRole('progressbar').last()).toBeVisible();
-
 defineScene('agenda', (page) => openAgenda(page, AGENDA), { isMainScreen: true });
 
 defineScene('agenda-bookings', (page) => openAgenda(page, AGENDA, '?range=7d'), {
@@ -121,7 +120,7 @@ defineScene('agenda-loading', async (page) => {
   await stubPending(page, '/meetings');
   await openPath(page, '/meetings');
   await expectText(page, 'January 2027');
-  await expectSkeleton(page);
+  await expectLoading(page);
 });
 
 defineScene(
@@ -174,7 +173,7 @@ defineScene('detail-loading', async (page) => {
   await stubPending(page, DETAIL_PATH);
   await openPath(page, DETAIL_PATH);
   await expect(page.getByRole('heading', { name: 'Meeting', exact: true })).toBeVisible();
-  await expectSkeleton(page);
+  await expectLoading(page);
 });
 
 defineScene('detail-error', async (page) => {
@@ -230,7 +229,7 @@ defineScene('reschedule-no-times', async (page) => {
 defineScene('reschedule-loading', async (page) => {
   await stubPending(page, '/meetings/slots');
   await openReschedule(page, null);
-  await expectSkeleton(page);
+  await expectLoading(page);
 });
 
 defineScene('reschedule-error', async (page) => {

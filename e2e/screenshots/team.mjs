@@ -3,6 +3,7 @@ import {
   createOrganisation,
   defineScene,
   expect,
+  expectText,
   getDemoUser,
   goOffline,
   openApp,
@@ -25,8 +26,6 @@ const LONG_MEMBER = createMember({
   away: true,
   availability: { mon: ['08:30', '12:00'], tue: ['00:00', '24:00'], sat: ['10:00', '14:30'] },
 });
-
-const expectText = (page, text) => expect(page.getByText(text).first()).toBeVisible();
 
 /** Opens `path` as a demo user whose team also has `extraMember`. */
 async function openTeam(page, path, { extraMember = INVITEE, role = 'admin' } = {}) {
