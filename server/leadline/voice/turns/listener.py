@@ -58,6 +58,9 @@ class Listener:
     async def process_frame(self, pcm: bytes) -> None:
         if self.stream is None:
             return
+        if (task := self._transcript_task) and task.done() and not task.cancelled():
+            # An unexpected exception must end the call, because its turn would never end.
+            task.result()
         self._unsent_frames.append(pcm)
         if self._turn and self._turn.is_closed:
             self._detector.add_silent_frame()

@@ -1,8 +1,9 @@
 import asyncio
+from unittest.mock import AsyncMock
 
 import pytest
 
-from leadline.providers.telephony import KeyPress, SpeechFault
+from leadline.providers.telephony import HangUp, KeyPress, SpeechFault
 from leadline.voice.connection import APOLOGY_TEXT
 from tests.voice.turns.line import VOICE, Line
 
@@ -80,3 +81,14 @@ async def test_failed_preparation_is_retried_when_the_sentence_is_needed(line):
 
     assert (await line.start_speech("Hello.")).text == "Hello."
     assert line.events == []
+
+
+async def test_unexpected_exception_in_a_turn_ends_the_call_instead_of_leaving_silence():
+    line = Line()
+    line.recogniser.read_transcript = AsyncMock(side_effect=RuntimeError("A defect"))
+
+    with pytest.raises(RuntimeError, match="A defect"):
+        async with line.answer_call():
+            await line.say_words("yes", silence_ms=1000)
+
+    assert line.events == [HangUp()]

@@ -259,3 +259,14 @@ async def test_latency_is_stored_with_the_reply(answer_call, database):
 
     last_line = await database.run_once(TranscriptLine.objects.latest, "position")
     assert last_line.latency_ms["total"] == pytest.approx(350, abs=20)
+
+
+async def test_hang_up_during_a_reply_leaves_no_task(answer_call):
+    async with answer_call() as call:
+        await call.give_replies(*REPLIES_UNTIL_QUESTION)
+        await asyncio.sleep(1)
+        await call.line.say_words("and")
+
+    # The prompts that the call queued are still synthesised for later calls.
+    await asyncio.sleep(60)
+    assert asyncio.all_tasks() == {asyncio.current_task()}
