@@ -41,7 +41,7 @@ def list_daily_calls(member: Member, date_range: str) -> list[DailyCalls]:
         "started_at", Value(day_starts), function="WIDTH_BUCKET", output_field=IntegerField()
     )
     calls = list_period_calls(member, get_period(date_range, zone))
-    rows = calls.values(day_number=day_number).annotate(**create_aggregates(member))
+    rows: QuerySet = calls.values(day_number=day_number).annotate(**create_aggregates(member))
     counts_by_number = {row.pop("day_number"): row for row in rows}
     return [
         DailyCalls(day, CallCounts(**counts_by_number.get(number, {})))
