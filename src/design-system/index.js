@@ -38,7 +38,6 @@ export { ScreenContainer } from './components/structure/ScreenContainer';
 export { FormScrollView, ScreenScrollView } from './components/structure/ScreenScrollView';
 export { SectionTitle } from './components/structure/SectionTitle';
 export { Separator } from './components/structure/Separator';
-export { StaggeredEntry } from './components/structure/StaggeredEntry';
 export { StickyFooter } from './components/structure/StickyFooter';
 export { Typography } from './components/structure/Typography';
 

@@ -13,5 +13,3 @@ export const timings = {
 
 export const PRESS_SCALE = 0.97;
 export const PRESS_SPRING = { damping: 18, stiffness: 320, mass: 1 };
-export const STAGGER_ROW_COUNT = 8;
-export const STAGGER_DELAY_MS = 40;

@@ -36,6 +36,13 @@ export const textVariants = {
 };
 
 export const MAX_FONT_SCALE = 2;
+const MAX_HEADLINE_FONT_SCALE = 1.5;
+
+/** Headlines scale less than body text, as the system's do; at 200% their words would break. */
+export function getMaxFontScale(variant) {
+  const isHeadline = textVariants[variant].fontSize >= textVariants.headlineMedium.fontSize;
+  return isHeadline ? MAX_HEADLINE_FONT_SCALE : MAX_FONT_SCALE;
+}
 
 /** Above this font scale, side-by-side layouts stack. */
 export const LARGE_TEXT_FONT_SCALE = 1.3;

@@ -1,4 +1,4 @@
-import { useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { useTheme } from '../../theme/ThemeProvider';
@@ -12,7 +12,8 @@ import { Typography } from '../structure/Typography';
 const SHORT_WINDOW_HEIGHT = 640;
 
 /**
- * A ringed icon, headline, sentence and action, centred in the available space.
+ * A ringed icon, headline, sentence and action, centred in the available space and scrolling
+ * when they exceed it.
  * `children` go between the sentence and the action. It includes the screen margins.
  */
 export function EmptyView({
@@ -31,7 +32,12 @@ export function EmptyView({
 }) {
   const styles = useStyles();
   return (
-    <View style={[styles.container, style]}>
+    <ScrollView
+      // Content that fits must leave drags to an enclosing scroll view.
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.container, style]}
+    >
       <RingedIcon icon={icon} tone={tone} />
       <View style={styles.text}>
         <Typography role="heading" variant="headlineMedium" align="center">
@@ -55,7 +61,7 @@ export function EmptyView({
           style={!children && styles.standaloneAction}
         />
       )}
-    </View>
+    </ScrollView>
   );
 }
 

@@ -6,7 +6,7 @@ import { createThemedStyles } from '../../theme/createThemedStyles';
 import { useHaptics } from '../../theme/ThemeProvider';
 import { getHitSlop, radii, spacing } from '../../tokens/geometry';
 import { timings } from '../../tokens/motion';
-import { fontFamilies } from '../../tokens/typography';
+import { fontFamilies, LARGE_TEXT_FONT_SCALE } from '../../tokens/typography';
 import { Typography } from '../structure/Typography';
 
 const TRACK_PADDING = 3;
@@ -62,6 +62,7 @@ export function SegmentedControl({
             variant="labelMedium"
             color={index === selectedIndex ? 'textPrimary' : 'textSecondary'}
             align="center"
+            maxFontSizeMultiplier={LARGE_TEXT_FONT_SCALE}
             style={index === selectedIndex && styles.selectedLabel}
           >
             {option.label}

@@ -9,6 +9,7 @@ import { radii, spacing } from '../../tokens/geometry';
 import { timings } from '../../tokens/motion';
 import { Typography } from '../structure/Typography';
 import { useSheetRegistration } from './SheetProvider';
+import { hideSnackbar } from './Snackbar';
 
 /**
  * A bottom sheet that is presented while it is mounted; the library animates it out on unmount.
@@ -25,6 +26,7 @@ export function SheetModal({ onClose, snapPoints, children }) {
   useEffect(() => {
     isMountedRef.current = true;
     Keyboard.dismiss();
+    hideSnackbar();
     modalRef.current.present();
     return () => {
       isMountedRef.current = false;

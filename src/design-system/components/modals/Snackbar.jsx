@@ -82,11 +82,15 @@ export function useSnackbar() {
   );
 }
 
+export function hideSnackbar() {
+  Toast.hide();
+}
+
 function SnackbarContent({ type, message, isVisible, actionLabel, onAction }) {
   const styles = useStyles();
 
   function runAction() {
-    Toast.hide();
+    hideSnackbar();
     onAction();
   }
 

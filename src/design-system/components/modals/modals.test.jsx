@@ -180,6 +180,13 @@ describe('Snackbar', () => {
     expect(screen.UNSAFE_getByType(Toast).parent).toHaveStyle({ bottom: 300 });
   });
 
+  test('hides when a sheet opens', () => {
+    showSnackbarWith({ type: 'success' });
+    expect(screen.getByText('Not saved')).toBeOnTheScreen();
+    screen.rerender(<BottomSheet isOpen onClose={jest.fn()} />);
+    expect(screen.queryByText('Not saved')).toBeNull();
+  });
+
   test('runs its action', () => {
     const onAction = jest.fn();
     showSnackbarWith({ actionLabel: 'Retry', onAction });

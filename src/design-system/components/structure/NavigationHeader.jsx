@@ -62,6 +62,7 @@ export function NavigationHeader({
                 color={isOnGradient ? 'onGradientSecondary' : 'textSecondary'}
                 align={align}
                 numberOfLines={1}
+                maxFontSizeMultiplier={LARGE_TEXT_FONT_SCALE}
               >
                 {subtitle}
               </Typography>

@@ -1,7 +1,7 @@
 import { StyleSheet, Text } from 'react-native';
 
 import { useForegroundColor } from '../../theme/ThemeProvider';
-import { MAX_FONT_SCALE, textVariants } from '../../tokens/typography';
+import { getMaxFontScale, textVariants } from '../../tokens/typography';
 
 /**
  * @param {object} props
@@ -22,7 +22,7 @@ export function Typography({
   const foregroundColor = useForegroundColor({ color, tone });
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[
         styles.text,
         variantStyles[variant],
