@@ -6,7 +6,7 @@ from django.core.asgi import get_asgi_application
 
 from leadline.core.request_size import KILOBYTE, MEGABYTE, RequestSizeLimiter
 
-UPLOAD_PATH = f"/agents/{uuid.uuid4()}/files"
+UPLOAD_PATH = f"/agents/{uuid.UUID(int=1)}/files"
 
 
 async def post_body(path, content):
