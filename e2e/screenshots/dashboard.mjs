@@ -1,8 +1,10 @@
 import { createCounters, createLiveCallSummary } from '../../test/builders/dashboard.mjs';
 import {
+  addMember,
   createOrganisation,
   defineScene,
   expect,
+  expectText,
   getDemoUser,
   goOffline,
   openApp,
@@ -56,6 +58,12 @@ defineScene(
 );
 
 defineScene('representative', async (page) => openDashboard(page, await getDemoUser('rep')));
+
+defineScene('representative-first-run', async (page) => {
+  const { admin } = await createOrganisation();
+  await openDashboard(page, await addMember(admin, 'rep'));
+  await expectText(page, 'Add your transfer number');
+});
 
 defineScene('first-run', async (page) => openDashboard(page, (await createOrganisation()).admin), {
   isMainScreen: true,

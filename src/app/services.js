@@ -114,7 +114,6 @@ import { createContext, useContext } from 'react';
  * @property {(value: string) => void} onChange
  * @property {string} accessibilityLabel
  * @property {boolean} isDark
- * @property {boolean} [disabled]
  */
 
 /**

@@ -9,6 +9,7 @@ import {
   spacing,
   StatusBadge,
   Typography,
+  useIsLargeText,
 } from '../../../design-system';
 import { formatPhone } from '../../../utils/phone';
 import { describeFiles, describeVoice } from '../presentation';
@@ -16,10 +17,12 @@ import { AgentAvatar } from './AgentAvatar';
 
 export function AgentItem({ agent, onPress }) {
   const { country } = useOrganisation();
+  const isLargeText = useIsLargeText();
   const status = agent.active ? 'Active' : 'Inactive';
   const phone = agent.phoneNumber ? formatPhone(agent.phoneNumber, country) : 'No phone number';
   const files = describeFiles(agent);
   const hasUnreadyFiles = agent.readyFileCount < agent.fileCount;
+  const badge = <StatusBadge label={status} tone={agent.active ? 'green' : 'grey'} />;
 
   return (
     <Card
@@ -36,8 +39,9 @@ export function AgentItem({ agent, onPress }) {
           <Typography variant="bodySmall" color="textSecondary" numberOfLines={1}>
             {describeVoice(agent)}
           </Typography>
+          {isLargeText && <View style={styles.badgeRow}>{badge}</View>}
         </View>
-        <StatusBadge label={status} tone={agent.active ? 'green' : 'grey'} />
+        {!isLargeText && badge}
       </View>
       <Separator />
       <View style={styles.facts}>
@@ -68,6 +72,7 @@ const styles = StyleSheet.create({
     padding: PANEL_PADDING,
   },
   text: { flex: 1 },
+  badgeRow: { flexDirection: 'row', paddingTop: spacing[4] },
   facts: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -9,6 +9,7 @@ import {
   spacing,
   StatusBadge,
   Typography,
+  useIsLargeText,
 } from '../../../design-system';
 import { formatFileSize } from '../../../utils/format';
 import { getExtension } from '../files';
@@ -28,6 +29,7 @@ export function describeFile({ fileName, sizeBytes }) {
 
 /** A stored or uploading file. A failed one shows its reason, "Retry" and "Remove". */
 export function FileItem({ file, onPress, onRetry, onRemove, disabled }) {
+  const isLargeText = useIsLargeText();
   const badge = STATUS_BADGES[file.status];
   const isFailed = file.status === 'failed';
 
@@ -38,11 +40,16 @@ export function FileItem({ file, onPress, onRetry, onRemove, disabled }) {
         tone={isFailed ? 'red' : 'violet'}
         title={file.fileName}
         subtitle={describeFile(file)}
-        trailing={<StatusBadge {...badge} />}
+        trailing={!isLargeText && <StatusBadge {...badge} />}
         accessibilityLabel={joinLabelParts(file.fileName, describeFile(file), badge.label)}
         hasChevron={false}
         onPress={isFailed || disabled ? undefined : onPress}
       />
+      {isLargeText && (
+        <View style={[styles.details, styles.badgeRow]}>
+          <StatusBadge {...badge} />
+        </View>
+      )}
       {file.status === 'uploading' && (
         <View style={styles.details}>
           <ProgressBar progress={file.progress} accessibilityLabel={`Uploading ${file.fileName}`} />
@@ -87,5 +94,6 @@ const styles = StyleSheet.create({
     paddingEnd: PANEL_PADDING,
     paddingBottom: spacing[12],
   },
+  badgeRow: { flexDirection: 'row' },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing[8] },
 });

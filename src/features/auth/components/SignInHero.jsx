@@ -1,7 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { GradientHeader, Logo, spacing, Typography } from '../../../design-system';
+import { GradientHeader, Logo, spacing, Typography, useIsLargeText } from '../../../design-system';
 import { CallToMeetingGraphic } from './CallToMeetingGraphic';
 
 // Below this window height the graphic would push the form off the screen.
@@ -12,7 +12,8 @@ export function SignInHero() {
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  const isTall = height >= MIN_HEIGHT_FOR_GRAPHIC;
+  const isLargeText = useIsLargeText();
+  const isTall = height >= MIN_HEIGHT_FOR_GRAPHIC && !isLargeText;
 
   return (
     <GradientHeader hasRings>

@@ -9,6 +9,7 @@ import {
   SkeletonGroup,
   SlotGrid,
   spacing,
+  useIsLargeText,
   WeekStrip,
 } from '../../../design-system';
 import { formatCount } from '../../../utils/format';
@@ -19,10 +20,12 @@ import { findFreeDay, groupSlotsByPeriod } from '../slots';
 const SHEET_CONTROLS_HEIGHT = 400;
 const MIN_SLOTS_HEIGHT = 140;
 
+/** Undefined with large text, where the controls alone fill the sheet and all of it scrolls. */
 function useMaxSlotsHeight() {
   const { top, bottom } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
-  return Math.max(MIN_SLOTS_HEIGHT, height - top - bottom - SHEET_CONTROLS_HEIGHT);
+  const maxHeight = Math.max(MIN_SLOTS_HEIGHT, height - top - bottom - SHEET_CONTROLS_HEIGHT);
+  return useIsLargeText() ? undefined : maxHeight;
 }
 
 /** A strip of working `days` above the free slots of the selected one. At least one has a slot. */

@@ -1,4 +1,3 @@
-import { ScrollView, StyleSheet } from 'react-native';
 import { useTimeZone } from '../../../../app/sessionHooks';
 import { EmptyView, InfoPanel } from '../../../../design-system';
 import { formatDayAndTime } from '../../../../utils/dates';
@@ -22,22 +21,16 @@ function describeOutcome({ status, outcome, failureMessage, answeredAt }) {
 export function UnansweredCall({ call }) {
   const timeZone = useTimeZone();
   return (
-    <ScrollView contentContainerStyle={styles.content}>
-      <EmptyView {...describeOutcome(call)}>
-        {call.nextAttemptAt ? (
-          <InfoPanel
-            icon="phone-clock"
-            title="Next attempt"
-            subtitle={formatDayAndTime(call.nextAttemptAt, timeZone)}
-          />
-        ) : (
-          <InfoPanel icon="phone-off-outline" tone="grey" title="No further attempt is planned" />
-        )}
-      </EmptyView>
-    </ScrollView>
+    <EmptyView {...describeOutcome(call)}>
+      {call.nextAttemptAt ? (
+        <InfoPanel
+          icon="phone-clock"
+          title="Next attempt"
+          subtitle={formatDayAndTime(call.nextAttemptAt, timeZone)}
+        />
+      ) : (
+        <InfoPanel icon="phone-off-outline" tone="grey" title="No further attempt is planned" />
+      )}
+    </EmptyView>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
-});
