@@ -1,15 +1,21 @@
 """Decides which lead field each form field or file column holds."""
 
 import re
-import unicodedata
 from collections.abc import Sequence
 from dataclasses import dataclass
 from functools import lru_cache
 
-import phonenumbers
 from django.db import models
 
-from leadline.intake.values import parse_email, parse_phone
+from leadline.intake.call_permission import (
+    can_refuse_calls,
+    is_consent_label,
+    is_do_not_call_label,
+    mentions_opting_out,
+)
+from leadline.intake.labels import compile_words, is_heading, normalise_label
+from leadline.intake.phone_values import is_valid_number, parse_phone
+from leadline.intake.values import parse_email
 
 
 class LeadField(models.TextChoices):
@@ -35,35 +41,24 @@ class SourceField:
     declared_field: LeadField | None = None
 
 
-def compile_words(alternatives: str) -> re.Pattern[str]:
-    return re.compile(rf"\b(?:{alternatives})\b")
-
-
 PHONE_WORDS = compile_words(
     r"(?:tele|cell|mobile|home|work)?phone(?:number|no)?s?|tel|mob|mobil\w*|cell|whats ?app"
     r"|(?:contact|best|callback|your) (?:number|no)|telefo\w+|handy\w*|portable|movil|celular"
 )
 EMAIL_WORDS = compile_words(r"e ?mail\w*|mail|correo|courriel")
-DO_NOT_CALL_WORDS = compile_words(
-    r"(?:do ?not|don ?t|never) ?(?:call|contact|phone)|dnc|opt(?:ed)? ?out|^no calls?$"
+NUMBER_WORDS = compile_words(r"number|phone")
+PREFERRED_PHONE_WORDS = compile_words(r"best|primary|preferred|main")
+SECONDARY_PHONE_WORDS = compile_words(
+    r"alt\w*|second\w*|other|backup|additional|office|work|business|home|landline|[2-9]"
 )
-CONSENT_WORDS = compile_words(
-    r"consent\w*|agreed?|accept|acceptance|opt(?:ed)? ?in|permission|tcpa|einwilligung"
-    r"|(?:may|can) we (?:call|contact|phone)|(?:ok|okay|happy) to (?:be )?(?:call|contact)\w*"
-    r"|^(?:please )?(?:call|contact) me"
-)
-NEGATED_CONSENT_WORDS = compile_words(
-    r"^(?:no|i do not|i don t) (?:consent|agree)|^consent (?:withdrawn|revoked|refused)"
-)
-OPEN_QUESTION_WORDS = compile_words(r"when|what|which|where|how")
-CALL_WORDS = compile_words(r"call\w*|phone\w*")
-OTHER_CHANNEL_WORDS = compile_words(r"e ?mails?|mail|newsletters?|sms|texts?|fax|cookies?")
 # "Phone 1 - Label" and "Consent date" describe a field without holding its value.
 ATTRIBUTE_WORDS = compile_words(
-    r"(?:label|type|status|ext|extension|code|date|time|at|source|wording|version|domain|id)$"
+    r"(?:label|type|status|ext|extension|code|area|country|date|time|at|source|wording|version"
+    r"|domain|id)$"
 )
 THIRD_PARTY_WORDS = compile_words(
-    r"assistant|asst|referr\w+|emergency|spouse|friend|fax|created|modified"
+    r"assistant|asst|referr\w+|emergency|spouse|friend|fax|created|modified|landlord"
+    r"|employer|supervisor|references?|guarantor|kin|neighbou?r|doctor|physician|realtor"
 )
 # Usually a colleague's details, but the lead's own in "Which number can our agent call?".
 STAFF_WORDS = compile_words(r"owner|agent|rep")
@@ -81,16 +76,16 @@ FIELDS_BY_PHRASE = {
     ),
     LeadField.NAME: r"(?:full|display |first (?:and )?last )?name|nom|nombre|nome|naam",
     LeadField.TIMEZONE: r"time ?zone|tz",
-    LeadField.STAGE: r"stage",
+    LeadField.STAGE: r"(?:deal )?(?:stage|status)",
 }
 NAME_QUESTION = re.compile(r"\byour (?:full )?((?:first |last )?name)\b")
-# Longer labels are sentences, whose last word says nothing about the field.
-MAX_HEADING_WORD_COUNT = 5
+PERSON_LABELS = {"contact", "contact person", "customer", "client", "lead", "prospect"}
+PERSON_NAME = re.compile(r"[^\d@]+")
 
 
 def match_fields(source_fields: Sequence[SourceField], region: str) -> list[LeadField]:
     """Return the lead field of each source field, by its label, its input type, then its values."""
-    matches = [match_source_field(source_field) for source_field in source_fields]
+    matches = [match_source_field(source_field, region) for source_field in source_fields]
     for lead_field in (LeadField.PHONE, LeadField.EMAIL):
         if lead_field in matches:
             continue
@@ -101,32 +96,38 @@ def match_fields(source_fields: Sequence[SourceField], region: str) -> list[Lead
         ]
         if len(candidate_indexes) == 1:
             matches[candidate_indexes[0]] = lead_field
+    if not {LeadField.NAME, LeadField.FIRST_NAME, LeadField.LAST_NAME} & set(matches):
+        for index, source_field in enumerate(source_fields):
+            if holds_person_names(source_field):
+                matches[index] = LeadField.NAME
     return matches
 
 
-def match_source_field(source_field: SourceField) -> LeadField:
+def match_source_field(source_field: SourceField, region: str) -> LeadField:
     lead_field = match_label(source_field.label)
     if source_field.declared_field and lead_field != LeadField.DO_NOT_CALL:
         words = normalise_label(source_field.label)
         if source_field.declared_field == LeadField.CONSENT:
-            return LeadField.EXTRA if is_about_other_channel(words) else LeadField.CONSENT
+            return LeadField.CONSENT if can_refuse_calls(words) else LeadField.EXTRA
         return LeadField.EXTRA if THIRD_PARTY_WORDS.search(words) else source_field.declared_field
     text = "".join(source_field.values)
     if lead_field == LeadField.PHONE and text and not re.search(r"\d", text):
         return LeadField.EXTRA
+    if lead_field == LeadField.CONSENT and is_phone_question(source_field, region):
+        return LeadField.PHONE
     return lead_field
 
 
 def match_label(label: str) -> LeadField:
     words = normalise_label(label)
-    is_attribute = words.count(" ") < MAX_HEADING_WORD_COUNT and ATTRIBUTE_WORDS.search(words)
-    is_negated = NEGATED_CONSENT_WORDS.search(words)
-    if CONSENT_WORDS.search(words) and not is_negated and not OPEN_QUESTION_WORDS.match(words):
+    is_attribute = is_heading(words) and ATTRIBUTE_WORDS.search(words)
+    if is_do_not_call_label(words):
+        return LeadField.DO_NOT_CALL
+    if is_consent_label(words):
         holds_answer = not is_attribute or words.endswith("status")
-        is_consent = holds_answer and not is_about_other_channel(words)
-        return LeadField.CONSENT if is_consent else LeadField.EXTRA
-    if is_negated or DO_NOT_CALL_WORDS.search(words):
-        return LeadField.EXTRA if is_about_other_channel(words) else LeadField.DO_NOT_CALL
+        return LeadField.CONSENT if holds_answer and can_refuse_calls(words) else LeadField.EXTRA
+    if mentions_opting_out(words):
+        return LeadField.EXTRA
 
     question = NAME_QUESTION.search(words)
     phrase = question[1] if question else " ".join(FILLER_WORDS.sub("", words).split())
@@ -142,15 +143,25 @@ def match_label(label: str) -> LeadField:
 
 
 @lru_cache(maxsize=2048)
-def normalise_label(label: str) -> str:
-    """Return lowercase words without accents: "MobilePhone2" gives "mobile phone 2"."""
-    text = re.sub(r"[\u0300-\u036f]", "", unicodedata.normalize("NFKD", label))
-    text = re.sub(r"(?<=[a-z])(?=[A-Z])", " ", text)
-    return " ".join(re.findall(r"[^\W\d_]+|\d+", text.casefold()))
+def rank_phone_label(label: str) -> int:
+    """Return a lower rank for the field that is more likely to reach the lead."""
+    words = normalise_label(label)
+    if PREFERRED_PHONE_WORDS.search(words):
+        return 0
+    return 2 if SECONDARY_PHONE_WORDS.search(words) else 1
 
 
-def is_about_other_channel(words: str) -> bool:
-    return bool(OTHER_CHANNEL_WORDS.search(words)) and not CALL_WORDS.search(words)
+def is_phone_question(source_field: SourceField, region: str) -> bool:
+    """Tell "Can we call you? Enter your number" from a consent box."""
+    asks_for_number = NUMBER_WORDS.search(normalise_label(source_field.label))
+    return bool(asks_for_number) and has_values_of(source_field, LeadField.PHONE, region)
+
+
+def holds_person_names(source_field: SourceField) -> bool:
+    """A field named "Contact" may hold a name, a number, an email or a choice of channel."""
+    return normalise_label(source_field.label) in PERSON_LABELS and all(
+        PERSON_NAME.fullmatch(value) and " " in value for value in source_field.values[:1]
+    )
 
 
 def has_values_of(source_field: SourceField, lead_field: LeadField, region: str) -> bool:
@@ -170,4 +181,4 @@ def has_values_of(source_field: SourceField, lead_field: LeadField, region: str)
 def is_valid_phone(text: str, region: str) -> bool:
     """Stricter than intake itself, because no label says that `text` is a phone number."""
     phone = parse_phone(text, region) if re.fullmatch(r"[\d\s+().-]+", text) else None
-    return phone is not None and phonenumbers.is_valid_number(phonenumbers.parse(phone))
+    return is_valid_number(phone)

@@ -5,7 +5,6 @@ import re
 from django.core.exceptions import ValidationError
 from django.core.validators import validate_email
 
-from leadline.core.phones import normalise_phone
 from leadline.core.serializers import TIME_ZONE_NAMES
 
 MAX_EMAIL_LENGTH = 254
@@ -14,21 +13,18 @@ UNWANTED_CHARACTERS = re.compile(
     r"[\x00-\x08\x0b\x0c\x0e-\x1f\x7f\u200b\u200e\u200f\u202a-\u202e\ufeff\ud800-\udfff]"
 )
 VALUE_SEPARATOR = re.compile(r"\s*(?::::|;|,\s|\n)\s*")
-# "1.4155E+10", or the same number written out after the spreadsheet dropped its last digits.
-ROUNDED_NUMBER = re.compile(r"\+?\d+(?:[.,]\d+)?e[+-]?\d+|\d{6,}0{5}(?:[.,]0+)?", re.IGNORECASE)
-WHOLE_DECIMAL = re.compile(r"^(\d{7,})[.,]00?$")
 EMAIL_ADDRESS = re.compile(r"(?:mailto:)?([^\s<>,;]+@[^\s<>,;]+)")
 TIME_ZONES_BY_LOWERCASE_NAME = {name.lower(): name for name in TIME_ZONE_NAMES}
 
-TRUE_VALUES = {"1", "true", "yes", "y", "on"}
+TRUE_VALUES = {
+    *("1", "-1", "1.0", "t", "true", "yes", "y", "on", "x", "checked", "✓", "✔"),
+    *("ja", "wahr", "oui", "vrai", "sí", "si", "sim", "verdadero"),
+}
 FALSE_VALUES = {
-    *("", "-", "0", "0.0", "f", "false", "n", "no", "off", "unchecked", "n/a", "none", "null"),
+    *("", "-", "0", "0.0", "f", "false", "n", "no", "off", "unchecked"),
+    *("n/a", "#n/a", "none", "null", "undefined"),
     *("nein", "falsch", "non", "faux", "falso", "nee", "não"),
 }
-REFUSAL = re.compile(
-    r"(?:please |i )?(?:no|not|never|do not|don['’]?t|disagree|decline|refuse|reject|denied"
-    r"|withdrawn|revoked|opt(?:ed)?[ _-]?out|unsubscribe|unknown|pending)(?:e?d)?(?![a-z])"
-)
 
 
 def clean_text(text: str) -> str:
@@ -38,17 +34,6 @@ def clean_text(text: str) -> str:
 def split_values(text: str) -> list[str]:
     """Return the values of a cell that holds several, such as "a ::: b"."""
     return VALUE_SEPARATOR.split(text)
-
-
-def is_rounded_number(text: str) -> bool:
-    return ROUNDED_NUMBER.fullmatch(text) is not None
-
-
-def parse_phone(text: str, region: str) -> str | None:
-    """Return the one number in `text` in E.164, or None."""
-    if is_rounded_number(text):
-        return None
-    return normalise_phone(WHOLE_DECIMAL.sub(r"\1", text), region)
 
 
 def parse_email(text: str) -> str:
@@ -67,17 +52,10 @@ def parse_timezone(text: str) -> str:
     return TIME_ZONES_BY_LOWERCASE_NAME.get(text.lower().replace(" ", "_"), "")
 
 
-def is_flag_set(text: str) -> bool:
-    """Read a checkbox. Any text that is not a form of "no" counts, such as "x" or its label."""
+def read_checkbox(text: str) -> bool | None:
+    """Return None when `text` is not a plain form of "yes" or "no"."""
     states = split_values(text.lower())
+    if not all(state in TRUE_VALUES or state in FALSE_VALUES for state in states):
+        return None
     # A hidden "no" input and a ticked box of the same name arrive as "no, yes".
-    if set(states) <= TRUE_VALUES | FALSE_VALUES:
-        return states[-1] not in FALSE_VALUES
-    return True
-
-
-def is_agreement(text: str) -> bool:
-    """Read the value of a consent field. An empty value is an unticked box."""
-    if split_values(text.lower())[-1] in TRUE_VALUES:
-        return True
-    return is_flag_set(text) and not REFUSAL.match(text.lower())
+    return states[-1] in TRUE_VALUES

@@ -12,7 +12,7 @@ from leadline.calls.models import Answer
 from leadline.core.errors import ConflictError
 from leadline.core.pagination import encode_cursor, filter_after_cursor
 from leadline.intake import export_format
-from leadline.intake.imports.file_readers import MAX_ROW_COUNT
+from leadline.intake.imports.limits import MAX_ROW_COUNT
 from leadline.leads.models import Consent, ConsentSource, Lead, LeadSource, Stage
 from leadline.leads.selectors import list_do_not_call_entries
 from leadline.organisations.models import Organisation

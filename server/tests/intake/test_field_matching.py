@@ -1,7 +1,7 @@
 import pytest
 
+from leadline.intake.call_permission import is_agreement
 from leadline.intake.field_matching import SourceField, match_fields, match_label
-from leadline.intake.values import is_agreement
 
 LABELS_BY_FIELD = {
     "name": ["NAME", "full_name", "Person - Name", "What is your name?", "Contact Name *"],

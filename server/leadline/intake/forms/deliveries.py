@@ -22,8 +22,9 @@ from leadline.intake.contacts import (
     build_contact,
     describe_phone_problem,
 )
-from leadline.intake.field_matching import LeadField, SourceField, match_fields, normalise_label
+from leadline.intake.field_matching import LeadField, SourceField, match_fields
 from leadline.intake.forms.payloads import FormPost, create_field
+from leadline.intake.labels import normalise_label
 from leadline.intake.models import Delivery, DeliveryResult, FormTool
 from leadline.intake.values import TRUE_VALUES
 from leadline.leads.consent import ConsentDetails

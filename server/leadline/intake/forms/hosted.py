@@ -13,7 +13,8 @@ from leadline.intake.field_matching import LeadField
 from leadline.intake.forms.deliveries import deliver_contact, find_agent, record_refusal
 from leadline.intake.forms.payloads import FormPost
 from leadline.intake.models import FormTool
-from leadline.intake.values import MAX_EMAIL_LENGTH, clean_text, parse_phone
+from leadline.intake.phone_values import parse_phone
+from leadline.intake.values import MAX_EMAIL_LENGTH, clean_text
 from leadline.leads.consent import ConsentDetails
 from leadline.leads.models import ConsentSource
 from leadline.organisations.models import Organisation

@@ -7,9 +7,10 @@ from dataclasses import dataclass
 from typing import Any
 
 from leadline.core.errors import ApplicationError
+from leadline.intake.call_permission import is_agreement
 from leadline.intake.field_matching import LeadField, SourceField, match_label
 from leadline.intake.models import FormTool
-from leadline.intake.values import clean_text, is_agreement
+from leadline.intake.values import clean_text
 
 FRAMER_ID_HEADER = "Framer-Webhook-Submission-Id"
 FIELDS_BY_INPUT_TYPE = {
@@ -17,6 +18,8 @@ FIELDS_BY_INPUT_TYPE = {
     **dict.fromkeys(("email", "INPUT_EMAIL"), LeadField.EMAIL),
     **dict.fromkeys(("legal", "acceptance"), LeadField.CONSENT),
 }
+LABEL_KEYS = ("label", "question", "name", "key")
+VALUE_KEYS = ("value", "values", "answer")
 ELEMENTOR_KEY = re.compile(r"fields\[([^\]]+)\]\[(\w+)\]")
 JOTFORM_KEY = re.compile(r"q\d+_(.+)")
 GRAVITY_FORMS_KEY = re.compile(r"\d+(\.\d+)?")
@@ -100,8 +103,24 @@ def flatten_fields(values: dict[str, Any], prefix: str = "") -> Iterator[SourceF
     for key, value in values.items():
         if isinstance(value, dict):
             yield from flatten_fields(value, f"{prefix}{key} ")
+        elif isinstance(value, list) and value and all(map(is_named_value, value)):
+            yield from map(read_named_value, value)
         else:
             yield create_field(prefix + key.removesuffix("[]"), value)
+
+
+def is_named_value(item: Any) -> bool:
+    """Tell whether `item` is like {"name": "phone", "value": ...}."""
+    return (
+        isinstance(item, dict)
+        and any(key in item for key in LABEL_KEYS)
+        and any(key in item for key in VALUE_KEYS)
+    )
+
+
+def read_named_value(item: dict[str, Any]) -> SourceField:
+    label = next(filter(None, map(item.get, LABEL_KEYS)), "")
+    return create_field(label, [item.get(key) for key in VALUE_KEYS], get_text(item, "type"))
 
 
 def read_typeform(response: dict[str, Any]) -> list[SourceField]:

@@ -1,14 +1,17 @@
 """Writes one batch of rows with a constant number of queries. The caller saves the counts."""
 
 from datetime import datetime
+from functools import lru_cache
 from uuid import UUID, uuid5
+
+import phonenumbers
+from phonenumbers.timezone import time_zones_for_number
 
 from leadline.agents.selectors import find_default_agent
 from leadline.intake.contacts import Contact
 from leadline.intake.imports.bulk_insert import insert_instances
 from leadline.intake.imports.rows import ParsedRow
 from leadline.intake.models import LeadImport, SkippedRow, SkipReason
-from leadline.leads.calling_hours import list_lead_zones
 from leadline.leads.consent import ConsentDetails
 from leadline.leads.follow_up import calculate_next_call_time
 from leadline.leads.models import (
@@ -26,6 +29,7 @@ from leadline.leads.submissions import Submission, build_lead
 from leadline.notifications.events import publish_event, publish_organisation_event
 
 CONSENT_WORDING = "These people agreed to an automated call"
+LINE_DIGIT_COUNT = 4
 FILLABLE_FIELDS = ("name", "email", "timezone")
 
 
@@ -63,7 +67,7 @@ def import_rows(lead_import: LeadImport, rows: list[ParsedRow]) -> None:
     taken_phones = [contact.phone for contact in new_contacts if contact.phone not in created_leads]
     leads |= created_leads | lock_leads(lead_import, taken_phones)
 
-    updated_leads, skipped_rows = [], []
+    updated_leads, refusing_leads, skipped_rows = [], [], []
     for row in rows:
         phone = row.contact.phone
         lead = leads.get(phone)
@@ -73,6 +77,8 @@ def import_rows(lead_import: LeadImport, rows: list[ParsedRow]) -> None:
             continue
         elif row is not first_rows[phone] or lead.id == derive_lead_id(lead_import, phone):
             reason = SkipReason.DUPLICATE_ROW
+            if row.contact.has_consent is False and lead.id == derive_lead_id(lead_import, phone):
+                refusing_leads.append(lead)
         elif fill_blank_fields(lead, row.contact):
             updated_leads.append(lead)
             continue
@@ -87,6 +93,7 @@ def import_rows(lead_import: LeadImport, rows: list[ParsedRow]) -> None:
         unique_fields=["id"],
         update_fields=[*FILLABLE_FIELDS, "extra_fields"],
     )
+    remove_consent(refusing_leads)
     SkippedRow.objects.bulk_create(skipped_rows)
     lead_import.created_count += len(created_leads)
     lead_import.updated_count += len(updated_leads)
@@ -150,10 +157,24 @@ def plan_calls(organisation_id: UUID, leads: list[Lead]) -> None:
     for lead in leads:
         if lead.phone in blocked_phones:
             continue
-        key = (lead.stage, *list_lead_zones(lead))
+        key = (lead.stage, lead.timezone or list_exchange_zones(lead.phone[:-LINE_DIGIT_COUNT]))
         if key not in call_times:
             call_times[key] = calculate_next_call_time(lead)
         lead.next_call_at = call_times[key]
+
+
+@lru_cache(maxsize=50_000)
+def list_exchange_zones(phone_prefix: str) -> tuple[str, ...]:
+    """Look up the zones once for all lines of an exchange. Dialling checks each number again."""
+    return tuple(time_zones_for_number(phonenumbers.parse(phone_prefix + "0" * LINE_DIGIT_COUNT)))
+
+
+def remove_consent(leads: list[Lead]) -> None:
+    """Undo the consent of `leads`, which this import created and a later row of it contradicts."""
+    if leads:
+        lead_ids = [lead.id for lead in leads]
+        Lead.objects.filter(id__in=lead_ids).update(consented_at=None, next_call_at=None)
+        Consent.objects.filter(lead_id__in=lead_ids, source=ConsentSource.IMPORT).delete()
 
 
 def fill_blank_fields(lead: Lead, contact: Contact) -> bool:

@@ -6,7 +6,7 @@ from typing import NamedTuple
 
 from leadline.intake.contacts import MAX_LABEL_LENGTH
 from leadline.intake.field_matching import LeadField, match_label
-from leadline.intake.values import is_rounded_number
+from leadline.intake.phone_values import is_rounded_number
 
 HEAD_ROW_COUNT = 50
 PHONE_SHAPE = re.compile(r"(?:p:)?\+?(?:[\s().-]*\d){9,15}")

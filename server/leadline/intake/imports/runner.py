@@ -5,17 +5,17 @@ import time
 from itertools import islice
 from uuid import UUID
 
-from django.db import InterfaceError, OperationalError, transaction
+from django.db import InterfaceError, OperationalError, connection, transaction
 from django.db.models import QuerySet
 
 from leadline.core.task_queue import enqueue_task
+from leadline.intake.call_permission import has_do_not_call_tag, is_marked_do_not_call
 from leadline.intake.field_matching import LeadField
 from leadline.intake.imports.batches import block_numbers, import_rows
-from leadline.intake.imports.rows import parse_row
+from leadline.intake.imports.rows import ParsedRow, parse_row
 from leadline.intake.imports.services import RUN_TASK_NAME, finish_import, publish_import_change
 from leadline.intake.imports.tables import NumberedRow
 from leadline.intake.models import ImportStatus, LeadImport
-from leadline.intake.values import is_flag_set
 
 BATCH_ROW_COUNT = 1000
 # After this long the task goes to the back of the queue, so that scheduling calls never waits.
@@ -49,17 +49,25 @@ def lock_running_import(import_id: UUID) -> LeadImport | None:
     return imports.select_for_update(skip_locked=True, of=["self"]).filter(id=import_id).first()
 
 
+def lock_organisation_imports(organisation_id: UUID) -> None:
+    """Run one batch at a time: two that insert the same numbers in different orders deadlock."""
+    with connection.cursor() as cursor:
+        cursor.execute(
+            "SELECT pg_advisory_xact_lock(hashtextextended(%s, 0))", [f"import:{organisation_id}"]
+        )
+
+
 @transaction.atomic
 def run_batch(import_id: UUID) -> bool:
     """Process the next batch, and return whether work remains."""
     lead_import = lock_running_import(import_id)
     if lead_import is None:
         return False
+    lock_organisation_imports(lead_import.organisation_id)
     # Do-not-call rows go first: a number may also be on an earlier row without the flag.
     if lead_import.do_not_call_offset is not None:
         rows, offset = read_batch(lead_import, lead_import.do_not_call_offset)
-        flagged_rows = filter_do_not_call_rows(lead_import, rows)
-        block_numbers(lead_import, [parse_row(lead_import, *row) for row in flagged_rows])
+        block_numbers(lead_import, list_do_not_call_rows(lead_import, rows))
         lead_import.do_not_call_offset = offset if rows else None
         lead_import.save()
         return True
@@ -82,14 +90,15 @@ def read_batch(lead_import: LeadImport, offset: int) -> tuple[list[NumberedRow],
     return [json.loads(line) for line in lines], offset + sum(map(len, lines))
 
 
-def filter_do_not_call_rows(lead_import: LeadImport, rows: list[NumberedRow]) -> list[NumberedRow]:
-    column_indexes = [
-        index
-        for index, lead_field in enumerate(lead_import.lead_fields)
-        if lead_field == LeadField.DO_NOT_CALL
+def list_do_not_call_rows(lead_import: LeadImport, rows: list[NumberedRow]) -> list[ParsedRow]:
+    """Parse only the rows with a mark or a tag, because parsing is most of an import's time."""
+    checks = [
+        is_marked_do_not_call if lead_field == LeadField.DO_NOT_CALL else has_do_not_call_tag
+        for lead_field in lead_import.lead_fields
     ]
-    return [
-        (number, cells)
+    parsed_rows = (
+        parse_row(lead_import, number, cells)
         for number, cells in rows
-        if any(is_flag_set(cells[index]) for index in column_indexes if index < len(cells))
-    ]
+        if any(check(cell) for check, cell in zip(checks, cells, strict=False))
+    )
+    return [row for row in parsed_rows if row.contact.is_do_not_call]

@@ -20,11 +20,7 @@ from leadline.core.updates import save_changes
 from leadline.core.uploads import get_upload_name
 from leadline.intake import export_format
 from leadline.intake.field_matching import LeadField, SourceField, match_fields
-from leadline.intake.imports.file_readers import (
-    MAX_ROW_COUNT,
-    TooManyRowsError,
-    UnreadableFileError,
-)
+from leadline.intake.imports.limits import MAX_ROW_COUNT, TooManyRowsError, UnreadableFileError
 from leadline.intake.imports.tables import NumberedRow, Table, read_table
 from leadline.intake.models import ImportStatus, LeadImport
 from leadline.notifications.events import publish_event
@@ -135,13 +131,12 @@ def confirm_import(
         raise InvalidFieldError("leadFields", "Choose the column that holds phone numbers.")
     if should_call and not has_consent:
         raise InvalidFieldError("hasConsent", "Your agent can only call people who agreed to it.")
-    has_do_not_call_column = LeadField.DO_NOT_CALL in lead_import.lead_fields
     changes = {
         "status": ImportStatus.RUNNING,
         "confirmed_by": member,
         "has_consent": has_consent,
         "should_call": should_call,
-        "do_not_call_offset": 0 if has_do_not_call_column else None,
+        "do_not_call_offset": 0,
         "sample_rows": [],
     }
     save_changes(lead_import, changes)

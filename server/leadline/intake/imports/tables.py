@@ -8,20 +8,16 @@ from statistics import mode
 from typing import IO
 
 from leadline.intake.contacts import MAX_LABEL_LENGTH
-from leadline.intake.imports.file_readers import (
-    MAX_COLUMN_COUNT,
-    Row,
-    UnreadableFileError,
-    is_workbook,
-    read_csv_rows,
-    read_workbook_rows,
-)
+from leadline.intake.imports.cells import Row
+from leadline.intake.imports.csv_reader import read_csv_rows
 from leadline.intake.imports.headers import (
     HEAD_ROW_COUNT,
     count_filled_cells,
     has_phone,
     locate_table,
 )
+from leadline.intake.imports.limits import MAX_COLUMN_COUNT, UnreadableFileError
+from leadline.intake.imports.workbook_reader import is_workbook, read_workbook_rows
 
 MAX_FOOTER_ROW_COUNT = 20
 TOTAL_LABEL = re.compile(r"(?:grand )?totals?\b", re.IGNORECASE)

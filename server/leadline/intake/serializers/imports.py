@@ -101,7 +101,7 @@ class LeadImportDetailSerializer(LeadImportSerializer):
                     "name": contact.name,
                     "phone": contact.phone,
                     "email": contact.email,
-                    "is_do_not_call": contact.is_do_not_call,
+                    "is_do_not_call": bool(contact.is_do_not_call),
                     "problem": describe_skip_reason(reason, contact.rejected_phone)
                     if reason
                     else "",

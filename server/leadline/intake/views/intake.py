@@ -23,7 +23,7 @@ from leadline.intake.serializers.forms import (
     IntakeQuerySerializer,
     IntakeResultSerializer,
 )
-from leadline.intake.values import clean_text, is_flag_set
+from leadline.intake.values import clean_text, read_checkbox
 from leadline.intake.views.hosted_form import render_notice, render_thanks
 from leadline.organisations.models import Organisation
 
@@ -75,11 +75,12 @@ def receive_post(request: Request, organisation: Organisation) -> Delivery:
             raise parse_error
         post = read_form_post(body, request.headers)
         tool = post.tool
+        consent_option = request.query_params.get("requireConsent", "")
         return accept_form_post(
             organisation,
             post,
             agent_reference=request.query_params.get("agent", ""),
-            is_consent_required=is_flag_set(request.query_params.get("requireConsent", "")),
+            is_consent_required=read_checkbox(consent_option) is not False,
         )
     except ApplicationError as error:
         record_refusal(organisation, tool, error)
