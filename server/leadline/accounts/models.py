@@ -9,7 +9,7 @@ class User(BaseModel, AbstractBaseUser):
 
     email = models.EmailField(unique=True)
     password = None  # type: ignore[assignment]
-    last_login = None  # type: ignore[assignment]
+    last_login = None
 
     USERNAME_FIELD = "email"
 

@@ -26,7 +26,6 @@ def create_range_response(
     file.seek(start)
     headers = {
         "Accept-Ranges": "bytes",
-        "Cache-Control": "private, no-store",
         "Content-Length": str(end - start),
         "Content-Type": content_type,
     }

@@ -43,7 +43,6 @@ class ExportView(MemberView):
             content_type="text/csv; charset=utf-8",
             headers={
                 "Content-Disposition": f'attachment; filename="{file_name}"',
-                "Cache-Control": "no-store",
             },
         )
 

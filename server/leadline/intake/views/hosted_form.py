@@ -23,7 +23,6 @@ PAGE_HEADERS = {
     "Content-Security-Policy": (
         "default-src 'none'; style-src 'unsafe-inline'; img-src data:; form-action 'self'"
     ),
-    "Cache-Control": "no-store",
 }
 
 
