@@ -1,5 +1,6 @@
 from django.db import transaction
 
+from dev.demo.deliveries import create_demo_deliveries
 from dev.demo.history import HistoryGenerator
 from dev.demo.knowledge_files import create_demo_knowledge
 from dev.demo.organisation import (
@@ -18,3 +19,4 @@ def seed_demo() -> None:
     agent = create_demo_agent(create_demo_organisation())
     create_demo_knowledge(agent)
     HistoryGenerator(agent).create_history()
+    create_demo_deliveries(agent.organisation)
