@@ -25,9 +25,9 @@ OUTAGE_ERRORS = (InterfaceError, OperationalError)
 class Database:
     """Each thread keeps its connection, and opens a new one after an outage."""
 
-    def __init__(self) -> None:
+    def __init__(self, thread_count: int = THREAD_COUNT) -> None:
         self._connections: list[Any] = []
-        self._executor = ThreadPoolExecutor(THREAD_COUNT, "database", self._register_connection)
+        self._executor = ThreadPoolExecutor(thread_count, "database", self._register_connection)
 
     async def run_once(
         self,

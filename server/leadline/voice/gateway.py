@@ -43,6 +43,8 @@ class Gateway:
         self._gateway_id = gateway_id
         self._reconcile_interval_sec = reconcile_interval_sec
         self._database = Database()
+        # Under overload, a renewal queued behind the calls' writes would let every lease expire.
+        self._lease_database = Database(thread_count=1)
         self._knowledge_loader = KnowledgeLoader(self._database)
         self._language_model = get_language_model()
         self._tasks: dict[UUID, asyncio.Task[None]] = {}
@@ -84,6 +86,7 @@ class Gateway:
             await asyncio.wait(loops)
             await self._provider.close_connection()
             await self._database.close_connections()
+            await self._lease_database.close_connections()
 
     async def _repeat_step(self, step: Callable[[], Awaitable[None]], interval_sec: float) -> None:
         while True:
@@ -179,7 +182,7 @@ class Gateway:
 
     async def _reconcile_calls(self) -> None:
         """End every call that only one of PostgreSQL, the provider and this process knows."""
-        run_once, handled_ids = self._database.run_once, set(self._tasks)
+        run_once, handled_ids = self._lease_database.run_once, set(self._tasks)
         await run_once(leases.renew_leases, handled_ids, gateway_id=self._gateway_id)
         orphaned_ids = await run_once(leases.list_gateway_call_ids, self._gateway_id)
         self._renewals.record_renewal(time.monotonic())
@@ -195,7 +198,7 @@ class Gateway:
         if active_ids is None:
             return
         # During a deployment, the provider also carries the calls of a draining gateway.
-        owned_ids = await self._database.run_once(leases.list_live_call_ids, active_ids)
+        owned_ids = await self._lease_database.run_once(leases.list_live_call_ids, active_ids)
         unknown_ids = active_ids - owned_ids - self._tasks.keys()
         vanished_ids = {
             call_id

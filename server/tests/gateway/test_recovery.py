@@ -1,16 +1,19 @@
+import asyncio
 from datetime import timedelta
 from uuid import uuid4
 
 import psycopg
 import pytest
-from django.db import connection
+from django.db import connection, transaction
 from django.utils import timezone
 
 from dev.telephony.exchange import list_dials
 from leadline.calls.models import Answer, Call, TranscriptLine
 from leadline.calls.scheduler import schedule_due_calls
 from leadline.leads.models import DoNotCallEntry
-from leadline.providers.telephony import HangUp
+from leadline.leads.selectors import lock_lead
+from leadline.providers.telephony import HangUp, TextMessage
+from leadline.voice.database import THREAD_COUNT
 from tests.factories.calls import CallFactory, create_due_lead
 from tests.gateway.harness import (
     TIMEOUT_SEC,
@@ -20,6 +23,17 @@ from tests.gateway.harness import (
 )
 from tests.support import create_client, wait_until
 from tests.system.processes import find_free_port, get_database_url
+
+
+def count_blocked_queries():
+    with connection.cursor() as cursor:
+        # A transaction otherwise keeps its first view of the statistics.
+        cursor.execute("SELECT pg_stat_clear_snapshot()")
+        cursor.execute(
+            "SELECT count(*) FROM pg_stat_activity"
+            " WHERE datname = current_database() AND wait_event_type = 'Lock'"
+        )
+        return cursor.fetchone()[0]
 
 
 def create_abandoned_call(lead, **fields):
@@ -124,6 +138,22 @@ def test_gateway_renews_the_lease_of_a_live_call(line, clock):
     renewed_calls = Call.objects.filter(lease_expires_at=timezone.now() + timedelta(seconds=30))
 
     assert wait_until(renewed_calls.exists)
+
+
+def test_lease_is_renewed_while_other_work_holds_every_database_thread(
+    agent, lead, line, provider, gateway_thread, clock
+):
+    opt_out = TextMessage(lead.phone, agent.phone_number.number, "STOP")
+    with transaction.atomic():
+        lock_lead(lead.id)
+        for _ in range(2 * THREAD_COUNT):
+            gateway_thread.call_soon(lambda: asyncio.create_task(provider.receive_text(opt_out)))
+        wait_until(lambda: count_blocked_queries() == THREAD_COUNT)
+
+        clock.shift(timedelta(seconds=20))
+
+        expected_expiry = timezone.now() + timedelta(seconds=30)
+        assert wait_until(Call.objects.filter(lease_expires_at=expected_expiry).exists)
 
 
 def test_draining_gateway_finishes_its_call_and_takes_no_other(agent, line, gateway_thread):
