@@ -9,6 +9,7 @@ from django.db import models
 from leadline.intake import call_permission
 from leadline.intake.field_matching import LeadField, rank_phone_label
 from leadline.intake.phone_values import (
+    MAX_PHONE_TEXT_LENGTH,
     has_note,
     is_rounded_number,
     parse_phone_in_context,
@@ -127,7 +128,7 @@ def read_phones(contact: Contact, entries: list[tuple[str, str]], default_region
     """Read (label, value) entries, after the extra fields that may hold a country or area code."""
     context = read_phone_context(contact.extra_fields.items())
     for label, value in sorted(entries, key=lambda entry: rank_phone_label(entry[0])):
-        texts = split_values(value[:MAX_LABEL_LENGTH])
+        texts = split_values(value[:MAX_PHONE_TEXT_LENGTH])
         phones = [
             phone
             for text in texts

@@ -10,6 +10,7 @@ import phonenumbers
 from leadline.core.phones import normalise_phone
 from leadline.intake.labels import normalise_label, normalise_words
 
+MAX_PHONE_TEXT_LENGTH = 250
 # "1.4155E+10", or the same number written out after the spreadsheet dropped its last digits.
 ROUNDED_NUMBER = re.compile(r"\+?\d+(?:[.,]\d+)?e[+-]?\d+|\d{6,}0{5}(?:[.,]0+)?", re.IGNORECASE)
 WHOLE_DECIMAL = re.compile(r"^(\d{7,})[.,]00?$")
@@ -77,7 +78,7 @@ def is_valid_number(phone: str | None) -> bool:
 
 def parse_phone(text: str, region: str) -> str | None:
     """Return the first number in `text` in E.164, or None."""
-    if is_rounded_number(text):
+    if len(text) > MAX_PHONE_TEXT_LENGTH or is_rounded_number(text):
         return None
     match = NUMBER_WITH_NOTE.match(text)
     phone = normalise_phone(WHOLE_DECIMAL.sub(r"\1", match[1] if match else text), region)

@@ -12,7 +12,7 @@ MAX_EMAIL_LENGTH = 254
 UNWANTED_CHARACTERS = re.compile(
     r"[\x00-\x08\x0b\x0c\x0e-\x1f\x7f\u200b\u200e\u200f\u202a-\u202e\ufeff\ud800-\udfff]"
 )
-VALUE_SEPARATOR = re.compile(r"\s*(?::::|;|,\s|\n)\s*")
+VALUE_SEPARATOR = re.compile(r":::|;|,\s|\n")
 EMAIL_ADDRESS = re.compile(r"(?:mailto:)?([^\s<>,;]+@[^\s<>,;]+)")
 TIME_ZONES_BY_LOWERCASE_NAME = {name.lower(): name for name in TIME_ZONE_NAMES}
 
@@ -33,7 +33,7 @@ def clean_text(text: str) -> str:
 
 def split_values(text: str) -> list[str]:
     """Return the values of a cell that holds several, such as "a ::: b"."""
-    return VALUE_SEPARATOR.split(text)
+    return [value.strip() for value in VALUE_SEPARATOR.split(text)]
 
 
 def parse_email(text: str) -> str:

@@ -38,7 +38,7 @@ def record_consent(lead: Lead, consent: ConsentDetails) -> None:
         plan_call(lead)
 
 
-def withdraw_consent(lead: Lead, *, actor: Member) -> None:
+def withdraw_consent(lead: Lead, *, actor: Member | None = None) -> None:
     if lead.consented_at:
         save_lead(lead, consented_at=None, next_call_at=None, callback_requested=False)
         record_event(lead, LeadEventKind.CONSENT_WITHDRAWN, actor=actor)

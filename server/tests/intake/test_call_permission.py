@@ -84,6 +84,22 @@ def test_agreement_to_a_call_is_the_required_consent(post_form, label, value):
     assert is_call_planned()
 
 
+def test_repost_that_says_no_withdraws_consent(post_form):
+    post_form({"phone": PHONE, "consent": "yes"})
+
+    post_form({"phone": PHONE, "consent": "no"})
+
+    assert (Lead.objects.get().consented_at, is_call_planned()) == (None, False)
+
+
+def test_repost_without_a_consent_field_keeps_consent(post_form):
+    post_form({"phone": PHONE, "consent": "yes"})
+
+    post_form({"phone": PHONE}, query="requireConsent=true")
+
+    assert is_call_planned()
+
+
 def test_stated_consent_outweighs_a_contact_preference(post_form):
     post_form({"phone": PHONE, "Preferred contact method": "Email", "Consent": "Yes"})
 

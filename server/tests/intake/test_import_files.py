@@ -133,6 +133,12 @@ def test_file_with_too_many_rows_is_refused(upload_file, monkeypatch):
     assert (response.status_code, LeadImport.objects.count()) == (413, 0)
 
 
+def test_file_far_over_the_row_limit_is_refused(upload_file):
+    response = upload_file("Phone\n" + "2125550123\n" * 201_000)
+
+    assert response.json()["error"] == "too_many_rows"
+
+
 def test_workbook_with_too_many_rows_is_refused_unparsed(upload_file):
     content = create_archive("xl/worksheets/sheet1.xml", "<row><c><v>1</v></c></row>" * 201_000)
 

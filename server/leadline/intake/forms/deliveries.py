@@ -27,7 +27,7 @@ from leadline.intake.forms.payloads import FormPost, create_field
 from leadline.intake.labels import normalise_label
 from leadline.intake.models import Delivery, DeliveryResult, FormTool
 from leadline.intake.values import TRUE_VALUES
-from leadline.leads.consent import ConsentDetails
+from leadline.leads.consent import ConsentDetails, withdraw_consent
 from leadline.leads.do_not_call import add_do_not_call_entry
 from leadline.leads.models import ConsentSource, DoNotCallReason
 from leadline.leads.submissions import Submission, submit_lead
@@ -134,6 +134,8 @@ def deliver_contact(
     try:
         with transaction.atomic():
             lead, is_created = submit_lead(organisation, submission)
+            if consent is None and contact.has_consent is False:
+                withdraw_consent(lead)
             for phone in contact.phones if contact.is_do_not_call and not post.is_test else ():
                 add_do_not_call_entry(
                     organisation_id=organisation.id, phone=phone, reason=DoNotCallReason.OPTED_OUT

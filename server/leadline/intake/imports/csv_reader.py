@@ -3,6 +3,7 @@
 import csv
 import re
 from collections.abc import Iterator
+from contextlib import suppress
 from itertools import islice
 from typing import IO
 
@@ -10,7 +11,12 @@ from leadline.core.request_size import MEGABYTE
 from leadline.core.text_files import decode_text
 from leadline.intake.imports.cells import Row, read_cell
 from leadline.intake.imports.headers import HEAD_ROW_COUNT, score_layout
-from leadline.intake.imports.limits import MAX_LINE_COUNT, TooManyRowsError, UnreadableFileError
+from leadline.intake.imports.limits import (
+    MAX_LINE_COUNT,
+    MAX_ROW_COUNT,
+    TooManyRowsError,
+    UnreadableFileError,
+)
 
 DELIMITERS = (",", ";", "\t", "|")
 LINE = re.compile(r"[^\r\n]*(?:\r\n?|\n|\Z)")
@@ -31,7 +37,20 @@ def read_csv_rows(file: IO[bytes]) -> Iterator[Row]:
             list(islice(filter(any, parse_lines(lines[:1000], candidate)), HEAD_ROW_COUNT))
         ),
     )
+    check_row_count(lines, delimiter)
     return parse_lines(lines, delimiter)
+
+
+def check_row_count(lines: list[str], delimiter: str) -> None:
+    """Refuse a file that is clearly over the limit without cleaning its cells."""
+    max_count = MAX_ROW_COUNT + HEAD_ROW_COUNT
+    if len(lines) <= max_count:
+        return
+    records = filter(any, csv.reader(lines, delimiter=delimiter, skipinitialspace=True))
+    # A malformed file is counted as its rows are read.
+    with suppress(csv.Error):
+        if next(islice(records, max_count, None), None):
+            raise TooManyRowsError
 
 
 def parse_lines(lines: list[str], delimiter: str) -> Iterator[Row]:

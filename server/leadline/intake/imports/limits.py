@@ -4,7 +4,7 @@ from leadline.core.errors import ApplicationError, TooLargeError
 
 MAX_ROW_COUNT = 200_000
 MAX_COLUMN_COUNT = 1000
-# Empty rows and line breaks inside cells included.
+# Of a CSV file, with empty rows and line breaks inside cells.
 MAX_LINE_COUNT = 2_000_000
 
 

@@ -6,7 +6,7 @@
 <header>
   <p class="business">{{ organisation.name }}</p>
   <h1>Request a call</h1>
-  <p>Leave your number and we’ll get back to you.</p>
+  <p>Leave your number and we’ll be in touch.</p>
 </header>
 <form method="post">
   {% if alert %}<p class="alert" role="alert"><strong>This wasn’t sent.</strong> {{ alert }}</p>{% endif %}
