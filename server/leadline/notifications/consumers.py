@@ -73,6 +73,13 @@ class EventConsumer(AsyncWebsocketConsumer):
             if self.close_timer:
                 self.close_timer.cancel()
 
+    async def dispatch(self, message: dict[str, Any]) -> None:
+        """Spare an event the thread call in which Channels closes old database connections."""
+        if message["type"] == "forward.event":
+            await self.forward_event(message)
+        else:
+            await super().dispatch(message)
+
     async def connect(self) -> None:
         await self.accept()
         self.schedule_close(AUTHENTICATION_TIMEOUT_SEC)
