@@ -28,7 +28,7 @@ class Conversation:
     meeting_starts_at: datetime | None = None
     transfer_reason: str | None = None
 
-    async def execute(self, action: actions.Action) -> events.ActionResult | None:
+    async def execute_action(self, action: actions.Action) -> events.ActionResult | None:
         match action:
             case actions.FindFreeSlots():
                 return events.FreeSlotsFound(self.free_slots)
@@ -44,7 +44,7 @@ class Conversation:
                 return events.TransferAccepted()
         return None
 
-    async def speak(self, sentence: str) -> None:
+    async def speak_sentence(self, sentence: str) -> None:
         if self.lines and self.lines[-1].speaker == "agent":
             self.lines[-1] = replace(self.lines[-1], text=f"{self.lines[-1].text} {sentence}")
         else:

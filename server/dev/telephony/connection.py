@@ -59,7 +59,7 @@ class FakeConnection:
         line = self._start_line("agent", " ".join(sentences))
         await self.pass_time(line.end_sec - line.start_sec)
         if expected_reply != ReplyKind.NONE:
-            self._start_customer(self._reply(line.text, expected_reply, silence_timeout_sec))
+            self._start_customer(self._play_reply(line.text, expected_reply, silence_timeout_sec))
         return PlayedSpeech(line.text, line.start_sec)
 
     def start_greeting(self) -> None:
@@ -95,7 +95,7 @@ class FakeConnection:
             # Deferred, so that a task that has not started yet is not dropped unawaited.
             asyncio.get_running_loop().call_soon(self._customer_task.cancel)
 
-    async def _reply(self, agent_text: str, expected_reply: str, silence_sec: float) -> None:
+    async def _play_reply(self, agent_text: str, expected_reply: str, silence_sec: float) -> None:
         await self._take_turn(self._customer.choose_reply(agent_text, expected_reply), silence_sec)
 
     async def _take_turn(self, turn: Turn, silence_sec: float) -> None:

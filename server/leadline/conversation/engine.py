@@ -72,7 +72,7 @@ def _handle_line_input(reply: Reply, event: Understanding | events.LineEvent) ->
         case events.DurationLimitReached():
             _end_at_limit(reply)
         case events.SpeechFailed():
-            reply.say(Phrase.SPEECH_FAULT)
+            reply.add_phrase(Phrase.SPEECH_FAULT)
             reason = "The agent had a technical problem"
             requests.request_transfer(reply, TransferTrigger.SPEECH_FAULT, reason)
 
@@ -114,7 +114,7 @@ def _handle_late_input(reply: Reply, event: EngineInput) -> None:
 def _handle_turn(reply: Reply, understanding: Understanding) -> None:
     is_opt_out = understanding.command == Intent.OPT_OUT
     if _count_turn(reply) or (is_opt_out and has_lead(reply.configuration, reply.state)):
-        reply.update(silence_count=0, is_on_hold=False)
+        reply.update_state(silence_count=0, is_on_hold=False)
         respond_to_turn(reply, understanding)
     else:
         _end_at_limit(reply)
@@ -123,7 +123,7 @@ def _handle_turn(reply: Reply, understanding: Understanding) -> None:
 def _handle_key(reply: Reply, key: events.KeyPressed) -> None:
     if reply.state.topic == Topic.PHONE_NUMBER:
         if _count_turn(reply):
-            reply.update(silence_count=0)
+            reply.update_state(silence_count=0)
             caller_details.handle_phone_key(reply, key.digit)
         else:
             _end_at_limit(reply)
@@ -140,31 +140,31 @@ def _handle_key(reply: Reply, key: events.KeyPressed) -> None:
 
 def _handle_silence(reply: Reply) -> None:
     state = reply.state
-    reply.update(silence_count=state.silence_count + 1, is_on_hold=False)
+    reply.update_state(silence_count=state.silence_count + 1, is_on_hold=False)
     if state.topic == Topic.CONNECTING:
-        reply.update(silence_count=0)
+        reply.update_state(silence_count=0)
         agenda.open_call(reply)
     elif state.topic == Topic.SCREENING:
         reply.end_call(Outcome.VOICEMAIL, is_finished=False)
     elif state.topic == Topic.ANYTHING_ELSE and not state.is_on_hold:
         reply.say_goodbye()
     elif not _count_turn(reply) or state.silence_count >= MAX_SILENCE_COUNT:
-        reply.say(Phrase.SILENCE_GOODBYE)
+        reply.add_phrase(Phrase.SILENCE_GOODBYE)
         reply.end_call(is_finished=False)
     else:
-        reply.say(Phrase.LONG_SILENCE if state.silence_count else Phrase.SILENCE)
+        reply.add_phrase(Phrase.LONG_SILENCE if state.silence_count else Phrase.SILENCE)
         if state.silence_count:
-            reply.say(Phrase.KEYPAD_HELP)
+            reply.add_phrase(Phrase.KEYPAD_HELP)
         agenda.ask_again(reply)
-        reply.update(repeat_count=state.repeat_count)
+        reply.update_state(repeat_count=state.repeat_count)
 
 
 def _count_turn(reply: Reply) -> bool:
     """Count one turn and return whether the call may go on."""
-    reply.update(turn_count=reply.state.turn_count + 1)
+    reply.update_state(turn_count=reply.state.turn_count + 1)
     return reply.state.turn_count < reply.configuration.turn_limit
 
 
 def _end_at_limit(reply: Reply) -> None:
-    reply.say(Phrase.LIMIT_REACHED)
+    reply.add_phrase(Phrase.LIMIT_REACHED)
     reply.say_goodbye()

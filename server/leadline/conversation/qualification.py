@@ -37,7 +37,7 @@ class NumberRange:
     maximum: Decimal = Decimal("Infinity")
     is_inclusive: bool = True
 
-    def accepts(self, value: str) -> bool:
+    def accepts_value(self, value: str) -> bool:
         match = re.search(NUMBER, value.lower())
         if match is None:
             return False
@@ -54,7 +54,7 @@ class Keywords:
 
     alternatives: tuple[str, ...]
 
-    def accepts(self, value: str) -> bool:
+    def accepts_value(self, value: str) -> bool:
         text = value.lower().replace("’", "'")
         patterns = (rf"(?<!\w){re.escape(keyword)}s?(?!\w)" for keyword in self.alternatives)
         return any(
@@ -96,7 +96,7 @@ def parse_accepted_answer(answer_type: str, text: str) -> NumberRange | Keywords
 
 def is_answer_accepted(question: Question, value: str) -> bool:
     condition = parse_accepted_answer(question.answer_type, question.accepted_answer)
-    return condition is None or condition.accepts(value)
+    return condition is None or condition.accepts_value(value)
 
 
 def evaluate_qualification(

@@ -14,7 +14,7 @@ class RehearsalExecutor:
         self.sentences: list[str] = []
         self.markers: list[actions.Marker] = []
 
-    async def execute(self, action: actions.Action) -> events.ActionResult | None:
+    async def execute_action(self, action: actions.Action) -> events.ActionResult | None:
         match action:
             case actions.FindFreeSlots():
                 slots = await sync_to_async(find_lead_slots)(
@@ -34,7 +34,7 @@ class RehearsalExecutor:
                 return events.CallbackScheduled(action.at)
         return None
 
-    async def speak(self, sentence: str) -> None:
+    async def speak_sentence(self, sentence: str) -> None:
         self.sentences.append(sentence)
 
     async def add_marker(self, marker: actions.Marker) -> None:

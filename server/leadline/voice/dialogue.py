@@ -33,13 +33,13 @@ PendingKnowledge = asyncio.Future[KnowledgeIndex | None]
 
 
 class ActionExecutor(Protocol):
-    async def execute(self, action: Action) -> ActionResult | None:
+    async def execute_action(self, action: Action) -> ActionResult | None:
         """Apply `action` to this call's lead and return the result that its docstring names.
 
         TransferCall and EndCall first wait until the queued speech has played.
         """
 
-    async def speak(self, sentence: str) -> None:
+    async def speak_sentence(self, sentence: str) -> None:
         """Queue `sentence` for playback and return at once."""
 
     async def add_marker(self, marker: Marker) -> None: ...
@@ -115,7 +115,7 @@ class Dialogue:
         """Compute the reply to `event`. Only read-only actions run, so it is safe to cancel."""
         state = self.state
         engine_input = (
-            await self._interpret(event, state) if isinstance(event, Utterance) else event
+            await self._interpret_utterance(event, state) if isinstance(event, Utterance) else event
         )
         steps = await self._run_steps(state, engine_input)
         draft = steps[0].adaptable_sentence
@@ -150,13 +150,15 @@ class Dialogue:
                     if request is None:
                         return
                     if isinstance(request, EndCall):
-                        await self._executor.execute(request)
+                        await self._executor.execute_action(request)
                         return
                     steps = await self._run_steps(self.state, await self._execute_request(request))
             finally:
                 turn.discard()
 
-    async def _interpret(self, utterance: Utterance, state: ConversationState) -> EngineInput:
+    async def _interpret_utterance(
+        self, utterance: Utterance, state: ConversationState
+    ) -> EngineInput:
         configuration, now = self.configuration, self._clock()
         knowledge = self._get_loaded_knowledge()
         built_in = understand_utterance(configuration, state, utterance, now, knowledge)
@@ -183,21 +185,21 @@ class Dialogue:
         return tuple(steps)
 
     async def _execute_request(self, request: Action) -> ActionResult:
-        result = await self._executor.execute(request)
+        result = await self._executor.execute_action(request)
         if result is None:
-            raise TypeError(f"ActionExecutor.execute returned no result for {request!r}.")
+            raise TypeError(f"ActionExecutor.execute_action returned no result for {request!r}.")
         return result
 
     async def _apply_step(self, step: Step, turn: PreparedTurn) -> None:
         self.state = step.state
         for write in step.writes:
-            await self._executor.execute(write)
+            await self._executor.execute_action(write)
         for marker in step.markers:
             await self._executor.add_marker(marker)
         for sentence in step.sentences:
             if turn.phrasing and step is turn.steps[0] and sentence == step.adaptable_sentence:
-                await self._executor.speak(turn.first_clause)
+                await self._executor.speak_sentence(turn.first_clause)
                 while clause := await turn.phrasing.read_clause():
-                    await self._executor.speak(clause)
+                    await self._executor.speak_sentence(clause)
             else:
-                await self._executor.speak(sentence)
+                await self._executor.speak_sentence(sentence)

@@ -66,7 +66,7 @@ class CallExecutor:
         self._playback = playback
         self._meeting_id = uuid4()
 
-    async def speak(self, sentence: str) -> None:
+    async def speak_sentence(self, sentence: str) -> None:
         if not self.is_disconnected:
             self._playback.queue_sentence(sentence, self.dialogue.expectation)
 
@@ -77,7 +77,7 @@ class CallExecutor:
         prefix = f"{get_question_label(question.text)}: " if question else ""
         self._transcript.add_marker(marker.type, prefix + marker.detail)
 
-    async def execute(self, action: actions.Action) -> events.ActionResult | None:
+    async def execute_action(self, action: actions.Action) -> events.ActionResult | None:
         call = self._call
         match action:
             case actions.FindFreeSlots(starts_from):

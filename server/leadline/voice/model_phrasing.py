@@ -64,7 +64,7 @@ class Phrasing:
         )
         messages = build_messages(system_prompt, {"customer_said": customer_text, "draft": draft})
         self._stream = model.stream_completion(messages, None, PHRASING_MAX_TOKENS)
-        self._task = asyncio.create_task(self._generate())
+        self._task = asyncio.create_task(self._generate_clauses())
 
     async def read_clause(self) -> str | None:
         """Return the next clause, or None after the last."""
@@ -73,11 +73,11 @@ class Phrasing:
     def cancel(self) -> None:
         self._task.cancel()
 
-    async def _generate(self) -> None:
+    async def _generate_clauses(self) -> None:
         try:
             async with asyncio.timeout(self._timeout) as deadline, aclosing(self._stream):
                 async for clause in _split_clauses(self._stream):
-                    self._validate(clause)
+                    self._validate_clause(clause)
                     self._clauses.put_nowait(clause)
                     deadline.reschedule(asyncio.get_running_loop().time() + self._timeout)
             if not self._spoken_length:
@@ -88,7 +88,7 @@ class Phrasing:
         finally:
             self._clauses.put_nowait(None)
 
-    def _validate(self, clause: str) -> None:
+    def _validate_clause(self, clause: str) -> None:
         self._spoken_length += len(clause)
         if self._spoken_length > MAX_PHRASING_LENGTH:
             raise InvalidPhrasingError(f"The reply exceeds {MAX_PHRASING_LENGTH} characters.")

@@ -36,13 +36,13 @@ class RecordingExecutor:
     sentences: list = field(default_factory=list)
     meetings: list = field(default_factory=list)
 
-    async def speak(self, sentence):
+    async def speak_sentence(self, sentence):
         self.sentences.append(sentence)
 
     async def add_marker(self, marker):
         self.markers.append(marker)
 
-    async def execute(self, action):
+    async def execute_action(self, action):
         self.actions.append(action)
         match action:
             case actions.FindFreeSlots(start):

@@ -41,7 +41,7 @@ def open_call(reply: Reply) -> None:
     if opening.question:
         reply.sentences.append(opening.question)
     else:
-        reply.say(PROMPTS[reply.state.topic])
+        reply.add_phrase(PROMPTS[reply.state.topic])
 
 
 def ask_next(reply: Reply) -> None:
@@ -50,8 +50,12 @@ def ask_next(reply: Reply) -> None:
     is_name_known = configuration.lead_name or state.caller_name
     if state.booking:
         slot_offers.resume_booking(reply)
-    elif configuration.is_inbound and not is_name_known and not reply.has_said(Phrase.ASK_NAME):
-        reply.ask(Topic.NAME, Phrase.ASK_NAME)
+    elif (
+        configuration.is_inbound
+        and not is_name_known
+        and not reply.has_used_phrase(Phrase.ASK_NAME)
+    ):
+        reply.add_prompt(Topic.NAME, Phrase.ASK_NAME)
     elif not has_lead(configuration, state) and state.phone_purpose is None:
         requests.ask_phone_number(reply, PhonePurpose.CONTACT)
     elif questions := list_open_questions(configuration, state):
@@ -62,29 +66,29 @@ def ask_next(reply: Reply) -> None:
 
 def ask_again(reply: Reply) -> None:
     state = reply.state
-    reply.update(repeat_count=state.repeat_count + 1)
+    reply.update_state(repeat_count=state.repeat_count + 1)
     if question := get_current_question(reply.configuration, state):
         reply.sentences.append(question.text)
     elif state.topic in (Topic.SLOT_CHOICE, Topic.SLOT_CONFIRMATION):
         slot_offers.resume_booking(reply)
     elif state.topic == Topic.PHONE_CONFIRMATION:
-        reply.say(Phrase.CONFIRM_PHONE, digits=format_phone_digits(state.dictated_digits))
+        reply.add_phrase(Phrase.CONFIRM_PHONE, digits=format_phone_digits(state.dictated_digits))
     elif state.topic == Topic.PHONE_NUMBER and state.phone_purpose == PhonePurpose.OPT_OUT:
-        reply.say(Phrase.ASK_PHONE_TO_BLOCK)
-    elif state.topic == Topic.HELP and reply.has_said(Phrase.ASK_MORE_QUESTIONS):
-        reply.say(Phrase.ASK_MORE_QUESTIONS)
+        reply.add_phrase(Phrase.ASK_PHONE_TO_BLOCK)
+    elif state.topic == Topic.HELP and reply.has_used_phrase(Phrase.ASK_MORE_QUESTIONS):
+        reply.add_phrase(Phrase.ASK_MORE_QUESTIONS)
     else:
-        reply.say(PROMPTS[state.topic])
+        reply.add_phrase(PROMPTS[state.topic])
 
 
 def _ask_question(reply: Reply, question: Question, open_count: int) -> None:
     introductions = (Phrase.INTRODUCE_QUESTION, Phrase.INTRODUCE_QUESTIONS)
-    is_introduced = any(reply.has_said(phrase) for phrase in introductions)
+    is_introduced = any(reply.has_used_phrase(phrase) for phrase in introductions)
     is_last = open_count == 1 and len(reply.state.answers) > 1
     if not is_introduced and not reply.state.answers:
-        reply.say(introductions[open_count > 1])
-    elif is_last and len(reply.sentences) < 2 and not reply.has_said(Phrase.LAST_QUESTION):
-        reply.say(Phrase.LAST_QUESTION)
+        reply.add_phrase(introductions[open_count > 1])
+    elif is_last and len(reply.sentences) < 2 and not reply.has_used_phrase(Phrase.LAST_QUESTION):
+        reply.add_phrase(Phrase.LAST_QUESTION)
     reply.set_topic(Topic.QUESTION, question.id)
     reply.sentences.append(question.text)
 
@@ -104,9 +108,9 @@ def _propose_next_step(reply: Reply) -> None:
     ):
         requests.request_transfer(reply, TransferTrigger.QUALIFIED, "Qualified lead")
     elif is_open_to_next_step:
-        reply.ask(Topic.MEETING_OFFER, Phrase.OFFER_MEETING)
+        reply.add_prompt(Topic.MEETING_OFFER, Phrase.OFFER_MEETING)
     else:
         has_just_finished = state.topic == Topic.QUESTION
-        if has_just_finished and not reply.has_said(Phrase.QUESTIONNAIRE_DONE):
-            reply.say(Phrase.QUESTIONNAIRE_DONE)
-        reply.ask(Topic.ANYTHING_ELSE, Phrase.ASK_ANYTHING_ELSE)
+        if has_just_finished and not reply.has_used_phrase(Phrase.QUESTIONNAIRE_DONE):
+            reply.add_phrase(Phrase.QUESTIONNAIRE_DONE)
+        reply.add_prompt(Topic.ANYTHING_ELSE, Phrase.ASK_ANYTHING_ELSE)

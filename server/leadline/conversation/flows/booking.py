@@ -23,7 +23,7 @@ def start_booking(reply: Reply, time: TimeReply) -> None:
     """Search for slots, narrowed by what the customer has said about time."""
     booking = reply.state.booking or Booking()
     if booking.search_count >= MAX_SEARCH_COUNT:
-        reply.say(Phrase.NO_SLOTS)
+        reply.add_phrase(Phrase.NO_SLOTS)
         _offer_callback(reply)
         return
     preference = time.preference
@@ -65,15 +65,15 @@ def handle_booking_reply(reply: Reply, understanding: Understanding) -> bool:
     elif is_accepted and topic == Topic.SLOT_CHOICE:
         _select_slot(reply, booking, booking.offered_slots[0])
     elif is_accepted:
-        reply.acknowledge(Phrase.AGREE)
+        reply.add_acknowledgement(Phrase.AGREE)
         start_booking(reply, time)
     elif is_backing_out:
         _decline_meeting(reply)
     elif understanding.yes_no is not False:
         return False
     elif topic in (Topic.SLOT_CHOICE, Topic.SLOT_CONFIRMATION):
-        reply.update(booking=_reject_offer(booking))
-        reply.acknowledge(Phrase.NO_PROBLEM)
+        reply.update_state(booking=_reject_offer(booking))
+        reply.add_acknowledgement(Phrase.NO_PROBLEM)
         slot_offers.resume_booking(reply)
     else:
         _decline_meeting(reply)
@@ -90,17 +90,17 @@ def handle_free_slots(reply: Reply, slots: tuple[datetime, ...]) -> None:
         requests.request_callback(reply, ScheduleCallback(None, is_for_person=True))
         return
     if not offered:
-        reply.say(Phrase.NO_SLOTS)
+        reply.add_phrase(Phrase.NO_SLOTS)
         _offer_callback(reply)
         return
-    if is_transfer_fallback and not reply.has_said(Phrase.OFFER_MEETING_INSTEAD):
-        reply.say(Phrase.OFFER_MEETING_INSTEAD)
+    if is_transfer_fallback and not reply.has_used_phrase(Phrase.OFFER_MEETING_INSTEAD):
+        reply.add_phrase(Phrase.OFFER_MEETING_INSTEAD)
     if not is_preferred and booking.preference not in booking.exclusions:
-        reply.say(Phrase.PREFERENCE_UNAVAILABLE)
+        reply.add_phrase(Phrase.PREFERENCE_UNAVAILABLE)
     if len(offered) == 1:
         _select_slot(reply, booking, offered[0])
     else:
-        reply.update(booking=replace(booking, offered_slots=offered))
+        reply.update_state(booking=replace(booking, offered_slots=offered))
         slot_offers.resume_booking(reply)
 
 
@@ -109,10 +109,10 @@ def handle_meeting_booked(reply: Reply, representative_name: str) -> None:
     slot = get_selected_slot(state)
     time, name = format_relative_time(slot, reply.now, zone), get_first_name(representative_name)
     phrase = Phrase.MOVED if state.meeting_at else Phrase.BOOKED_WITH if name else Phrase.BOOKED
-    reply.make_repeatable(reply.say(phrase, time=time, name=name))
+    reply.make_repeatable(reply.add_phrase(phrase, time=time, name=name))
     detail = format_date_time(slot, reply.configuration.zone)
     reply.markers.append(Marker(MarkerType.MEETING_BOOKED, detail))
-    reply.update(booking=None, meeting_at=slot, representative_name=representative_name)
+    reply.update_state(booking=None, meeting_at=slot, representative_name=representative_name)
     if _is_waiting_for_person(reply):
         # Someone who asked for a person is not taken back to the questionnaire.
         _close_agenda(reply)
@@ -124,19 +124,19 @@ def handle_booking_refused(reply: Reply) -> None:
     """Offer the slots nearest to the one that was refused."""
     slot = get_selected_slot(reply.state).astimezone(reply.zone)
     refused = TimeExpression(date=slot.date(), time=slot.time())
-    reply.say(Phrase.SLOT_TAKEN)
+    reply.add_phrase(Phrase.SLOT_TAKEN)
     start_booking(reply, TimeReply(preference=refused, exclusions=(refused,)))
 
 
 def cancel_meeting(reply: Reply) -> None:
     reply.writes.append(CancelMeeting())
-    reply.update(meeting_at=None, booking=None, is_meeting_declined=True)
-    reply.say(Phrase.MEETING_CANCELLED)
-    reply.ask(Topic.ANYTHING_ELSE, Phrase.ASK_ANYTHING_ELSE)
+    reply.update_state(meeting_at=None, booking=None, is_meeting_declined=True)
+    reply.add_phrase(Phrase.MEETING_CANCELLED)
+    reply.add_prompt(Topic.ANYTHING_ELSE, Phrase.ASK_ANYTHING_ELSE)
 
 
 def _select_slot(reply: Reply, booking: Booking, slot: datetime) -> None:
-    reply.update(booking=replace(booking, selected_slot=slot))
+    reply.update_state(booking=replace(booking, selected_slot=slot))
     slot_offers.resume_booking(reply)
 
 
@@ -151,23 +151,23 @@ def _reject_offer(booking: Booking) -> Booking:
 
 
 def _decline_meeting(reply: Reply) -> None:
-    reply.acknowledge(Phrase.NO_PROBLEM)
+    reply.add_acknowledgement(Phrase.NO_PROBLEM)
     if _is_waiting_for_person(reply) and not reply.state.meeting_at:
         _offer_callback(reply)
     else:
-        reply.update(booking=None, is_meeting_declined=True)
+        reply.update_state(booking=None, is_meeting_declined=True)
         agenda.ask_next(reply)
 
 
 def _offer_callback(reply: Reply) -> None:
-    reply.update(booking=None, is_meeting_declined=True)
-    reply.ask(Topic.CALLBACK_OFFER, Phrase.OFFER_CALLBACK)
+    reply.update_state(booking=None, is_meeting_declined=True)
+    reply.add_prompt(Topic.CALLBACK_OFFER, Phrase.OFFER_CALLBACK)
 
 
 def _close_agenda(reply: Reply) -> None:
     question_ids = tuple(question.id for question in reply.configuration.questions)
-    reply.update(skipped_question_ids=question_ids)
-    reply.ask(Topic.ANYTHING_ELSE, Phrase.ASK_ANYTHING_ELSE)
+    reply.update_state(skipped_question_ids=question_ids)
+    reply.add_prompt(Topic.ANYTHING_ELSE, Phrase.ASK_ANYTHING_ELSE)
 
 
 def _is_waiting_for_person(reply: Reply) -> bool:

@@ -26,8 +26,8 @@ def start_callback(reply: Reply, understanding: Understanding) -> None:
     elif reply.state.topic == Topic.CALLBACK_OFFER:
         _schedule_callback(reply, None)
     else:
-        reply.acknowledge(Phrase.NO_PROBLEM)
-        reply.ask(Topic.CALLBACK_TIME, Phrase.ASK_CALLBACK_TIME)
+        reply.add_acknowledgement(Phrase.NO_PROBLEM)
+        reply.add_prompt(Topic.CALLBACK_TIME, Phrase.ASK_CALLBACK_TIME)
 
 
 def handle_callback_time_reply(reply: Reply, understanding: Understanding) -> bool:
@@ -35,7 +35,7 @@ def handle_callback_time_reply(reply: Reply, understanding: Understanding) -> bo
     if understanding.time.preference:
         _schedule_callback(reply, understanding.time.preference)
     elif CONTINUE_NOW.search(text) and understanding.yes_no is not False:
-        reply.acknowledge(Phrase.AGREE)
+        reply.add_acknowledgement(Phrase.AGREE)
         agenda.ask_next(reply)
     elif understanding.time or understanding.is_unknown or "later" in text:
         _schedule_callback(reply, None)
@@ -52,8 +52,8 @@ def handle_callback_offer_reply(reply: Reply, understanding: Understanding) -> b
     if understanding.yes_no is True or understanding.time.preference:
         _schedule_callback(reply, understanding.time.preference)
     elif understanding.yes_no is False:
-        reply.acknowledge(Phrase.NO_PROBLEM)
-        reply.ask(Topic.ANYTHING_ELSE, Phrase.ASK_ANYTHING_ELSE)
+        reply.add_acknowledgement(Phrase.NO_PROBLEM)
+        reply.add_prompt(Topic.ANYTHING_ELSE, Phrase.ASK_ANYTHING_ELSE)
     else:
         return False
     return True
@@ -62,16 +62,16 @@ def handle_callback_offer_reply(reply: Reply, understanding: Understanding) -> b
 def handle_callback_scheduled(reply: Reply, scheduled_at: datetime | None) -> None:
     callback, zone = reply.state.callback or ScheduleCallback(None), reply.zone
     if callback.is_for_person:
-        reply.say(Phrase.CALLBACK_BY_PERSON)
+        reply.add_phrase(Phrase.CALLBACK_BY_PERSON)
     elif scheduled_at is None or callback.at is None:
-        reply.say(Phrase.CALLBACK_LATER)
+        reply.add_phrase(Phrase.CALLBACK_LATER)
     else:
         is_as_requested = abs(scheduled_at - callback.at) <= TIME_TOLERANCE
         phrase = Phrase.CALLBACK_AT if is_as_requested else Phrase.CALLBACK_AT_NEAREST
-        reply.say(phrase, time=format_relative_time(scheduled_at, reply.now, zone))
+        reply.add_phrase(phrase, time=format_relative_time(scheduled_at, reply.now, zone))
     detail = format_date_time(scheduled_at, reply.configuration.zone) if scheduled_at else ""
     reply.markers.append(Marker(MarkerType.CALLBACK_SCHEDULED, detail))
-    reply.update(callback=ScheduleCallback(scheduled_at, callback.is_for_person))
+    reply.update_state(callback=ScheduleCallback(scheduled_at, callback.is_for_person))
     reply.say_goodbye(Outcome.CALLBACK)
 
 
@@ -108,5 +108,5 @@ def _schedule_callback(reply: Reply, preference: TimeExpression | None) -> None:
         or reply.state.transfer_trigger == TransferTrigger.REQUEST
     )
     at = resolve_callback_time(preference, local_now) if preference else None
-    reply.acknowledge(Phrase.COMPLY)
+    reply.add_acknowledgement(Phrase.COMPLY)
     requests.request_callback(reply, ScheduleCallback(at, is_for_person))

@@ -17,18 +17,18 @@ MAX_READ_BACKS = 3
 
 def save_name(reply: Reply, name: str) -> None:
     name = name[:MAX_NAME_LENGTH]
-    reply.update(caller_name=name)
+    reply.update_state(caller_name=name)
     if has_lead(reply.configuration, reply.state):
         reply.writes.append(SaveName(name))
     if first_name := get_first_name(name):
-        reply.say(Phrase.THANK_BY_NAME, name=first_name)
+        reply.add_phrase(Phrase.THANK_BY_NAME, name=first_name)
 
 
 def handle_name_reply(reply: Reply, understanding: Understanding) -> bool:
     is_declined = understanding.is_refusal or understanding.yes_no is False
     if not (understanding.name or is_declined or reply.state.repeat_count):
         return False
-    reply.acknowledge(Phrase.ACKNOWLEDGE if understanding.name else Phrase.NO_PROBLEM)
+    reply.add_acknowledgement(Phrase.ACKNOWLEDGE if understanding.name else Phrase.NO_PROBLEM)
     agenda.ask_next(reply)
     return True
 
@@ -43,12 +43,12 @@ def handle_phone_number_reply(reply: Reply, understanding: Understanding) -> boo
         if phone:
             _read_back(reply, phone)
         elif state.retry_count < MAX_DICTATION_PARTS - 1:
-            reply.update(dictated_digits=digits, retry_count=state.retry_count + 1)
-            reply.say(Phrase.ASK_REMAINING_DIGITS)
+            reply.update_state(dictated_digits=digits, retry_count=state.retry_count + 1)
+            reply.add_phrase(Phrase.ASK_REMAINING_DIGITS)
         elif state.repeat_count:
             _continue_without_number(reply)
         else:
-            reply.update(dictated_digits="", retry_count=0)
+            reply.update_state(dictated_digits="", retry_count=0)
             return False
     elif understanding.is_refusal or understanding.yes_no is False or state.repeat_count > 1:
         _continue_without_number(reply)
@@ -72,10 +72,10 @@ def handle_phone_key(reply: Reply, key: str) -> None:
     if phone := parse_phone_number(digits, reply.configuration.region):
         _read_back(reply, phone)
     elif key.isdigit() and len(digits) < MAX_KEYPAD_DIGITS:
-        reply.update(dictated_digits=digits)
+        reply.update_state(dictated_digits=digits)
     else:
-        reply.update(dictated_digits="")
-        reply.say(Phrase.NOT_UNDERSTOOD)
+        reply.update_state(dictated_digits="")
+        reply.add_phrase(Phrase.NOT_UNDERSTOOD)
         agenda.ask_again(reply)
 
 
@@ -91,15 +91,17 @@ def handle_phone_confirmation_reply(reply: Reply, understanding: Understanding) 
     elif state.used_phrases.count(Phrase.CONFIRM_PHONE.name) >= MAX_READ_BACKS:
         _continue_without_number(reply)
     else:
-        reply.update(dictated_digits="")
+        reply.update_state(dictated_digits="")
         reply.set_topic(Topic.PHONE_NUMBER)
         agenda.ask_again(reply)
     return True
 
 
 def _read_back(reply: Reply, phone: str) -> None:
-    reply.update(dictated_digits=phone)
-    reply.ask(Topic.PHONE_CONFIRMATION, Phrase.CONFIRM_PHONE, digits=format_phone_digits(phone))
+    reply.update_state(dictated_digits=phone)
+    reply.add_prompt(
+        Topic.PHONE_CONFIRMATION, Phrase.CONFIRM_PHONE, digits=format_phone_digits(phone)
+    )
 
 
 def _use_number(reply: Reply, phone: str) -> None:
@@ -107,12 +109,12 @@ def _use_number(reply: Reply, phone: str) -> None:
     if state.phone_purpose == PhonePurpose.OPT_OUT:
         requests.opt_out(reply, phone)
         return
-    reply.update(phone=phone)
+    reply.update_state(phone=phone)
     reply.writes.append(SavePhoneNumber(phone))
     if state.caller_name:
         reply.writes.append(SaveName(state.caller_name))
     reply.writes += [SaveAnswer(answer) for answer in state.answers]
-    reply.acknowledge(Phrase.ACKNOWLEDGE)
+    reply.add_acknowledgement(Phrase.ACKNOWLEDGE)
     if state.phone_purpose == PhonePurpose.BOOKING:
         requests.request_booking(reply)
     elif state.phone_purpose == PhonePurpose.CALLBACK and state.callback:
@@ -123,9 +125,9 @@ def _use_number(reply: Reply, phone: str) -> None:
 
 def _continue_without_number(reply: Reply) -> None:
     if reply.state.phone_purpose == PhonePurpose.CONTACT:
-        reply.acknowledge(Phrase.NO_PROBLEM)
+        reply.add_acknowledgement(Phrase.NO_PROBLEM)
         agenda.ask_next(reply)
     else:
-        reply.update(booking=None, callback=None)
-        reply.say(Phrase.NO_PHONE)
+        reply.update_state(booking=None, callback=None)
+        reply.add_phrase(Phrase.NO_PHONE)
         reply.say_goodbye()

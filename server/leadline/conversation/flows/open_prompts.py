@@ -26,7 +26,7 @@ def is_remark(understanding: Understanding) -> bool:
 
 
 def handle_opening_reply(reply: Reply, understanding: Understanding) -> bool:
-    is_reworded = reply.state.repeat_count or reply.has_said(Phrase.CHECK_WILLINGNESS)
+    is_reworded = reply.state.repeat_count or reply.has_used_phrase(Phrase.CHECK_WILLINGNESS)
     opening_question = "" if is_reworded else build_opening(reply.configuration).question
     is_willing = understanding.yes_no
     if is_willing is not None and INVERTED_OPENING.search(opening_question):
@@ -34,14 +34,14 @@ def handle_opening_reply(reply: Reply, understanding: Understanding) -> bool:
     if Phrase.EXPLAIN_SENDING in understanding.asides and reply.state.repeat_count:
         # A second "Just email me" declines the call, also when it starts with "Yeah".
         reply.sentences.clear()
-        reply.say(Phrase.PASS_ON_REQUEST)
+        reply.add_phrase(Phrase.PASS_ON_REQUEST)
         reply.say_goodbye(Outcome.NOT_INTERESTED)
     elif opening_question.lower().startswith("how"):
         # "How are you?" has no wrong answer, and "Great" would not suit every one.
-        reply.acknowledge(Phrase.ACKNOWLEDGE_REMARK)
+        reply.add_acknowledgement(Phrase.ACKNOWLEDGE_REMARK)
         agenda.ask_next(reply)
     elif is_willing or understanding.answers or understanding.need:
-        reply.acknowledge(Phrase.AGREE)
+        reply.add_acknowledgement(Phrase.AGREE)
         agenda.ask_next(reply)
     elif is_willing is False and "interested" in opening_question:
         requests.end_as_not_interested(reply)
@@ -54,19 +54,19 @@ def handle_opening_reply(reply: Reply, understanding: Understanding) -> bool:
 
 def handle_help_reply(reply: Reply, understanding: Understanding) -> bool:
     if understanding.questions:
-        if reply.has_said(Phrase.ASK_MORE_QUESTIONS):
-            reply.say(Phrase.ASK_MORE_QUESTIONS)
+        if reply.has_used_phrase(Phrase.ASK_MORE_QUESTIONS):
+            reply.add_phrase(Phrase.ASK_MORE_QUESTIONS)
         else:
             agenda.ask_next(reply)
     elif understanding.need or understanding.answers:
-        reply.acknowledge(Phrase.ACKNOWLEDGE_REMARK)
+        reply.add_acknowledgement(Phrase.ACKNOWLEDGE_REMARK)
         agenda.ask_next(reply)
     elif understanding.name or understanding.asides or understanding.is_hold_request:
         return False
     elif understanding.yes_no is True and not is_remark(understanding):
-        reply.say(Phrase.GO_AHEAD)
+        reply.add_phrase(Phrase.GO_AHEAD)
     elif understanding.yes_no is False:
-        reply.acknowledge(Phrase.ACKNOWLEDGE)
+        reply.add_acknowledgement(Phrase.ACKNOWLEDGE)
         agenda.ask_next(reply)
     elif is_remark(understanding):
         _note_remark(reply, understanding)
@@ -87,7 +87,7 @@ def handle_anything_else_reply(reply: Reply, understanding: Understanding) -> bo
         _note_remark(reply, understanding)
         agenda.ask_again(reply)
     elif re.match(r"ye|i do\b|there is\b", understanding.text.lower()) and reply.use_retry():
-        reply.say(Phrase.GO_AHEAD)
+        reply.add_phrase(Phrase.GO_AHEAD)
     elif understanding.yes_no or reply.state.repeat_count or THANKS.search(understanding.text):
         reply.say_goodbye()
     else:
@@ -97,8 +97,8 @@ def handle_anything_else_reply(reply: Reply, understanding: Understanding) -> bo
 
 def handle_opt_out_confirmation_reply(reply: Reply, understanding: Understanding) -> bool:
     if understanding.yes_no is False:
-        reply.update(is_opt_out_unconfirmed=False)
-        reply.acknowledge(Phrase.ACKNOWLEDGE)
+        reply.update_state(is_opt_out_unconfirmed=False)
+        reply.add_acknowledgement(Phrase.ACKNOWLEDGE)
         agenda.ask_next(reply)
     elif understanding.yes_no or understanding.is_possible_opt_out or reply.state.repeat_count:
         requests.opt_out(reply)
@@ -111,15 +111,15 @@ def handle_wrong_number_confirmation_reply(reply: Reply, understanding: Understa
     if understanding.yes_no:
         requests.end_as_wrong_number(reply)
     elif understanding.yes_no is False or reply.state.repeat_count:
-        reply.acknowledge(Phrase.ACKNOWLEDGE)
-        reply.ask(Topic.OPENING, Phrase.ASK_GOOD_TIME)
+        reply.add_acknowledgement(Phrase.ACKNOWLEDGE)
+        reply.add_prompt(Topic.OPENING, Phrase.ASK_GOOD_TIME)
     else:
         return False
     return True
 
 
 def invite_more_questions(reply: Reply) -> None:
-    reply.ask(Topic.HELP, Phrase.ASK_MORE_QUESTIONS)
+    reply.add_prompt(Topic.HELP, Phrase.ASK_MORE_QUESTIONS)
 
 
 def _is_plan(understanding: Understanding) -> bool:
@@ -131,4 +131,4 @@ def _note_remark(reply: Reply, understanding: Understanding) -> None:
     if not (understanding.need or understanding.objection):
         reply.add_note(NoteKind.NEED, clean_statement(understanding.text))
     if not reply.sentences:
-        reply.adaptable_sentence = reply.say(Phrase.ACKNOWLEDGE_REMARK)[0]
+        reply.adaptable_sentence = reply.add_phrase(Phrase.ACKNOWLEDGE_REMARK)[0]

@@ -21,7 +21,7 @@ def save_answers(reply: Reply, answers: tuple[Answer, ...]) -> Phrase:
     question_ids = {answer.question_id for answer in answers}
     kept = tuple(old for old in reply.state.answers if old.question_id not in question_ids)
     is_correction = len(kept) < len(reply.state.answers)
-    reply.update(answers=(*kept, *answers))
+    reply.update_state(answers=(*kept, *answers))
     for answer in answers:
         if has_lead(reply.configuration, reply.state):
             reply.writes.append(SaveAnswer(answer))
@@ -38,14 +38,14 @@ def handle_question_reply(reply: Reply, understanding: Understanding) -> bool:
         agenda.ask_next(reply)
     elif understanding.is_refusal:
         if question.required and reply.use_retry():
-            reply.say(Phrase.EXPLAIN_REQUIRED)
+            reply.add_phrase(Phrase.EXPLAIN_REQUIRED)
             agenda.ask_again(reply)
         else:
             _skip_question(reply, question)
     elif understanding.is_unknown and not understanding.is_hold_request:
         if question.required and reply.use_retry():
-            reply.acknowledge(Phrase.NO_PROBLEM)
-            reply.say(Phrase.ASK_BEST_GUESS)
+            reply.add_acknowledgement(Phrase.NO_PROBLEM)
+            reply.add_phrase(Phrase.ASK_BEST_GUESS)
         else:
             _skip_question(reply, question)
     else:
@@ -60,14 +60,14 @@ def clarify_question(reply: Reply, question: Question, understanding: Understand
         # A bare "Okay" shows that the question was not heard.
         agenda.ask_again(reply)
     elif is_remark(understanding) and question.answer_type == AnswerType.YES_NO:
-        reply.adaptable_sentence = reply.say(Phrase.ACKNOWLEDGE_REMARK)[0]
-        reply.say(Phrase.ASK_YES_OR_NO)
+        reply.adaptable_sentence = reply.add_phrase(Phrase.ACKNOWLEDGE_REMARK)[0]
+        reply.add_phrase(Phrase.ASK_YES_OR_NO)
         agenda.ask_again(reply)
     else:
-        reply.say(CLARIFICATIONS[question.answer_type])
+        reply.add_phrase(CLARIFICATIONS[question.answer_type])
 
 
 def _skip_question(reply: Reply, question: Question) -> None:
-    reply.update(skipped_question_ids=(*reply.state.skipped_question_ids, question.id))
-    reply.say(Phrase.SKIP_QUESTION)
+    reply.update_state(skipped_question_ids=(*reply.state.skipped_question_ids, question.id))
+    reply.add_phrase(Phrase.SKIP_QUESTION)
     agenda.ask_next(reply)

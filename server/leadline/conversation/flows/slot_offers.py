@@ -30,8 +30,8 @@ def search_slots(reply: Reply, booking: Booking) -> None:
     searching = replace(
         booking, offered_slots=(), selected_slot=None, search_count=booking.search_count + 1
     )
-    reply.update(booking=searching, is_meeting_declined=False)
-    reply.send(FindFreeSlots(starts_from))
+    reply.update_state(booking=searching, is_meeting_declined=False)
+    reply.set_request(FindFreeSlots(starts_from))
 
 
 def choose_slots(
@@ -74,10 +74,10 @@ def resume_booking(reply: Reply) -> None:
     if booking and booking.selected_slot:
         slot = booking.selected_slot
         spoken = f"{format_date_time(slot, zone)} {format_zone(slot, zone)}"
-        reply.ask(Topic.SLOT_CONFIRMATION, Phrase.CONFIRM_SLOT, time=spoken)
+        reply.add_prompt(Topic.SLOT_CONFIRMATION, Phrase.CONFIRM_SLOT, time=spoken)
     elif booking and booking.offered_slots:
         first, second = (slot.astimezone(zone) for slot in booking.offered_slots)
-        reply.ask(
+        reply.add_prompt(
             Topic.SLOT_CHOICE,
             Phrase.OFFER_TWO_SLOTS,
             first=format_relative_time(first, reply.now, zone),
@@ -88,7 +88,7 @@ def resume_booking(reply: Reply) -> None:
             ),
         )
     else:
-        reply.ask(Topic.TIME_PREFERENCE, Phrase.ASK_TIME_PREFERENCE)
+        reply.add_prompt(Topic.TIME_PREFERENCE, Phrase.ASK_TIME_PREFERENCE)
 
 
 def _choose_spaced_pair(

@@ -30,7 +30,7 @@ def handle_person_offer_reply(reply: Reply, understanding: Understanding) -> boo
     elif understanding.questions:
         return False
     elif is_declined or understanding.answers or reply.state.repeat_count:
-        reply.acknowledge(Phrase.NO_PROBLEM)
+        reply.add_acknowledgement(Phrase.NO_PROBLEM)
         agenda.ask_next(reply)
     else:
         return False
@@ -43,10 +43,10 @@ def handle_representative_found(reply: Reply) -> None:
         handle_no_representative(reply)
         return
     is_requested = state.transfer_trigger == TransferTrigger.REQUEST
-    reply.say(Phrase.TRANSFER_ON_REQUEST if is_requested else Phrase.TRANSFER_BY_RULE)
+    reply.add_phrase(Phrase.TRANSFER_ON_REQUEST if is_requested else Phrase.TRANSFER_BY_RULE)
     reply.markers.append(Marker(MarkerType.TRANSFER_REQUESTED, state.transfer_reason))
-    reply.update(transfer_count=state.transfer_count + 1)
-    reply.send(TransferCall(state.transfer_reason))
+    reply.update_state(transfer_count=state.transfer_count + 1)
+    reply.set_request(TransferCall(state.transfer_reason))
 
 
 def handle_no_representative(reply: Reply) -> None:
@@ -56,19 +56,19 @@ def handle_no_representative(reply: Reply) -> None:
         agenda.ask_next(reply)
         return
     if trigger in (TransferTrigger.REQUEST, TransferTrigger.RULE):
-        reply.say(Phrase.NOBODY_AVAILABLE)
+        reply.add_phrase(Phrase.NOBODY_AVAILABLE)
     _fall_back(reply)
 
 
 def handle_transfer_failed(reply: Reply) -> None:
-    reply.say(Phrase.TRANSFER_FAILED)
+    reply.add_phrase(Phrase.TRANSFER_FAILED)
     if reply.state.transfer_trigger == TransferTrigger.QUALIFIED:
-        reply.update(transfer_trigger=TransferTrigger.RULE)
+        reply.update_state(transfer_trigger=TransferTrigger.RULE)
     _fall_back(reply)
 
 
 def handle_transfer_accepted(reply: Reply) -> None:
-    reply.update(topic=Topic.ENDED, outcome=Outcome.TRANSFERRED, is_finished=True)
+    reply.update_state(topic=Topic.ENDED, outcome=Outcome.TRANSFERRED, is_finished=True)
 
 
 def _fall_back(reply: Reply) -> None:
@@ -78,13 +78,13 @@ def _fall_back(reply: Reply) -> None:
         TransferTrigger.MISUNDERSTANDING,
     )
     if cannot_converse and not has_lead(reply.configuration, state):
-        reply.say(Phrase.CALL_AGAIN)
+        reply.add_phrase(Phrase.CALL_AGAIN)
         reply.say_goodbye(is_finished=False)
     elif cannot_converse:
         requests.request_callback(reply, ScheduleCallback(None, is_for_person=True))
-    elif state.meeting_at or reply.has_said(Phrase.OFFER_MEETING_INSTEAD):
-        reply.update(booking=None)
-        reply.ask(Topic.CALLBACK_OFFER, Phrase.OFFER_CALLBACK)
+    elif state.meeting_at or reply.has_used_phrase(Phrase.OFFER_MEETING_INSTEAD):
+        reply.update_state(booking=None)
+        reply.add_prompt(Topic.CALLBACK_OFFER, Phrase.OFFER_CALLBACK)
     else:
-        reply.update(booking=None)
+        reply.update_state(booking=None)
         booking.start_booking(reply, TimeReply())

@@ -59,7 +59,7 @@ def respond_to_turn(reply: Reply, understanding: Understanding) -> None:
         _respond_to_machine(reply, understanding.greeting)
         return
     previous = reply.state
-    reply.update(has_person_spoken=True, unclear_count=0, repeatable_sentences=())
+    reply.update_state(has_person_spoken=True, unclear_count=0, repeatable_sentences=())
     if understanding.is_recording_objection:
         _discard_recording(reply)
     if understanding.command == Intent.OPT_OUT:
@@ -67,8 +67,8 @@ def respond_to_turn(reply: Reply, understanding: Understanding) -> None:
     elif previous.topic in (Topic.CONNECTING, Topic.SCREENING):
         agenda.open_call(reply)
     elif understanding.is_possible_opt_out and previous.topic != Topic.OPT_OUT_CONFIRMATION:
-        reply.update(is_opt_out_unconfirmed=True)
-        reply.ask(Topic.OPT_OUT_CONFIRMATION, Phrase.CONFIRM_OPT_OUT)
+        reply.update_state(is_opt_out_unconfirmed=True)
+        reply.add_prompt(Topic.OPT_OUT_CONFIRMATION, Phrase.CONFIRM_OPT_OUT)
     elif understanding.command == Intent.REPEAT_REQUEST and not (
         understanding.answers or understanding.asides or understanding.questions
     ):
@@ -91,22 +91,22 @@ def _respond_to_machine(reply: Reply, greeting: Greeting) -> None:
     if greeting == Greeting.VOICEMAIL:
         reply.end_call(Outcome.VOICEMAIL, is_finished=False)
     elif reply.state.topic != Topic.SCREENING:
-        reply.update(has_person_spoken=False)
-        reply.ask(Topic.SCREENING, Phrase.SCREENING_REPLY)
+        reply.update_state(has_person_spoken=False)
+        reply.add_prompt(Topic.SCREENING, Phrase.SCREENING_REPLY)
 
 
 def _discard_recording(reply: Reply) -> None:
     if not reply.state.is_recording_discarded:
         reply.writes.append(DiscardRecording())
-        reply.update(is_recording_discarded=True)
-    reply.say(Phrase.RECORDING_DISCARDED)
+        reply.update_state(is_recording_discarded=True)
+    reply.add_phrase(Phrase.RECORDING_DISCARDED)
 
 
 def _repeat_last_reply(reply: Reply, sentences: tuple[str, ...]) -> None:
     if reply.state.repeat_count >= MAX_REPEAT_COUNT:
         _escalate_misunderstanding(reply)
         return
-    reply.acknowledge(Phrase.REPEAT)
+    reply.add_acknowledgement(Phrase.REPEAT)
     reply.sentences += sentences
     reply.make_repeatable(list(sentences))
     agenda.ask_again(reply)
@@ -114,33 +114,33 @@ def _repeat_last_reply(reply: Reply, sentences: tuple[str, ...]) -> None:
 
 def _record_details(reply: Reply, understanding: Understanding) -> None:
     if understanding.has_payment_details:
-        reply.say(Phrase.REFUSE_PAYMENT)
+        reply.add_phrase(Phrase.REFUSE_PAYMENT)
     if understanding.time_zone:
-        reply.update(stated_time_zone=understanding.time_zone)
+        reply.update_state(stated_time_zone=understanding.time_zone)
         if Phrase.EXPLAIN_TIME_ZONE not in understanding.asides:
-            reply.say(Phrase.ADOPT_TIME_ZONE, zone=format_zone(reply.now, reply.zone))
+            reply.add_phrase(Phrase.ADOPT_TIME_ZONE, zone=format_zone(reply.now, reply.zone))
     if understanding.name and understanding.name != reply.state.caller_name:
         caller_details.save_name(reply, understanding.name)
     if understanding.answers:
         acknowledgement = questionnaire.save_answers(reply, understanding.answers)
         has_more_to_say = understanding.questions or understanding.asides or understanding.command
         if acknowledgement == Phrase.ACKNOWLEDGE_CORRECTION:
-            reply.say(acknowledgement)
+            reply.add_phrase(acknowledgement)
         elif not has_more_to_say:
-            reply.acknowledge(acknowledgement)
+            reply.add_acknowledgement(acknowledgement)
     elif understanding.need and not understanding.objection:
         reply.add_note(NoteKind.NEED, understanding.need)
     if understanding.objection:
         reply.add_note(NoteKind.OBJECTION, understanding.objection)
         if not (reply.sentences or understanding.command or understanding.questions):
-            reply.adaptable_sentence = reply.say(Phrase.ACKNOWLEDGE_OBJECTION)[0]
+            reply.adaptable_sentence = reply.add_phrase(Phrase.ACKNOWLEDGE_OBJECTION)[0]
 
 
 def _answer_questions(reply: Reply, understanding: Understanding) -> None:
     meeting_at, zone = reply.state.meeting_at, reply.zone
     for aside in understanding.asides:
         time = format_date_time(meeting_at, zone) if meeting_at else ""
-        reply.make_repeatable(reply.say(aside, time=time, zone=format_zone(reply.now, zone)))
+        reply.make_repeatable(reply.add_phrase(aside, time=time, zone=format_zone(reply.now, zone)))
         if aside == Phrase.EXPLAIN_SENDING:
             reply.add_note(NoteKind.NEED, "Asked for information in writing")
     for question in understanding.questions:
@@ -167,8 +167,10 @@ def _follow_command(reply: Reply, understanding: Understanding) -> bool:
         transfer.request_person(reply)
     elif command == Intent.CALLBACK_REQUEST:
         callback.start_callback(reply, understanding)
-    elif understanding.is_possible_wrong_number and not reply.has_said(Phrase.CONFIRM_WRONG_NUMBER):
-        reply.ask(Topic.WRONG_NUMBER_CONFIRMATION, Phrase.CONFIRM_WRONG_NUMBER)
+    elif understanding.is_possible_wrong_number and not reply.has_used_phrase(
+        Phrase.CONFIRM_WRONG_NUMBER
+    ):
+        reply.add_prompt(Topic.WRONG_NUMBER_CONFIRMATION, Phrase.CONFIRM_WRONG_NUMBER)
     elif understanding.is_meeting_cancellation:
         booking.cancel_meeting(reply)
     elif command == Intent.NOT_INTERESTED and state.topic != Topic.ANYTHING_ELSE:
@@ -181,7 +183,7 @@ def _follow_command(reply: Reply, understanding: Understanding) -> bool:
     elif not is_booking and state.meeting_at and understanding.time:
         booking.start_booking(reply, understanding.time)
     elif not is_booking and command == Intent.BOOK_MEETING:
-        reply.acknowledge(Phrase.OFFER_MOVE if state.meeting_at else Phrase.COMPLY)
+        reply.add_acknowledgement(Phrase.OFFER_MOVE if state.meeting_at else Phrase.COMPLY)
         booking.start_booking(reply, understanding.time)
     else:
         return False
@@ -193,8 +195,8 @@ def _close_on_goodbye(reply: Reply, understanding: Understanding) -> bool:
     if state.topic == Topic.SLOT_CONFIRMATION and understanding.yes_no:
         return False
     is_done_asking = state.topic == Topic.HELP and "bye" not in understanding.text.lower()
-    if is_done_asking and reply.has_said(Phrase.ASK_MORE_QUESTIONS):
-        reply.acknowledge(Phrase.ACKNOWLEDGE)
+    if is_done_asking and reply.has_used_phrase(Phrase.ASK_MORE_QUESTIONS):
+        reply.add_acknowledgement(Phrase.ACKNOWLEDGE)
         agenda.ask_next(reply)
     else:
         reply.say_goodbye(is_finished=state.topic not in (Topic.OPENING, Topic.QUESTION))
@@ -207,34 +209,36 @@ def _offer_person(reply: Reply, understanding: Understanding) -> bool:
         return False
     reply.adaptable_sentence = ""
     is_partial = any(question.answer for question in understanding.questions)
-    reply.make_repeatable(reply.say(Phrase.PARTLY_UNKNOWN if is_partial else Phrase.UNKNOWN_ANSWER))
-    if reply.has_said(Phrase.OFFER_PERSON) or reply.state.transfer_trigger:
+    reply.make_repeatable(
+        reply.add_phrase(Phrase.PARTLY_UNKNOWN if is_partial else Phrase.UNKNOWN_ANSWER)
+    )
+    if reply.has_used_phrase(Phrase.OFFER_PERSON) or reply.state.transfer_trigger:
         return False
-    reply.ask(Topic.PERSON_OFFER, Phrase.OFFER_PERSON)
+    reply.add_prompt(Topic.PERSON_OFFER, Phrase.OFFER_PERSON)
     return True
 
 
 def _return_to_prompt(reply: Reply, understanding: Understanding, unclear_count: int) -> None:
     state = reply.state
     if understanding.is_question_announced and not understanding.questions:
-        reply.say(Phrase.GO_AHEAD)
+        reply.add_phrase(Phrase.GO_AHEAD)
     elif understanding.is_hold_request and not reply.sentences:
-        reply.say(Phrase.HOLD)
-        reply.update(is_on_hold=True)
+        reply.add_phrase(Phrase.HOLD)
+        reply.update_state(is_on_hold=True)
     elif understanding.questions and state.topic == Topic.ANYTHING_ELSE:
-        reply.say(Phrase.ASK_ANYTHING_ELSE)
+        reply.add_phrase(Phrase.ASK_ANYTHING_ELSE)
     elif understanding.questions and (state.repeat_count or state.topic == Topic.PERSON_OFFER):
         open_prompts.invite_more_questions(reply)
     elif state.repeat_count >= MAX_REPEAT_COUNT:
         _escalate_misunderstanding(reply)
     elif reply.sentences:
         if understanding.questions and state.topic == Topic.QUESTION:
-            reply.say(Phrase.RESUME_QUESTION)
+            reply.add_phrase(Phrase.RESUME_QUESTION)
         agenda.ask_again(reply)
     elif unclear_count >= MAX_UNCLEAR_COUNT:
         _escalate_misunderstanding(reply)
     else:
-        reply.update(unclear_count=unclear_count + 1)
+        reply.update_state(unclear_count=unclear_count + 1)
         _request_clarification(reply, understanding)
 
 
@@ -242,18 +246,24 @@ def _request_clarification(reply: Reply, understanding: Understanding) -> None:
     question = get_current_question(reply.configuration, reply.state)
     if understanding.is_salutation or understanding.is_continuation:
         agenda.ask_again(reply)
-    elif question and understanding.is_reluctant and not reply.has_said(Phrase.CHECK_WILLINGNESS):
-        reply.ask(Topic.OPENING, Phrase.CHECK_WILLINGNESS)
+    elif (
+        question
+        and understanding.is_reluctant
+        and not reply.has_used_phrase(Phrase.CHECK_WILLINGNESS)
+    ):
+        reply.add_prompt(Topic.OPENING, Phrase.CHECK_WILLINGNESS)
     elif question:
         questionnaire.clarify_question(reply, question, understanding)
     else:
         is_remark = open_prompts.is_remark(understanding)
-        sentences = reply.say(Phrase.ACKNOWLEDGE_REMARK if is_remark else Phrase.NOT_UNDERSTOOD)
+        sentences = reply.add_phrase(
+            Phrase.ACKNOWLEDGE_REMARK if is_remark else Phrase.NOT_UNDERSTOOD
+        )
         reply.adaptable_sentence = sentences[0] if is_remark else ""
         agenda.ask_again(reply)
 
 
 def _escalate_misunderstanding(reply: Reply) -> None:
-    reply.say(Phrase.TROUBLE_UNDERSTANDING)
+    reply.add_phrase(Phrase.TROUBLE_UNDERSTANDING)
     reason = "The agent could not understand the customer"
     requests.request_transfer(reply, TransferTrigger.MISUNDERSTANDING, reason)

@@ -53,7 +53,7 @@ def has_matching_unit(question: Question, quantity: Quantity) -> bool:
         return quantity.unit in CURRENCY_SYMBOLS and is_money_question(question)
     if quantity.unit in DAYS_PER_UNIT:
         return bool(AGE_QUESTION.search(text))
-    return quantity.unit in text or _pluralize(quantity.unit) in text
+    return quantity.unit in text or _pluralize_unit(quantity.unit) in text
 
 
 def read_number_answer(question: Question, text: str) -> str | None:
@@ -79,7 +79,7 @@ def read_number_answer(question: Question, text: str) -> str | None:
         value = f"over {value}"
     if unit and unit not in CURRENCY_SYMBOLS:
         is_singular = quantity.value * factor == 1 and quantity.upper_value is None
-        value += f" {unit if is_singular else _pluralize(unit)}"
+        value += f" {unit if is_singular else _pluralize_unit(unit)}"
     return value
 
 
@@ -166,5 +166,5 @@ def _format_number(question: Question, number: float, unit: str | None) -> str:
     return CURRENCY_SYMBOLS.get(unit or "", "") + digits.rstrip("0").rstrip(".")
 
 
-def _pluralize(unit: str) -> str:
+def _pluralize_unit(unit: str) -> str:
     return unit if unit == "percent" else IRREGULAR_PLURALS.get(unit, f"{unit}s")
