@@ -20,7 +20,6 @@ INSTALLED_APPS = [
     "django.contrib.postgres",
     "rest_framework",
     "drf_spectacular",
-    "django_filters",
     "leadline.core",
     "leadline.accounts",
     "leadline.organisations",
