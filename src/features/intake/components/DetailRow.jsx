@@ -6,6 +6,7 @@ import {
   spacing,
   StatusBadge,
   Typography,
+  useIsLargeText,
 } from '../../../design-system';
 
 /**
@@ -16,6 +17,10 @@ import {
  * @param {{ text: string, tone?: string }} [props.note]
  */
 export function DetailRow({ leading, title, subtitle, badge, note, trailing, ...rowProps }) {
+  const isLargeText = useIsLargeText();
+  const renderBadge = (style) =>
+    badge && <StatusBadge label={badge.label} tone={badge.tone} style={style} />;
+
   return (
     <PressableRow
       accessible
@@ -34,9 +39,10 @@ export function DetailRow({ leading, title, subtitle, badge, note, trailing, ...
               {subtitle}
             </Typography>
           </View>
-          {badge && <StatusBadge label={badge.label} tone={badge.tone} style={styles.badge} />}
+          {!isLargeText && renderBadge(styles.badge)}
           {trailing}
         </View>
+        {isLargeText && renderBadge(styles.stackedBadge)}
         {note && (
           <Typography variant="bodySmall" color="textSecondary" tone={note.tone}>
             {note.text}
@@ -59,4 +65,5 @@ const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing[8] },
   text: { flex: 1 },
   badge: { maxWidth: '50%' },
+  stackedBadge: { alignSelf: 'flex-start' },
 });

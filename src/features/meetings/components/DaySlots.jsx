@@ -58,6 +58,7 @@ export function DaySlots({ days, selectedDayKey, selectedSlot, title, onSelectDa
         <ScrollView
           key={day.date}
           nestedScrollEnabled
+          scrollEnabled={maxHeight !== undefined}
           style={{ maxHeight }}
           contentContainerStyle={styles.periods}
         >
