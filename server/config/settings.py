@@ -88,25 +88,6 @@ REDIS_URL = env.str("REDIS_URL")
 REDIS_KEY_PREFIX = env.str("REDIS_KEY_PREFIX", default="leadline")
 # The longest that a request or a call waits to publish a wake-up or an event.
 REDIS_TIMEOUT_SEC = 2
-CHANNEL_LAYERS: dict[str, Any] = {
-    "default": {
-        "BACKEND": "channels_redis.core.RedisChannelLayer",
-        "CONFIG": {
-            "hosts": [
-                {
-                    "address": REDIS_URL,
-                    "socket_connect_timeout": REDIS_TIMEOUT_SEC,
-                    # Longer than the layer's 5 s blocking read.
-                    "socket_timeout": 7,
-                    # The pool refuses rather than waits, and a whole team can connect at once.
-                    "max_connections": 5000,
-                }
-            ],
-            "prefix": f"{REDIS_KEY_PREFIX}:events",
-            "capacity": 2000,
-        },
-    }
-}
 CELERY_BROKER_URL = REDIS_URL
 CELERY_BROKER_TRANSPORT_OPTIONS = {
     "global_keyprefix": f"{REDIS_KEY_PREFIX}:tasks:",

@@ -1,12 +1,11 @@
 import json
-from datetime import UTC, datetime, timedelta
+from datetime import UTC, datetime
 from types import SimpleNamespace
 
 import pytest
 import time_machine
-from asgiref.sync import async_to_sync
-from channels.layers import get_channel_layer
 from hypothesis import settings as hypothesis_settings
+from redis import Redis
 from rest_framework.test import APIClient
 
 from config import celery_app
@@ -102,25 +101,25 @@ def sent_pushes():
 
 
 @pytest.fixture
-def listen():
+def listen(settings):
     """Subscribe as a member's socket does. `listen(member).read_events()` returns new events."""
-    layer = get_channel_layer()
+    client = Redis.from_url(settings.REDIS_URL, decode_responses=True)
 
     def subscribe_member(member):
-        channel = f"test.{member.id}"
-        for group in events.list_groups(member):
-            async_to_sync(layer.group_add)(group, channel)
+        subscription = client.pubsub()
+        subscription.subscribe(*map(events.get_channel_name, events.list_groups(member)))
 
-        async def read_events():
-            # The layer orders messages by timestamp, so the end marker must be the latest.
-            with time_machine.travel(timedelta(seconds=1)):
-                await layer.send(channel, {"type": "end"})
-            received_events = []
-            while (message := await layer.receive(channel))["type"] != "end":
-                if "text" in message:
-                    received_events.append(json.loads(message["text"]))
-            return received_events
+        def read_events():
+            # The reply to a ping follows every message that was published before it.
+            subscription.ping()
+            texts = []
+            while (message := subscription.get_message(timeout=30))["type"] != "pong":
+                if message["type"] == "message":
+                    texts.append(message["data"])
+            return [json.loads(text) for text in texts if text != events.ACCESS_CHANGE_MESSAGE]
 
-        return SimpleNamespace(read_events=async_to_sync(read_events))
+        read_events()
+        return SimpleNamespace(read_events=read_events)
 
-    return subscribe_member
+    with client:
+        yield subscribe_member

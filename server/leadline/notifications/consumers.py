@@ -4,18 +4,20 @@ import asyncio
 import json
 import logging
 import time
-from contextlib import suppress
-from typing import Any, ClassVar
+from contextlib import aclosing, suppress
+from typing import Any
 
 from channels.db import database_sync_to_async
 from channels.generic.websocket import AsyncWebsocketConsumer
+from django.db import DatabaseError
 from redis import RedisError
 from rest_framework import serializers
 
 from leadline.accounts.selectors import find_session
 from leadline.core.errors import ApplicationError, UnauthorisedError
 from leadline.core.serializers import CamelCaseSerializer
-from leadline.notifications.events import list_groups
+from leadline.notifications.events import ACCESS_CHANGE_MESSAGE, list_groups
+from leadline.notifications.subscriptions import receive_messages
 from leadline.organisations.selectors import get_membership
 
 logger = logging.getLogger(__name__)
@@ -23,8 +25,6 @@ logger = logging.getLogger(__name__)
 AUTHENTICATION_TIMEOUT_SEC = 10
 # Bounds the damage of a lost access-change message.
 ACCESS_CHECK_INTERVAL_SEC = 5
-# The channel layer forgets a group membership after a day, so the app reconnects before then.
-MAX_CONNECTION_AGE_SEC = 12 * 60 * 60
 CLOSE_BAD_MESSAGE = 4400
 CLOSE_RECONNECT = 4000
 
@@ -45,97 +45,53 @@ def authorise_groups(*, token: str, organisation_id: str | None) -> list[str]:
 class EventConsumer(AsyncWebsocketConsumer):
     """A refusal closes the socket with 4000 plus its HTTP status."""
 
-    instances: ClassVar[set["EventConsumer"]] = set()
-
-    groups: list[str]
-    credentials: dict[str, Any] | None = None
-    close_timer: asyncio.Task[None] | None = None
-    access_checked_at = 0.0
-    is_closed = False
-
-    async def __call__(self, scope: Any, receive: Any, send: Any) -> None:
-        """Close every socket of the process when Redis fails, so that each app polls.
-
-        The consumers take turns at one blocking read, so only one of them sees the failure. The
-        others may have lost events and, if Redis restarted, their groups.
-        """
-        self.instances.add(self)
-        try:
-            await super().__call__(scope, receive, send)
-        except RedisError:
-            # A closed socket can only have failed to leave its groups, which expire.
-            if not self.is_closed:
-                logger.warning("Closing %d sockets: Redis is unreachable", len(self.instances))
-                for consumer in list(self.instances):
-                    await consumer.close_once(CLOSE_RECONNECT)
-        finally:
-            self.instances.discard(self)
-            if self.close_timer:
-                self.close_timer.cancel()
-
-    async def dispatch(self, message: dict[str, Any]) -> None:
-        """Spare an event the thread call in which Channels closes old database connections."""
-        if message["type"] == "forward.event":
-            await self.forward_event(message)
-        else:
-            await super().dispatch(message)
+    first_message: asyncio.Future[str]
+    task: asyncio.Task[None]
 
     async def connect(self) -> None:
         await self.accept()
-        self.schedule_close(AUTHENTICATION_TIMEOUT_SEC)
-
-    async def websocket_disconnect(self, message: Any) -> None:
-        self.is_closed = True
-        await super().websocket_disconnect(message)
+        self.first_message = asyncio.get_running_loop().create_future()
+        self.task = asyncio.create_task(self.serve_socket())
 
     async def receive(self, text_data: str | None = None, bytes_data: bytes | None = None) -> None:
-        if self.credentials is not None:
-            return
-        try:
-            serializer = CredentialsSerializer(data=json.loads(text_data or ""))
-            serializer.is_valid(raise_exception=True)
-        except (ValueError, serializers.ValidationError):
-            await self.close_once(CLOSE_BAD_MESSAGE)
-            return
-        self.credentials = serializer.validated_data
-        await self.verify_access()
-        if self.is_closed:
-            return
-        for group in self.groups:
-            await self.channel_layer.group_add(group, self.channel_name)
-        self.schedule_close(MAX_CONNECTION_AGE_SEC)
-        await self.send(json.dumps({"type": "ready"}))
+        if not self.first_message.done():
+            self.first_message.set_result(text_data or "")
 
-    async def verify_access(self, message: dict[str, str] | None = None) -> None:
+    async def disconnect(self, code: int) -> None:
+        self.task.cancel()
+
+    async def serve_socket(self) -> None:
+        """Close the socket on any failure, because the app polls only while it is closed."""
+        close_code = CLOSE_RECONNECT
         try:
-            groups = await authorise_groups(**self.credentials or {})
+            await self.forward_events(await self.read_credentials())
+        except (TimeoutError, ValueError, serializers.ValidationError):
+            close_code = CLOSE_BAD_MESSAGE
         except ApplicationError as error:
-            await self.close_once(4000 + error.status)
-            return
-        if self.groups and groups != self.groups:
-            await self.close_once(CLOSE_RECONNECT)
-            return
-        self.groups = groups
-        self.access_checked_at = time.monotonic()
-
-    async def forward_event(self, message: dict[str, str]) -> None:
-        if time.monotonic() - self.access_checked_at > ACCESS_CHECK_INTERVAL_SEC:
-            await self.verify_access()
-        if not self.is_closed:
-            await self.send(message["text"])
-
-    def schedule_close(self, delay_sec: float) -> None:
-        async def close_after_delay() -> None:
-            await asyncio.sleep(delay_sec)
-            await self.close_once(CLOSE_RECONNECT)
-
-        if self.close_timer:
-            self.close_timer.cancel()
-        self.close_timer = asyncio.create_task(close_after_delay())
-
-    async def close_once(self, code: int) -> None:
-        if not self.is_closed:
-            self.is_closed = True
-            # The client may have left before this consumer has read its disconnection.
+            close_code = 4000 + error.status
+        except (RedisError, DatabaseError, OSError) as error:
+            logger.warning("Closing a socket after %s", type(error).__name__)
+        finally:
+            # The client may have left already.
             with suppress(OSError, RuntimeError):
-                await self.close(code)
+                await self.close(close_code)
+
+    async def read_credentials(self) -> dict[str, Any]:
+        text = await asyncio.wait_for(self.first_message, AUTHENTICATION_TIMEOUT_SEC)
+        serializer = CredentialsSerializer(data=json.loads(text))
+        serializer.is_valid(raise_exception=True)
+        return serializer.validated_data
+
+    async def forward_events(self, credentials: dict[str, Any]) -> None:
+        """Return when the member's role has changed, and with it their groups."""
+        groups = await authorise_groups(**credentials)
+        checked_at = time.monotonic()
+        async with aclosing(receive_messages(groups)) as messages:
+            async for message in messages:
+                is_access_change = message == ACCESS_CHANGE_MESSAGE
+                if is_access_change or time.monotonic() - checked_at > ACCESS_CHECK_INTERVAL_SEC:
+                    if await authorise_groups(**credentials) != groups:
+                        return
+                    checked_at = time.monotonic()
+                if not is_access_change:
+                    await self.send(message)

@@ -1,26 +1,30 @@
 """Live events. Each is sent after commit, only to the members who may see its subject.
 
 An event that Redis cannot take is dropped: the sockets close with Redis, and the app then polls.
+Events use Redis Pub/Sub directly. channels_redis's core layer needs several round trips for each,
+and its Pub/Sub layer hides a lost connection from the sockets.
 """
 
-import asyncio
 import json
 import logging
 from collections.abc import Iterable
+from functools import cache
 from typing import Any
 from uuid import UUID
 
-from asgiref.sync import async_to_sync
-from channels.layers import get_channel_layer
 from django.conf import settings
 from django.core.serializers.json import DjangoJSONEncoder
 from django.db import transaction
+from redis import Redis
 
 from leadline.core.circuit_breaker import RedisUnavailableError, redis_breaker
 from leadline.core.serializers import convert_to_camel_case
 from leadline.organisations.models import Member
 
 logger = logging.getLogger(__name__)
+
+# Addressed to the consumer, which does not forward it.
+ACCESS_CHANGE_MESSAGE = "access.changed"
 
 
 def publish_event(
@@ -46,7 +50,7 @@ def publish_organisation_event(event_type: str, *, organisation_id: UUID) -> Non
 
 def publish_access_change(user_id: UUID) -> None:
     """Make the user's sockets check their session, membership and role again."""
-    send_after_commit([f"user.{user_id}"], {"type": "verify.access"})
+    send_after_commit([f"user.{user_id}"], ACCESS_CHANGE_MESSAGE)
 
 
 def send_member_event(event_type: str, *, member_id: UUID, **payload: Any) -> None:
@@ -64,13 +68,12 @@ def list_groups(member: Member) -> list[str]:
     ]
 
 
-def create_message(event_type: str, payload: dict[str, Any]) -> dict[str, str]:
+def create_message(event_type: str, payload: dict[str, Any]) -> str:
     event = {convert_to_camel_case(key): value for key, value in payload.items()}
-    text = json.dumps({"type": event_type, **event}, cls=DjangoJSONEncoder)
-    return {"type": "forward.event", "text": text}
+    return json.dumps({"type": event_type, **event}, cls=DjangoJSONEncoder)
 
 
-def send_after_commit(groups: list[str], message: dict[str, str]) -> None:
+def send_after_commit(groups: list[str], message: str) -> None:
     def send_message() -> None:
         try:
             send_to_groups(groups, message)
@@ -80,12 +83,19 @@ def send_after_commit(groups: list[str], message: dict[str, str]) -> None:
     transaction.on_commit(send_message)
 
 
-def send_to_groups(groups: list[str], message: dict[str, str]) -> None:
-    async def send_with_timeout() -> None:
-        # The layer's own timeout is longer, because it must outlast a blocking read.
-        async with asyncio.timeout(settings.REDIS_TIMEOUT_SEC):
-            for group in groups:
-                await get_channel_layer().group_send(group, message)
-
+def send_to_groups(groups: list[str], message: str) -> None:
+    pipeline = get_redis_client(settings.REDIS_URL).pipeline(transaction=False)
+    for group in groups:
+        pipeline.publish(get_channel_name(group), message)
     with redis_breaker.guard_request():
-        async_to_sync(send_with_timeout)()
+        pipeline.execute()
+
+
+def get_channel_name(group: str) -> str:
+    return f"{settings.REDIS_KEY_PREFIX}:events:{group}"
+
+
+@cache
+def get_redis_client(url: str) -> Redis:
+    timeout_sec = settings.REDIS_TIMEOUT_SEC
+    return Redis.from_url(url, socket_connect_timeout=timeout_sec, socket_timeout=timeout_sec)

@@ -194,10 +194,7 @@ def test_conversation_continues_through_a_database_outage(line, lead, cut_databa
 
 
 def test_call_is_made_while_redis_is_unreachable(settings, lead, provider):
-    address = f"redis://127.0.0.1:{find_free_port()}"
-    settings.CHANNEL_LAYERS = {
-        "default": {**settings.CHANNEL_LAYERS["default"], "CONFIG": {"hosts": [address]}}
-    }
+    settings.REDIS_URL = f"redis://127.0.0.1:{find_free_port()}"
     schedule_due_calls()
 
     with run_gateway(provider):

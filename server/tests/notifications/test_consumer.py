@@ -107,3 +107,17 @@ async def test_role_change_makes_the_socket_reconnect(socket, admin, rep):
     await change_role()
 
     await assert_closes_next(socket, 4000)
+
+
+async def test_socket_closes_when_redis_is_unreachable(connect, token, settings, unused_tcp_port):
+    settings.REDIS_URL = f"redis://127.0.0.1:{unused_tcp_port}"
+
+    await assert_closes_next(await connect(token), 4000)
+
+
+async def test_socket_outlives_a_quiet_period(connect, token, settings):
+    settings.REDIS_TIMEOUT_SEC = 0.5
+    socket = await connect(token)
+    await socket.receive_json_from(TIMEOUT_SEC)
+
+    assert await socket.receive_nothing(timeout=4 * settings.REDIS_TIMEOUT_SEC)

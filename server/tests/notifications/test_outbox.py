@@ -220,11 +220,7 @@ def test_push_is_retried_while_redis_is_unreachable(settings, queue, rep):
 
     with socket.socket() as closed_socket:
         closed_socket.bind(("127.0.0.1", 0))
-        layer = {
-            **settings.CHANNEL_LAYERS["default"],
-            "CONFIG": {"hosts": [closed_socket.getsockname()]},
-        }
-        settings.CHANNEL_LAYERS = {"default": layer}
+        settings.REDIS_URL = f"redis://127.0.0.1:{closed_socket.getsockname()[1]}"
         deliver_and_reload(message)
 
     assert (message.status, message.attempt_count) == (MessageStatus.PENDING, 1)
