@@ -47,13 +47,12 @@ def create_answered_condition(member: Member) -> Q:
 
 
 def search_calls(calls: QuerySet[Call], text: str, member: Member) -> QuerySet[Call]:
-    """Match through the lead, whose search index also covers its number."""
+    """Match the name, email and phone of each call's lead."""
     search = LeadSearch(text, member.organisation)
-    calls = calls.filter(lead__organisation_id=member.organisation_id)
     if member.is_rep:
         # A representative's transfers are few enough to scan.
-        return calls.filter(search.create_scan_condition("lead__search_text"))
-    return filter_by_search(calls, search, field_name="lead__search_text")
+        return calls.filter(search.create_scan_condition())
+    return filter_by_search(calls, search)
 
 
 def count_todays_calls(member: Member) -> dict[str, int]:

@@ -1,12 +1,19 @@
+from collections.abc import Iterable
+from typing import Any
+from uuid import UUID
+
 from django.contrib.postgres.fields import ArrayField
+from django.contrib.postgres.indexes import GinIndex
 from django.db import models
-from django.db.models import Q
+from django.db.models import OuterRef, Q, Subquery
+from django.dispatch import receiver
 from django.utils import timezone
 
 from leadline.agents.models import Agent
 from leadline.conversation.actions import MarkerType, Outcome
 from leadline.core.models import BaseModel
 from leadline.leads.models import Lead
+from leadline.leads.signals import search_text_changed
 from leadline.organisations.models import Member, Organisation
 
 OUTCOME_CHOICES = [(outcome.value, outcome.value) for outcome in Outcome]
@@ -64,6 +71,9 @@ class Call(BaseModel):
     lead = models.ForeignKey(Lead, models.CASCADE, null=True, related_name="calls", db_index=False)
     agent = models.ForeignKey(Agent, models.PROTECT, related_name="calls", db_index=False)
     phone = models.CharField(max_length=20, blank=True, help_text="Empty when it is withheld.")
+    search_text = models.TextField(
+        blank=True, help_text="A copy of the lead's, so that a search needs no join."
+    )
     direction = models.CharField(max_length=8, choices=Direction)
     is_manual = models.BooleanField(default=False, help_text='Started with "Call now".')
     is_urgent = models.BooleanField(default=False, help_text="Dialled before the backlog.")
@@ -172,11 +182,28 @@ class Call(BaseModel):
                 condition=Q(process_after__isnull=False),
                 name="call_unprocessed",
             ),
+            GinIndex(fields=["search_text"], opclasses=["gin_trgm_ops"], name="call_search"),
         ]
+
+    def save(self, **options: Any) -> None:
+        """Copy the lead's `search_text` whenever `lead` is written. The caller locks the lead."""
+        update_fields = options.get("update_fields")
+        if self.lead_id and (update_fields is None or "lead" in update_fields):
+            leads = Lead.objects.values_list("search_text", flat=True)
+            self.search_text = leads.get(id=self.lead_id)
+            if update_fields:
+                options["update_fields"] = [*update_fields, "search_text"]
+        super().save(**options)
 
     @property
     def is_live(self) -> bool:
         return self.ended_at is None
+
+
+@receiver(search_text_changed)
+def copy_search_text(*, lead_ids: Iterable[UUID], **_: Any) -> None:
+    search_text = Lead.objects.filter(id=OuterRef("lead_id")).values("search_text")
+    Call.objects.filter(lead_id__in=lead_ids).update(search_text=Subquery(search_text))
 
 
 class TransferStatus(models.TextChoices):

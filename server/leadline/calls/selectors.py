@@ -2,7 +2,7 @@ from collections.abc import Iterable
 from datetime import datetime
 from uuid import UUID
 
-from django.db.models import Case, OuterRef, Q, QuerySet, Subquery, When
+from django.db.models import Case, OuterRef, Prefetch, Q, QuerySet, Subquery, When
 
 from leadline.calls.models import Answer, Call, TranscriptLine, Transfer
 from leadline.conversation.configuration import AnswerType, Question
@@ -10,6 +10,11 @@ from leadline.core.date_ranges import DateRange, get_period
 from leadline.core.errors import NotFoundError
 from leadline.leads.models import Lead
 from leadline.organisations.models import Member, Organisation
+
+LIST_LEAD_FIELDS = (
+    *("name", "phone", "source", "stage", "score"),
+    *("owner", "follow_up_paused", "next_call_at"),
+)
 
 
 def list_calls(member: Member, *, include_missed: bool = False) -> QuerySet[Call]:
@@ -44,13 +49,21 @@ def join_row_details(calls: QuerySet[Call]) -> QuerySet[Call]:
     return calls.select_related("lead", "agent", "transferred_to").annotate(latest_line=latest_line)
 
 
-def select_list_columns(calls: QuerySet[Call]) -> QuerySet[Call]:
-    """Leave out the large columns, and those of the joined rows that a list row does not show."""
-    return join_row_details(calls).only(
+def select_list_columns(calls: QuerySet[Call], *, prefetches_leads: bool) -> QuerySet[Call]:
+    """Leave out the large columns, and those of the joined rows that a list row does not show.
+
+    `prefetches_leads` suits `calls` that no index orders: a join would read the lead of every
+    sorted call, not only those of the page.
+    """
+    calls = join_row_details(calls)
+    if prefetches_leads:
+        leads = Prefetch("lead", Lead.objects.only(*LIST_LEAD_FIELDS))
+        calls = calls.select_related(None).select_related("agent", "transferred_to")
+        calls = calls.prefetch_related(leads)
+    return calls.only(
         *("organisation", "phone", "direction", "status", "outcome", "failure", "qualified"),
         *("started_at", "answered_at", "ended_at", "duration_sec", "score", "transcript_status"),
-        *("lead__name", "lead__phone", "lead__source", "lead__stage", "lead__score"),
-        *("lead__owner", "lead__follow_up_paused", "lead__next_call_at"),
+        *(f"lead__{field_name}" for field_name in LIST_LEAD_FIELDS),
         *("agent__name", "transferred_to__name"),
     )
 

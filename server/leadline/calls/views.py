@@ -32,8 +32,10 @@ class CallListView(MemberView):
     )
     def get(self, request: Request) -> Response:
         """List calls, newest first. A representative gets those transferred to them."""
-        calls = filter_calls(self.member, **parse_query(serializers.CallQuerySerializer, request))
-        return self.create_page_response(serializers.CallSerializer, select_list_columns(calls))
+        query = parse_query(serializers.CallQuerySerializer, request)
+        calls = filter_calls(self.member, **query)
+        calls = select_list_columns(calls, prefetches_leads=bool(query.get("search")))
+        return self.create_page_response(serializers.CallSerializer, calls)
 
     @extend_schema(
         operation_id="startCall",

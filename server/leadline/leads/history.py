@@ -6,6 +6,7 @@ from uuid import UUID
 
 from leadline.core.updates import save_changes
 from leadline.leads.models import Lead, LeadEvent, LeadEventKind
+from leadline.leads.signals import search_text_changed
 from leadline.notifications.events import publish_event
 from leadline.organisations.models import Member
 
@@ -22,6 +23,8 @@ def publish_lead_change(lead: Lead, *, previous_owner_id: UUID | None = None) ->
 def save_lead(lead: Lead, **changes: Any) -> None:
     """Save the fields in `changes` and publish the change."""
     save_changes(lead, changes)
+    if changes.keys() & {"name", "email", "phone"}:
+        search_text_changed.send(Lead, lead_ids=[lead.id])
     publish_lead_change(lead)
 
 

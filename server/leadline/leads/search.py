@@ -1,4 +1,4 @@
-"""Finds leads by what a user types into a search box.
+"""Finds leads and calls by what a user types into a search box.
 
 A page of a frequent term is quickest to find by reading the list in order, and a page of a rare
 term through the trigram index. PostgreSQL estimates a term's frequency from 100 sample values,
@@ -67,41 +67,41 @@ class LeadSearch:
     def count_sample_matches(self) -> int:
         """Count the matches among the organisation's newest SAMPLE_SIZE leads."""
         leads = Lead.objects.filter(organisation=self.organisation).order_by("-created_at")
-        is_match = self.create_scan_condition("search_text")
+        is_match = self.create_scan_condition()
         return leads[:SAMPLE_SIZE].aggregate(count=Count("search_text", filter=is_match))["count"]
 
-    def create_scan_condition(self, field_name: str) -> Q:
+    def create_scan_condition(self) -> Q:
         """Return the exact condition, in a form for which PostgreSQL has no index."""
         condition = Q(pk__in=[])
         for words in self.word_groups:
-            condition |= Q(*(create_word_condition(word, field_name) for word in words))
+            condition |= Q(*(create_word_condition(word) for word in words))
         return condition
 
-    def create_index_condition(self, field_name: str) -> Q:
+    def create_index_condition(self) -> Q:
         """Return a condition that every match meets and that the trigram index answers."""
         condition = Q(pk__in=[])
         for words in self.word_groups:
-            condition |= create_trigram_condition(words, field_name)
+            condition |= create_trigram_condition(words)
         return condition
 
 
-def create_word_condition(word: str, field_name: str) -> GreaterThan:
+def create_word_condition(word: str) -> GreaterThan:
     if INITIALS_PATTERN.fullmatch(word):
-        padded_text = Concat(Value(" "), field_name, output_field=TextField())
+        padded_text = Concat(Value(" "), "search_text", output_field=TextField())
         return GreaterThan(StrIndex(padded_text, Value(f" {word.lower()}")), 0)
-    return GreaterThan(StrIndex(field_name, FoldText(Value(word))), 0)
+    return GreaterThan(StrIndex("search_text", FoldText(Value(word))), 0)
 
 
-def create_trigram_condition(words: list[str], field_name: str) -> Q:
+def create_trigram_condition(words: list[str]) -> Q:
     """Leave out email domains and short words, whose trigrams most leads share."""
-    lookup = f"{field_name}__contains"
+    lookup = "search_text__contains"
     local_parts = [word.partition("@")[0] for word in words]
     for candidates in (local_parts, words):
         if long_words := [word for word in candidates if len(word) >= TRIGRAM_LENGTH]:
             return Q(*((lookup, FoldText(Value(word))) for word in long_words))
     word = max(words, key=len)
     if INITIALS_PATTERN.fullmatch(word):
-        return Q((f"{field_name}__regex", f"(^| ){word.lower()}"))
+        return Q(search_text__regex=f"(^| ){word.lower()}")
     return Q((lookup, FoldText(Value(word))))
 
 
@@ -109,17 +109,13 @@ def filter_by_search(
     rows: QuerySet,
     search: LeadSearch,
     *,
-    field_name: str = "search_text",
     frequent_match_count: int = FREQUENT_MATCH_COUNT,
 ) -> QuerySet:
-    """Keep the `rows`, ordered by one time descending, whose lead matches `search`.
-
-    `field_name` is the path to `Lead.search_text`, such as "lead__search_text".
-    """
-    rows = rows.filter(search.create_scan_condition(field_name))
+    """Keep the `rows`, ordered by one time descending, whose `search_text` matches `search`."""
+    rows = rows.filter(search.create_scan_condition())
     if search.count_sample_matches() >= frequent_match_count:
         return rows
     # No index has the order of this sum, so the plan starts from the trigram index and sorts.
     sort_time = F(str(rows.query.order_by[0]).removeprefix("-")) + timedelta(0)
-    rows = rows.filter(search.create_index_condition(field_name))
+    rows = rows.filter(search.create_index_condition())
     return rows.annotate(sort_time=sort_time).order_by("-sort_time")

@@ -3,11 +3,13 @@ from datetime import timedelta
 import pytest
 from django.core.files.uploadedfile import SimpleUploadedFile
 
+from leadline.calls.filters import filter_calls
 from leadline.intake import tasks
 from leadline.intake.imports import runner
 from leadline.intake.models import LeadImport, SkippedRow
 from leadline.leads.models import CallPriority, Lead
 from leadline.leads.selectors import is_do_not_call
+from tests.factories.calls import CallFactory
 from tests.factories.intake import create_draft_import, create_workbook
 from tests.factories.leads import DoNotCallEntryFactory, LeadFactory
 
@@ -144,6 +146,14 @@ def test_existing_lead_of_any_age_only_has_blanks_filled(import_file, organisati
 
     lead = Lead.objects.get()
     assert (lead.name, lead.email, result["updatedCount"]) == ("H. Sato", "hana@example.com", 1)
+
+
+def test_call_is_found_by_a_filled_name(import_file, manager):
+    call = CallFactory(organisation=manager.organisation, lead__phone=PHONE, lead__name="")
+
+    import_file(FILE)
+
+    assert list(filter_calls(manager, search="hana sato")) == [call]
 
 
 def test_importing_again_changes_nothing(import_file):

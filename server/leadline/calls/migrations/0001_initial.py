@@ -1,6 +1,7 @@
 import uuid
 
 import django.contrib.postgres.fields
+import django.contrib.postgres.indexes
 import django.db.models.deletion
 import django.utils.timezone
 from django.db import migrations, models
@@ -33,6 +34,13 @@ class Migration(migrations.Migration):
                     "phone",
                     models.CharField(
                         blank=True, help_text="Empty when it is withheld.", max_length=20
+                    ),
+                ),
+                (
+                    "search_text",
+                    models.TextField(
+                        blank=True,
+                        help_text="A copy of the lead's, so that a search needs no join.",
                     ),
                 ),
                 (
@@ -452,6 +460,12 @@ class Migration(migrations.Migration):
                 condition=models.Q(("process_after__isnull", False)),
                 fields=["process_after"],
                 name="call_unprocessed",
+            ),
+        ),
+        migrations.AddIndex(
+            model_name="call",
+            index=django.contrib.postgres.indexes.GinIndex(
+                fields=["search_text"], name="call_search", opclasses=["gin_trgm_ops"]
             ),
         ),
         migrations.AddConstraint(

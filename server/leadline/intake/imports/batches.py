@@ -25,6 +25,7 @@ from leadline.leads.models import (
 )
 from leadline.leads.ownership import choose_owners
 from leadline.leads.selectors import list_current_leads, list_do_not_call_entries
+from leadline.leads.signals import search_text_changed
 from leadline.leads.submissions import Submission, build_lead
 from leadline.notifications.events import publish_event, publish_organisation_event
 
@@ -93,6 +94,7 @@ def import_rows(lead_import: LeadImport, rows: list[ParsedRow]) -> None:
         unique_fields=["id"],
         update_fields=[*FILLABLE_FIELDS, "extra_fields"],
     )
+    search_text_changed.send(Lead, lead_ids=[lead.id for lead in updated_leads])
     remove_consent(refusing_leads)
     SkippedRow.objects.bulk_create(skipped_rows)
     lead_import.created_count += len(created_leads)
