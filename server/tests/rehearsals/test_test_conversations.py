@@ -202,3 +202,12 @@ def test_sweep_deletes_only_expired_conversations(client, agent, conversation_id
     delete_expired_rehearsals()
 
     assert [str(rehearsal.id) for rehearsal in Rehearsal.objects.all()] == [recent_id]
+
+
+def test_conversation_past_the_rate_limit_is_refused(client, agent, settings):
+    settings.RATE_LIMITS = {**settings.RATE_LIMITS, "test_message_per_member": (1, 3600)}
+    client.post(f"/agents/{agent.id}/test-conversations")
+
+    response = client.post(f"/agents/{agent.id}/test-conversations")
+
+    assert (response.status_code, Rehearsal.objects.count()) == (429, 1)
